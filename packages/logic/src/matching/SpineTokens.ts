@@ -1,0 +1,74 @@
+import { getSimilarity, MIN_TOKEN_SIMILARITY } from './similarity';
+import { findOffsets, type SpineLine } from './spineLines';
+
+interface Span {
+  line: SpineLine;
+  start: number;
+  end: number;
+}
+
+/** The tokens of one spine, each of which can be consumed once. */
+export class SpineTokens {
+  private readonly consumed: Span[] = [];
+
+  constructor(private readonly lines: SpineLine[]) {}
+
+  consumeExact(token: string): boolean {
+    // A word that recurs on the spine is taken from the line that holds the title's other words.
+    for (const line of [...this.getConsumedLines(), ...this.lines]) {
+      for (const start of findOffsets(line.letters, token)) {
+        const span = { line, start, end: start + token.length };
+        const isToken = line.boundaries.includes(start) && line.boundaries.includes(span.end);
+        if (isToken && this.isAvailable(span)) {
+          this.consumed.push(span);
+          return true;
+        }
+      }
+    }
+    return false;
+  }
+
+  /** Consumes the token most similar to `token`, and returns its similarity, or 0 if none is. */
+  consumeSimilar(token: string): number {
+    const minLength = token.length * MIN_TOKEN_SIMILARITY;
+    const maxLength = token.length / MIN_TOKEN_SIMILARITY;
+    let bestSpan: Span | undefined;
+    let bestSimilarity = 0;
+    for (const line of this.lines) {
+      const { letters, boundaries } = line;
+      for (let startIndex = 0; startIndex < boundaries.length; startIndex++) {
+        const start = boundaries[startIndex]!;
+        for (let endIndex = startIndex + 1; endIndex < boundaries.length; endIndex++) {
+          const end = boundaries[endIndex]!;
+          if (end - start > maxLength) break;
+          if (end - start < minLength) continue;
+          const similarity = getSimilarity(letters.slice(start, end), token, MIN_TOKEN_SIMILARITY);
+          if (similarity > bestSimilarity && this.isAvailable({ line, start, end })) {
+            bestSpan = { line, start, end };
+            bestSimilarity = similarity;
+          }
+        }
+      }
+    }
+    if (bestSpan) this.consumed.push(bestSpan);
+    return bestSimilarity;
+  }
+
+  /** Counts the letters that share a line with a consumed token and are not consumed. */
+  countAdjacentLetters(): number {
+    let count = 0;
+    for (const line of this.getConsumedLines()) count += line.letters.length;
+    for (const { start, end } of this.consumed) count -= end - start;
+    return count;
+  }
+
+  private getConsumedLines(): Set<SpineLine> {
+    return new Set(this.consumed.map((span) => span.line));
+  }
+
+  private isAvailable({ line, start, end }: Span): boolean {
+    return !this.consumed.some(
+      (span) => span.line === line && span.start < end && start < span.end,
+    );
+  }
+}

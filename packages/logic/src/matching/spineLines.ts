@@ -1,0 +1,37 @@
+import { splitTokens } from './normalizeTitle';
+
+/**
+ * A normalized line without its spaces. The text between any two boundaries may be taken as a
+ * token, which repairs stray spaces ("GAT SBY").
+ */
+export interface SpineLine {
+  letters: string;
+  /** Ascending offsets into `letters`, from 0 to its length. */
+  boundaries: number[];
+}
+
+export function parseSpineLine(text: string): SpineLine {
+  let letters = '';
+  const boundaries = [0];
+  for (const token of splitTokens(text)) {
+    letters += token;
+    boundaries.push(letters.length);
+  }
+  return { letters, boundaries };
+}
+
+export function addBoundaries(line: SpineLine, offsets: number[]): SpineLine {
+  if (offsets.length === 0) return line;
+  const boundaries = [...new Set([...line.boundaries, ...offsets])];
+  return { letters: line.letters, boundaries: boundaries.sort((left, right) => left - right) };
+}
+
+/** Returns every offset at which `token` occurs in `letters`. */
+export function findOffsets(letters: string, token: string): number[] {
+  const offsets: number[] = [];
+  for (let offset = letters.indexOf(token); offset >= 0;) {
+    offsets.push(offset);
+    offset = letters.indexOf(token, offset + 1);
+  }
+  return offsets;
+}

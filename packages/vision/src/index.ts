@@ -1,0 +1,3 @@
+export * from './api';
+export type { ChannelOrder, Frame } from './frame';
+export * from './runtime';
