@@ -1,0 +1,25 @@
+import type { MiddlewareHandler } from 'hono';
+import { secureHeaders } from 'hono/secure-headers';
+
+// react-native-web adds an empty <style> element and fills it through the CSSOM.
+const EMPTY_STYLE_HASH = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
+
+export function setSecurityHeaders(): MiddlewareHandler {
+  return secureHeaders({
+    contentSecurityPolicy: {
+      defaultSrc: ["'self'"],
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      styleSrc: ["'self'", EMPTY_STYLE_HASH],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      connectSrc: ["'self'"],
+      objectSrc: ["'none'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+    },
+    // Cross-origin isolation enables the reader's WebAssembly threads.
+    crossOriginEmbedderPolicy: 'require-corp',
+    permissionsPolicy: { camera: ['self'], microphone: [], geolocation: [] },
+    xFrameOptions: 'DENY',
+  });
+}

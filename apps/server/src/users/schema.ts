@@ -1,0 +1,19 @@
+import type { Tier } from '@spinehound/types';
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { timestampColumn } from '../db/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  createdAt: timestampColumn().notNull(),
+  tier: text().$type<Tier>().notNull().default('free'),
+  tierExpiresAt: timestampColumn(),
+  tierAutoRenews: boolean().notNull().default(false),
+});
+
+/** Deleting an account cascades through this column, so every per-user table must have it. */
+export function userIdColumn() {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}

@@ -1,0 +1,5 @@
+import type { StandIn, StandInOptions } from '../server/StandIn';
+
+export function startMailbox({ url }: StandInOptions): Promise<StandIn> {
+  return Promise.resolve({ environment: { PUBLIC_URL: url } });
+}
