@@ -1,0 +1,5 @@
+import type { AdsServices } from '../../src/services/Services';
+
+export function createAdsServices(): AdsServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BillingServices } from '../../src/services/Services';
+
+export function createBillingServices(): BillingServices {
+  return {};
+}

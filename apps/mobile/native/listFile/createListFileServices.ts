@@ -1,0 +1,5 @@
+import type { ListFileServices } from '../../src/services/Services';
+
+export function createListFileServices(): ListFileServices {
+  return {};
+}

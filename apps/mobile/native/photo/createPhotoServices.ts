@@ -1,0 +1,5 @@
+import type { PhotoServices } from '../../src/services/Services';
+
+export function createPhotoServices(): PhotoServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScanServices } from '../../src/services/Services';
+
+export function createScanServices(): ScanServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SessionServices } from '../../src/services/Services';
+
+export function createSessionServices(): SessionServices {
+  return {};
+}

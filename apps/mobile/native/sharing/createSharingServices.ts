@@ -1,0 +1,5 @@
+import type { SharingServices } from '../../src/services/Services';
+
+export function createSharingServices(): SharingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SignInServices } from '../../src/services/Services';
+
+export function createSignInServices(): SignInServices {
+  return {};
+}

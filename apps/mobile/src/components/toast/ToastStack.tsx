@@ -1,0 +1,43 @@
+import { space } from '@spinehound/tokens';
+import { useEffect, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { ToastCard } from './ToastCard';
+import { useToastQueue } from './toastQueue';
+
+const useMountedStacks = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** A modal covers the root view, so each sheet mounts a stack and only the newest one draws. */
+function useIsTopStack(): boolean {
+  const stackId = useId();
+  useEffect(() => {
+    useMountedStacks.setState(({ ids }) => ({ ids: [...ids, stackId] }));
+    return () => {
+      useMountedStacks.setState(({ ids }) => ({ ids: ids.filter((id) => id !== stackId) }));
+    };
+  }, [stackId]);
+  return useMountedStacks(({ ids }) => ids.at(-1) === stackId);
+}
+
+export function ToastStack() {
+  const toasts = useToastQueue((state) => state.toasts);
+  const isTopStack = useIsTopStack();
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="log" style={[styles.stack, { top: insets.top + space.md }]}>
+      {isTopStack && toasts.map((toast) => <ToastCard key={toast.id} toast={toast} />)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+});

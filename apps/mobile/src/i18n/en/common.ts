@@ -1,0 +1,23 @@
+export const common = {
+  appName: 'Spinehound',
+  documentTitle: '{{title}} · Spinehound',
+  number: '{{value, number}}',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you typed hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  screens: { photoScan: 'Photo Scan', sharedLibrary: 'Shared library', privacy: 'Privacy' },
+  tabs: { bookList: 'Book List', scan: 'Scan', libraries: 'Libraries', account: 'Account' },
+} as const;

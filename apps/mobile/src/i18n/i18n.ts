@@ -1,0 +1,20 @@
+import { createInstance } from 'i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // React escapes text itself.
+  interpolation: { escapeValue: false },
+});
+
+void i18n.init();

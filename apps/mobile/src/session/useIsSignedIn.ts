@@ -1,0 +1,3 @@
+export function useIsSignedIn(): boolean {
+  return true;
+}

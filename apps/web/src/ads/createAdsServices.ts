@@ -1,0 +1,5 @@
+import type { AdsServices } from '@spinehound/mobile/Services';
+
+export function createAdsServices(): AdsServices {
+  return {};
+}

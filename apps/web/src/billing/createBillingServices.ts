@@ -1,0 +1,5 @@
+import type { BillingServices } from '@spinehound/mobile/Services';
+
+export function createBillingServices(): BillingServices {
+  return {};
+}

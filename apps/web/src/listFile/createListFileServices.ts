@@ -1,0 +1,5 @@
+import type { ListFileServices } from '@spinehound/mobile/Services';
+
+export function createListFileServices(): ListFileServices {
+  return {};
+}

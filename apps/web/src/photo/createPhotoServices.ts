@@ -1,0 +1,5 @@
+import type { PhotoServices } from '@spinehound/mobile/Services';
+
+export function createPhotoServices(): PhotoServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScanServices } from '@spinehound/mobile/Services';
+
+export function createScanServices(): ScanServices {
+  return {};
+}

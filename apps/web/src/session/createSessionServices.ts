@@ -1,0 +1,5 @@
+import type { SessionServices } from '@spinehound/mobile/Services';
+
+export function createSessionServices(): SessionServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharingServices } from '@spinehound/mobile/Services';
+
+export function createSharingServices(): SharingServices {
+  return {};
+}

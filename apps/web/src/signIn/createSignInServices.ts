@@ -1,0 +1,5 @@
+import type { SignInServices } from '@spinehound/mobile/Services';
+
+export function createSignInServices(): SignInServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { buildDevApp as setup } from '../../dev/web/buildDevApp';
