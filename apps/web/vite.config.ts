@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { createReactNativePlugin } from './scripts/reactNativePlugin';
+import { createReactNativePlugin } from './scripts/reactNativePlugin.ts';
 
 // The libraries ship their browser implementations as `.web` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -13,7 +13,12 @@ export default defineConfig(({ mode }) => {
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     worker: { format: 'es' as const },
     // Inlined assets are data: URLs, which the content security policy refuses.
-    build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 2500, reportCompressedSize: false },
+    build: {
+      assetsInlineLimit: 0,
+      chunkSizeWarningLimit: 2500,
+      reportCompressedSize: false,
+      rolldownOptions: { checks: { bundlerTimings: false } },
+    },
     optimizeDeps: {
       exclude: ['onnxruntime-web'],
       rolldownOptions: {

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { defineConfig, mergeConfig } from 'vite';
-import createWebConfig from '../../apps/web/vite.config';
+import createWebConfig from '../../apps/web/vite.config.ts';
 
 const publicDir = resolve(import.meta.dirname, '../../apps/web/public');
 

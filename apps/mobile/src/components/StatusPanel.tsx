@@ -27,7 +27,7 @@ export function StatusPanel({
       <View style={[styles.iconTile, getTint(colors[tone])]}>
         <Icon glyph={icon} size={28} color={tone} />
       </View>
-      <View style={styles.column}>
+      <View style={styles.text}>
         <AppText role="heading" aria-level={2} variant="heading" centered>
           {title}
         </AppText>
@@ -37,7 +37,7 @@ export function StatusPanel({
           </AppText>
         ) : null}
       </View>
-      {children && <View style={styles.column}>{children}</View>}
+      {children && <View style={styles.actions}>{children}</View>}
     </Panel>
   );
 }
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.large,
   },
-  column: { gap: space.sm, width: '100%', maxWidth: 340 },
+  text: { gap: space.sm, width: '100%', maxWidth: 420 },
+  actions: { gap: space.sm, width: '100%', maxWidth: 320 },
 });
