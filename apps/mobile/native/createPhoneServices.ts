@@ -18,7 +18,7 @@ export function createPhoneServices(apiUrl: string): Services {
     ...createListFileServices(),
     ...createPhotoServices(),
     ...createScanServices(),
-    ...createSessionServices(),
+    ...createSessionServices(apiUrl),
     ...createSharingServices(),
     ...createSignInServices(),
   };

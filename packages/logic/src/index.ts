@@ -1,1 +1,7 @@
+export * from './bonuses';
+export * from './capacity';
+export * from './duplicates';
+export * from './libraries';
+export * from './listImport';
 export * from './matching';
+export * from './merge';

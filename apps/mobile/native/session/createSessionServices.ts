@@ -1,5 +1,5 @@
 import type { SessionServices } from '../../src/services/Services';
 
-export function createSessionServices(): SessionServices {
-  return {};
+export function createSessionServices(apiUrl: string): SessionServices {
+  return { apiUrl };
 }
