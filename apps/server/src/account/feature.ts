@@ -1,13 +1,55 @@
-import type { ServerContext, ServerFeature } from '../context';
-import { createRouter } from '../http/router';
+import { createRoute } from '@hono/zod-openapi';
+import { accountSchema } from '@spinehound/types';
 import type { AuthAdapters } from '../auth/feature';
+import { requireUser } from '../auth/requireUser';
 import type { RefreshTier } from '../billing/feature';
+import type { ServerContext, ServerFeature } from '../context';
+import { BEARER_SECURITY, describeErrorResponse, describeJsonResponse } from '../http/openApi';
+import { createRouter } from '../http/router';
+import { deleteAccount } from './deleteAccount';
+import { loadAccount } from './loadAccount';
+
+const unauthorizedResponse = describeErrorResponse('The access token is invalid or expired.');
+
+const getAccountRoute = createRoute({
+  method: 'get',
+  path: '/me',
+  summary: 'Get the tier, the unexpired bonuses and the server time',
+  security: BEARER_SECURITY,
+  responses: {
+    200: describeJsonResponse('The account.', accountSchema),
+    401: unauthorizedResponse,
+  },
+});
+
+const deleteAccountRoute = createRoute({
+  method: 'delete',
+  path: '/me',
+  summary: 'Delete the account and all of its data',
+  security: BEARER_SECURITY,
+  responses: {
+    204: { description: 'The account is deleted, and its tokens and share links are invalid.' },
+    401: unauthorizedResponse,
+  },
+});
 
 export function createAccountFeature(
   context: ServerContext,
-  adapters: AuthAdapters,
+  _adapters: AuthAdapters,
   refreshTier: RefreshTier,
 ): ServerFeature {
-  context.logger.debug({ adapters, refreshTier }, 'account has no routes');
-  return { routes: createRouter() };
+  const routes = createRouter();
+  routes.use('/me', requireUser(context));
+
+  routes.openapi(getAccountRoute, async (c) => {
+    await refreshTier(c.var.userId);
+    return c.json(await loadAccount(context, c.var.userId), 200);
+  });
+
+  routes.openapi(deleteAccountRoute, async (c) => {
+    await deleteAccount(context, c.var.userId);
+    return c.body(null, 204);
+  });
+
+  return { routes };
 }

@@ -1,0 +1,33 @@
+import type { Account } from '@spinehound/types';
+import { and, eq, gt } from 'drizzle-orm';
+import { bonuses } from '../ads/schema';
+import type { ServerContext } from '../context';
+import { ApiError } from '../http/ApiError';
+import { users } from '../users/schema';
+
+/** Builds the response of `GET /me`. */
+export async function loadAccount({ db, clock }: ServerContext, userId: string): Promise<Account> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+
+  const now = new Date(clock.now());
+  const unexpiredBonuses = await db
+    .select()
+    .from(bonuses)
+    .where(and(eq(bonuses.userId, userId), gt(bonuses.expiresAt, now)))
+    .orderBy(bonuses.expiresAt);
+
+  return {
+    id: user.id,
+    email: user.email,
+    tier: user.tier,
+    tierExpiresAt: user.tierExpiresAt?.toISOString() ?? null,
+    tierAutoRenews: user.tierAutoRenews,
+    bonuses: unexpiredBonuses.map(({ id, grantedAt, expiresAt }) => ({
+      id,
+      grantedAt: grantedAt.toISOString(),
+      expiresAt: expiresAt.toISOString(),
+    })),
+    serverTime: now.toISOString(),
+  };
+}

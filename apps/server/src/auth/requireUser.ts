@@ -1,0 +1,35 @@
+import { and, eq, gt } from 'drizzle-orm';
+import type { MiddlewareHandler } from 'hono';
+import type { ServerContext } from '../context';
+import { ApiError } from '../http/ApiError';
+import type { RouterEnv } from '../http/router';
+import { computeSha256 } from './secrets';
+import { tokenPairs } from './tokens/schema';
+
+const BEARER_HEADER = /^Bearer (\S+)$/i;
+
+function createUnauthorizedError(message: string): ApiError {
+  return new ApiError(401, 'unauthorized', message, { 'WWW-Authenticate': 'Bearer' });
+}
+
+/** Sets `userId` from the request's access token, or answers 401. */
+export function requireUser({ db, clock }: ServerContext): MiddlewareHandler<RouterEnv> {
+  return async (c, next) => {
+    const accessToken = c.req.header('Authorization')?.match(BEARER_HEADER)?.[1];
+    if (!accessToken) throw createUnauthorizedError('The request has no bearer token.');
+
+    const [pair] = await db
+      .select({ userId: tokenPairs.userId })
+      .from(tokenPairs)
+      .where(
+        and(
+          eq(tokenPairs.accessTokenHash, computeSha256(accessToken)),
+          gt(tokenPairs.accessExpiresAt, new Date(clock.now())),
+        ),
+      );
+    if (!pair) throw createUnauthorizedError('The access token is invalid or expired.');
+
+    c.set('userId', pair.userId);
+    await next();
+  };
+}

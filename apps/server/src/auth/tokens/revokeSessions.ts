@@ -1,0 +1,26 @@
+import { and, eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database';
+import { lockUser } from '../../users/lockUser';
+import { computeSha256 } from '../secrets';
+import { tokenPairs } from './schema';
+
+/** Revokes every token that descends from the same sign-in as `refreshToken`. */
+export async function revokeSession(db: Database, refreshToken: string): Promise<void> {
+  const [pair] = await db
+    .select()
+    .from(tokenPairs)
+    .where(eq(tokenPairs.refreshTokenHash, computeSha256(refreshToken)));
+  if (!pair) return;
+
+  await db.transaction(async (transaction) => {
+    await lockUser(transaction, pair.userId);
+    await transaction
+      .delete(tokenPairs)
+      .where(and(eq(tokenPairs.userId, pair.userId), eq(tokenPairs.sessionId, pair.sessionId)));
+  });
+}
+
+/** `transaction` must hold the user's lock, or a concurrent refresh could outlive it. */
+export async function revokeAllSessions(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.delete(tokenPairs).where(eq(tokenPairs.userId, userId));
+}
