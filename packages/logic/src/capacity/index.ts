@@ -1,1 +1,2 @@
-export {};
+export * from './capacity';
+export * from './splitByCapacity';

@@ -1,1 +1,4 @@
-export {};
+export * from './hideDeletedContents';
+export * from './mergeEdit';
+export * from './parseFields';
+export * from './stamps';
