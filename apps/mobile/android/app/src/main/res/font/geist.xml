@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<font-family xmlns:app="http://schemas.android.com/apk/res-auto">
+    <font app:font="@font/geist_400" app:fontStyle="normal" app:fontWeight="400" />
+    <font app:font="@font/geist_500" app:fontStyle="normal" app:fontWeight="500" />
+    <font app:font="@font/geist_600" app:fontStyle="normal" app:fontWeight="600" />
+</font-family>
