@@ -3,12 +3,11 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppContent } from './AppContent';
 import { ToastStack } from './components/toast/ToastStack';
 import { i18n } from './i18n/i18n';
-import { AppNavigation } from './navigation/AppNavigation';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/useServices';
-import { SessionProvider } from './session/SessionProvider';
 import { SchemeContext } from './theme/usePalette';
 
 export function App({ services }: { services: Services }) {
@@ -22,9 +21,7 @@ export function App({ services }: { services: Services }) {
           >
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-              <SessionProvider>
-                <AppNavigation />
-              </SessionProvider>
+              <AppContent />
               <ToastStack />
             </SafeAreaProvider>
           </GestureHandlerRootView>

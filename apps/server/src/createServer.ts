@@ -6,6 +6,7 @@ import { createAdsFeature } from './ads/feature';
 import { createAuthFeature, type AuthAdapters } from './auth/feature';
 import { createBillingFeature, type BillingAdapters } from './billing/feature';
 import type { Clock, ServerContext } from './context';
+import { createCrashReportsFeature } from './crashReports/feature';
 import { connectDatabase } from './db/database';
 import { runMigrations } from './db/runMigrations';
 import { createHealthFeature } from './health/feature';
@@ -55,6 +56,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     createAdsFeature(context),
     billing,
     createSharingFeature(context),
+    createCrashReportsFeature(context),
     createVisionFeature(context),
   ];
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { adsSettingsShape } from './ads/settings';
 import { authSettingsShape } from './auth/settings';
 import { billingSettingsShape } from './billing/settings';
+import { crashReportSettingsShape } from './crashReports/settings';
 import { sharingSettingsShape } from './sharing/settings';
 import { visionSettingsShape } from './vision/settings';
 
@@ -15,6 +16,7 @@ const settingsSchema = z
     ...authSettingsShape,
     ...adsSettingsShape,
     ...billingSettingsShape,
+    ...crashReportSettingsShape,
     ...sharingSettingsShape,
     ...visionSettingsShape,
   })

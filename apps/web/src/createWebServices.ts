@@ -1,6 +1,7 @@
 import type { Services } from '@spinehound/mobile/Services';
 import { createAdsServices } from './ads/createAdsServices';
 import { createBillingServices } from './billing/createBillingServices';
+import { startCrashReporting } from './crashReports/startCrashReporting';
 import { createListFileServices } from './listFile/createListFileServices';
 import { createPhotoServices } from './photo/createPhotoServices';
 import { createScanServices } from './scan/createScanServices';
@@ -11,6 +12,7 @@ import { createSignInServices } from './signIn/createSignInServices';
 export function createWebServices(): Services {
   return {
     apiUrl: location.origin,
+    reportError: startCrashReporting(),
     hideSplashScreen: () => document.getElementById('splash')?.remove(),
     ...createAdsServices(),
     ...createBillingServices(),

@@ -1,5 +1,6 @@
 export * from './bonuses';
 export * from './capacity';
+export * from './crashReports';
 export * from './duplicates';
 export * from './libraries';
 export * from './listImport';

@@ -2,6 +2,7 @@ export * from './account';
 export * from './ads';
 export * from './auth';
 export * from './billing';
+export * from './crashReports';
 export * from './entities';
 export * from './errors';
 export * from './sharing';

@@ -15,7 +15,7 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-export function AppNavigation() {
+export function AppNavigation({ ignoreInitialLink }: { ignoreInitialLink: boolean }) {
   const { t } = useTranslation();
   const { apiUrl, hideSplashScreen } = useServices();
   const { background } = usePalette();
@@ -33,6 +33,7 @@ export function AppNavigation() {
   return (
     <NavigationContainer
       linking={linking}
+      initialState={ignoreInitialLink ? { routes: [] } : undefined}
       theme={theme}
       documentTitle={{ formatter: formatDocumentTitle }}
       onReady={hideSplashScreen}

@@ -30,4 +30,6 @@ export interface Services
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   hideSplashScreen: () => void;
+  /** Does nothing when crash reporting is off or unreachable. */
+  reportError: (error: Error) => void;
 }

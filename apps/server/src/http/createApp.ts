@@ -11,9 +11,9 @@ import { setSecurityHeaders } from './setSecurityHeaders';
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 
 /** Mounts `routers`, in order, behind the middleware that every request passes. */
-export function createApp({ logger }: ServerContext, routers: Router[]): Router {
+export function createApp({ logger, settings }: ServerContext, routers: Router[]): Router {
   const app = createRouter();
-  app.use(logRequests(logger), setSecurityHeaders(), disableCachingByDefault);
+  app.use(logRequests(logger), setSecurityHeaders(settings), disableCachingByDefault);
   // The photo endpoint sets its own, larger limit.
   app.use(except('/vision/spines', limitBodySize(MAX_JSON_BODY_BYTES)));
   for (const router of routers) app.route('/', router);

@@ -12,6 +12,11 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Spinehound ran into a problem. The books you saved are safe.',
+    restart: 'Restart Spinehound',
+  },
   discard: {
     title: 'Discard your changes?',
     message: "What you typed hasn't been saved.",

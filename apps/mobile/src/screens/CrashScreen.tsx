@@ -1,0 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { Screen } from '../components/Screen';
+import { StatusPanel } from '../components/StatusPanel';
+import { useServices } from '../services/useServices';
+
+export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
+  const { hideSplashScreen } = useServices();
+  useEffect(() => hideSplashScreen(), [hideSplashScreen]);
+  return (
+    <Screen layout="form" title={t('appName')}>
+      <StatusPanel
+        tone="danger"
+        icon={CircleAlert}
+        title={t('crash.title')}
+        message={t('crash.message')}
+      >
+        <Button label={t('crash.restart')} onPress={() => resetErrorBoundary()} />
+      </StatusPanel>
+    </Screen>
+  );
+}
