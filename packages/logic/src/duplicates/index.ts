@@ -1,1 +1,2 @@
-export {};
+export { findDuplicates } from './findDuplicates';
+export { findOwnedLocations, type Inventory, type OwnedLocation } from './ownedLocations';

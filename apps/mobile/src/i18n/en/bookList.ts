@@ -1,1 +1,97 @@
-export const bookList = {} as const;
+export const bookList = {
+  searching: 'Searching {{activeCount, number}} of {{capacity, number}}',
+  searchingUnlimited: 'Searching {{activeCount, number}} of unlimited',
+  add: 'Add',
+  addBook: 'Add a book',
+  editBook: 'Edit book',
+  search: 'Search titles and authors',
+  books: 'Books',
+  filters: {
+    label: 'Show',
+    all: 'All',
+    searching: 'Searching',
+    paused: 'Paused',
+    found: 'Found',
+  },
+  sortOrders: { label: 'Sort by', newest: 'Newest', title: 'Title', author: 'Author' },
+  menu: {
+    title: 'List options',
+    import: 'Import a list',
+    importHint: 'From your notes, Goodreads, a spreadsheet and more',
+    export: 'Export as CSV',
+    exportHint: 'A copy that opens in any spreadsheet',
+  },
+  row: {
+    toggle: 'Search for {{title}}',
+    edit: 'Edit {{title}}',
+    move: 'Move {{title}} to a library',
+    delete: 'Delete {{title}}',
+    more: 'More actions for {{title}}',
+    found: 'Found {{date}}',
+    unscannable: "Can't be scanned",
+  },
+  actions: { edit: 'Edit', move: 'Move to library', clearFound: 'Remove found badge' },
+  empty: {
+    title: "Add the books you're hunting for",
+    message: 'Then point your camera at a shelf, and they light up green.',
+  },
+  notLoaded: {
+    title: "Your list hasn't reached this device yet",
+    message: 'It will appear when Spinehound can connect. You can add books in the meantime.',
+  },
+  noResults: {
+    query: { title: 'No books match', message: 'Check the spelling, or add it to your list.' },
+    searching: {
+      title: 'No books are being searched',
+      message: 'Switch a book on, and scans will look for it.',
+    },
+    paused: { title: 'No paused books', message: 'Scans look for every book on your list.' },
+    found: {
+      title: 'Nothing found yet',
+      message: 'Tap a match while you scan, and it shows up here.',
+    },
+    addQuery: 'Add this title',
+    showAll: 'Show all books',
+  },
+  form: {
+    title: 'Title',
+    author: 'Author (optional)',
+    saveAndAddAnother: 'Save and add another',
+    errors: {
+      titleMissing: 'Enter the title.',
+      titleTooLong: 'Shorten the title to {{maxLength}} characters or fewer.',
+      authorTooLong: 'Shorten the author to {{maxLength}} characters or fewer.',
+    },
+    deletedElsewhere: 'This book was removed on another device. Saving puts it back on your list.',
+  },
+  missing: {
+    title: "This book isn't on your list",
+    message: 'It may have been deleted or moved to a library.',
+    action: 'Back to Book List',
+  },
+  warnings: {
+    owned: 'You already own this ({{locations}})',
+    location: '{{libraryName}} › {{shelfName}}',
+    moreLocations: 'and {{count}} more',
+    listed: 'This is already on your Book List',
+    listedBook: '{{title}} by {{author}}',
+    'too-short': {
+      message: "Scans can't find this title",
+      detail: 'A one-word title needs at least four letters. You can still keep it on your list.',
+    },
+    'unsupported-script': {
+      message: "Scans can't read this alphabet",
+      detail: 'They read Latin letters and Chinese characters. You can still keep it on your list.',
+    },
+  },
+  toasts: {
+    added: 'Added “{{title}}”',
+    addedPaused:
+      "Saved “{{title}}” as paused: you're already searching {{capacity}} of {{capacity}}.",
+    searchIt: 'Search it',
+    deleted: 'Deleted “{{title}}”',
+    restoredPaused: "“{{title}}” is back, but paused: you're at your limit.",
+    saveFailed: "Couldn't save on this device. Free up some storage and try again.",
+    exportFailed: "Couldn't export your list. Try again.",
+  },
+} as const;

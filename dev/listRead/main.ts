@@ -1,0 +1,33 @@
+import { readFileSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { assertImportSize, planImport, readBookListFile } from '@spinehound/logic';
+
+// Node 20 decodes Windows-1252 as ISO 8859-1, which loses "œ" and curly quotes. Browsers conform.
+Object.assign(globalThis, { TextDecoder });
+
+function printBookList(filePath: string): void {
+  assertImportSize(statSync(filePath).size);
+  const bookList = readBookListFile(readFileSync(filePath));
+  const entries = planImport(bookList.entries, [], { libraries: [], shelves: [], ownedBooks: [] });
+  for (const { title, skipReason } of entries) {
+    if (skipReason) console.error(`Skipped (${skipReason.code}): ${title}`);
+  }
+  const books = entries.filter((entry) => !entry.skipReason);
+  console.log(JSON.stringify(books, ['title', 'author'], 2));
+}
+
+const [fileArgument, ...extraArguments] = process.argv.slice(2);
+if (!fileArgument || extraArguments.length > 0) {
+  console.error('Usage: npm run -s list:read -- FILE');
+  process.exit(2);
+}
+
+try {
+  // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
+  printBookList(resolve(process.env.INIT_CWD ?? '', fileArgument));
+} catch (error) {
+  if (!(error instanceof Error)) throw error;
+  console.error(`Cannot read ${fileArgument}: ${error.message}`);
+  process.exitCode = 1;
+}

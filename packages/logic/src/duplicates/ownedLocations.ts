@@ -1,0 +1,53 @@
+import type { Library, OwnedBook, Shelf } from '@spinehound/types';
+import { findDuplicates, getBaseTitleKey, hasSameTitle, type TitledBook } from './findDuplicates';
+
+export interface Inventory {
+  libraries: readonly Library[];
+  shelves: readonly Shelf[];
+  ownedBooks: readonly OwnedBook[];
+}
+
+export interface OwnedLocation {
+  libraryName: string;
+  shelfName: string;
+}
+
+function getLocationsByShelfId({ libraries, shelves }: Inventory): Map<string, OwnedLocation> {
+  const libraryNames = new Map(libraries.map(({ id, name }) => [id, name]));
+  const locations = new Map<string, OwnedLocation>();
+  for (const shelf of shelves) {
+    const libraryName = libraryNames.get(shelf.libraryId);
+    if (libraryName) locations.set(shelf.id, { libraryName, shelfName: shelf.name });
+  }
+  return locations;
+}
+
+/** Returns each shelf that holds a copy of `title`, ignoring the owned book being edited. */
+export function findOwnedLocations(
+  title: string,
+  inventory: Inventory,
+  editedBookId?: string,
+): OwnedLocation[] {
+  const copies = findDuplicates(title, inventory.ownedBooks, editedBookId);
+  const shelfIds = new Set(copies.map((copy) => copy.shelfId));
+  const locations = getLocationsByShelfId(inventory);
+  return [...shelfIds].flatMap((shelfId) => locations.get(shelfId) ?? []);
+}
+
+/** Indexes `inventory` for many lookups. The returned function locates the first copy of a book. */
+export function createOwnedBookLocator(inventory: Inventory) {
+  const locations = getLocationsByShelfId(inventory);
+  const booksByBaseTitle = new Map<string, OwnedBook[]>();
+  for (const ownedBook of inventory.ownedBooks) {
+    const key = getBaseTitleKey(ownedBook);
+    const group = booksByBaseTitle.get(key);
+    if (group) group.push(ownedBook);
+    else booksByBaseTitle.set(key, [ownedBook]);
+  }
+
+  return function locateOwnedBook(book: TitledBook): OwnedLocation | undefined {
+    const group = booksByBaseTitle.get(getBaseTitleKey(book));
+    const copy = group?.find((ownedBook) => hasSameTitle(ownedBook, book));
+    return copy && locations.get(copy.shelfId);
+  };
+}

@@ -1,0 +1,65 @@
+import { ensureString } from 'ensure-string';
+import { BookListError } from './BookListError';
+import {
+  assertLegibleText,
+  assertLinesAreTitles,
+  assertNotTable,
+  assertPlainText,
+} from './inputChecks';
+import { assertImportSize } from './limits';
+import { createHeadingEntry, type ListEntry } from './listEntry';
+import { readLines } from './readLines';
+import { readTable } from './readTable';
+import { selectTableFormat, type TableFormat } from './tableFormats';
+import { findTableHeader, type TableHeader } from './tableHeader';
+
+const HEADER_SEARCH_LINE_COUNT = 30;
+const CODE_FENCE = /^```\w*$/gm;
+
+export interface BookList {
+  format: TableFormat['name'] | 'lines';
+  entries: ListEntry[];
+}
+
+function readTableList(text: string, header: TableHeader): BookList {
+  const linesAboveHeader = text.split('\n', header.lineIndex);
+  const headings = linesAboveHeader
+    .map((line) => createHeadingEntry(line.replaceAll(header.delimiter, ' ').replaceAll('"', '')))
+    .filter(({ title }) => title !== '');
+  const bodyOffset = [...linesAboveHeader, header.line].join('\n').length + 1;
+  const format = selectTableFormat(header.columnNames);
+  const rows = readTable({ header, format, body: text.slice(bodyOffset) });
+  return { format: format.name, entries: [...headings, ...rows] };
+}
+
+function readLineList(text: string): BookList {
+  assertNotTable(text);
+  const entries = readLines(text);
+  assertLinesAreTitles(entries);
+  return { format: 'lines', entries };
+}
+
+/**
+ * Reads a table or a typed list. Rows that are not wanted books are returned with a `skipReason`.
+ * @throws {BookListError} when `input` is no book list, is ambiguous or exceeds a limit.
+ */
+export function readBookList(input: string): BookList {
+  assertImportSize(input.length);
+  assertPlainText(input);
+  const text = input.replace(/\r\n?/g, '\n').replace(CODE_FENCE, '');
+  const header = findTableHeader(text.split('\n', HEADER_SEARCH_LINE_COUNT));
+  const bookList = header ? readTableList(text, header) : readLineList(text);
+  if (bookList.entries.every(({ skipReason }) => skipReason?.code === 'heading')) {
+    throw new BookListError({ code: 'empty' });
+  }
+  return bookList;
+}
+
+/** Reads a UTF-8, UTF-16 or Windows-1252 file. Needs `TextDecoder`, which Hermes lacks. */
+export function readBookListFile(bytes: Uint8Array): BookList {
+  assertImportSize(bytes.length);
+  const bookList = readBookList(ensureString(bytes));
+  // Spinehound's export restores whatever was stored.
+  if (bookList.format !== 'spinehound') assertLegibleText(bookList.entries);
+  return bookList;
+}
