@@ -9,3 +9,13 @@ export interface Frame {
   height: number;
   channelOrder: ChannelOrder;
 }
+
+/** Validates `frame`, and returns it with pixels that start at the start of their buffer. */
+export function prepareFrame(frame: Frame): Frame {
+  const { pixels, width, height } = frame;
+  if (!(width > 0 && height > 0) || pixels.length !== width * height * 4) {
+    throw new RangeError(`Expected ${width}×${height}×4 bytes of pixels, got ${pixels.length}`);
+  }
+  // onnxruntime-react-native ignores a tensor's byteOffset.
+  return pixels.byteOffset === 0 ? frame : { ...frame, pixels: new Uint8Array(pixels) };
+}

@@ -1,5 +1,5 @@
 export { findTitleIssue, type TitleIssue } from './findTitleIssue';
 export { matchSpineReads, type SpineMatch } from './matchSpineReads';
-export { normalizeText, normalizeTitle } from './normalizeTitle';
+export { getTokenWeight, normalizeText, normalizeTitle } from './normalizeTitle';
 export { TitleMatcher, type TitleMatch } from './TitleMatcher';
 export type { WantedTitle } from './titlePatterns';

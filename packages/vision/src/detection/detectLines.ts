@@ -1,0 +1,80 @@
+import type { Frame } from '../frame';
+import { getPointAt, type OrientedBox, type Region, type Size, type Vector } from '../geometry';
+import { getFrameInputs } from '../graphs/frameInputs';
+import type { Models } from '../models';
+import { getFloats, getIntegers } from '../onnx/Model';
+import { findTextComponents, type Detection } from './textComponents';
+
+/** One run of the detector. */
+export interface DetectionPass {
+  /** Whole pixels of the frame. */
+  region: Region;
+  scale: number;
+  /** The detector is best at horizontal text, so standing books need a quarter turn. */
+  isRotated: boolean;
+}
+
+/** The detector's input sides are multiples of this. */
+const SIZE_STEP = 32;
+const MIN_SCORE = 0.5;
+/** In the detector's pixels. Anything smaller is noise. */
+const MIN_CORE = { length: 5, thickness: 2 };
+/** The detector marks a shrunken core of each line. These are DBNet's ratios for growing it back. */
+const UNCLIP_RATIOS = { length: 1.6, thickness: 1.25 };
+
+export function getInputSize({ region, scale }: DetectionPass): Size {
+  const fitSide = (side: number) => Math.max(1, Math.round((side * scale) / SIZE_STEP)) * SIZE_STEP;
+  return {
+    width: fitSide(region.right - region.left),
+    height: fitSide(region.bottom - region.top),
+  };
+}
+
+/** Finds lines of text. Boxes are in frame pixels, and point rightwards or downwards. */
+export async function detectLines(
+  models: Models,
+  frame: Frame,
+  pass: DetectionPass,
+): Promise<Detection[]> {
+  const { region, isRotated } = pass;
+  const { width, height } = getInputSize(pass);
+  const image = await (isRotated ? models.rotatedInput : models.uprightInput).run({
+    ...getFrameInputs(frame),
+    start: [region.top, region.left],
+    end: [region.bottom, region.right],
+    size: [1, height, width, 4],
+  });
+  const runs = await models.textRuns.run(await models.detector.run(image));
+
+  const toFrame = ({ x, y }: Vector) => ({
+    x: region.left + ((isRotated ? width - y : x) * (region.right - region.left)) / width,
+    y: region.top + ((isRotated ? x : y) * (region.bottom - region.top)) / height,
+  });
+  return findTextComponents(getIntegers(runs, 'transitions'), getFloats(runs, 'sums'))
+    .filter(({ box }) => box.length >= MIN_CORE.length && box.thickness >= MIN_CORE.thickness)
+    .filter(({ score }) => score >= MIN_SCORE)
+    .map(({ box, score }) => ({ box: mapBox(unclipBox(box), toFrame), score }));
+}
+
+function unclipBox(core: OrientedBox): OrientedBox {
+  const growth = (core.length * core.thickness) / (core.length + core.thickness);
+  return {
+    ...core,
+    length: core.length + UNCLIP_RATIOS.length * growth,
+    thickness: core.thickness + UNCLIP_RATIOS.thickness * growth,
+  };
+}
+
+function mapBox(box: OrientedBox, mapPoint: (point: Vector) => Vector): OrientedBox {
+  const { x, y } = mapPoint(box);
+  const end = mapPoint(getPointAt(box, box.length / 2, 0));
+  const side = mapPoint(getPointAt(box, 0, box.thickness / 2));
+  const sign = end.x - x + (end.y - y) < 0 ? -1 : 1;
+  return {
+    x,
+    y,
+    length: 2 * Math.hypot(end.x - x, end.y - y),
+    thickness: 2 * Math.hypot(side.x - x, side.y - y),
+    angle: Math.atan2(sign * (end.y - y), sign * (end.x - x)),
+  };
+}

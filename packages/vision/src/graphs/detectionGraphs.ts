@@ -1,0 +1,45 @@
+import { GraphBuilder } from '../onnx/GraphBuilder';
+import { addPixelsInput, resizePixels, sliceRegion, toPlanes } from './frameInputs';
+
+/** The ImageNet statistics that the detector was trained with, on a scale of 255. */
+const CHANNEL_MEANS = [123.675, 116.28, 103.53];
+const CHANNEL_DEVIATIONS = [58.395, 57.12, 57.375];
+const CHANNEL_SHAPE = [1, 3, 1, 1];
+/** The probability above which a pixel belongs to a line of text. */
+const TEXT_THRESHOLD = 0.3;
+
+/** A region of a frame → the detector's `image`, optionally a quarter turn anticlockwise. */
+export function buildDetectorInputGraph(isRotated: boolean): GraphBuilder {
+  const graph = new GraphBuilder();
+  let planes = toPlanes(graph, resizePixels(graph, sliceRegion(graph, addPixelsInput(graph))));
+  if (isRotated) {
+    const transposed = graph.apply('Transpose', [planes], { perm: [0, 1, 3, 2] });
+    planes = graph.apply('Slice', [transposed, [-1], [Number.MIN_SAFE_INTEGER], [2], [-1]]);
+  }
+  const centred = graph.apply('Sub', [planes, graph.addFloats(CHANNEL_MEANS, CHANNEL_SHAPE)]);
+  const image = graph.apply('Div', [centred, graph.addFloats(CHANNEL_DEVIATIONS, CHANNEL_SHAPE)]);
+  graph.addOutput('image', 'float32', image);
+  return graph;
+}
+
+/**
+ * The detector's `probabilities` → horizontal runs of text pixels. `transitions` is [2, n]: the rows
+ * and then the columns at which runs alternately start and end. `sums` holds the row's cumulative
+ * probability at each transition.
+ */
+export function buildTextRunsGraph(): GraphBuilder {
+  const graph = new GraphBuilder();
+  const probabilities = graph.addInput('probabilities', 'float32', [1, 1, 'height', 'width']);
+  // A zero column on each side closes the runs that touch the border.
+  const padded = graph.apply('Pad', [
+    graph.apply('Squeeze', [probabilities, [0, 1]]),
+    [0, 1, 0, 1],
+  ]);
+  const mask = graph.cast(graph.apply('Greater', [padded, TEXT_THRESHOLD]), 'float32');
+  const transitions = graph.apply('NonZero', [graph.differentiate(mask, 1)]);
+  const cumulative = graph.apply('CumSum', [padded, graph.addIntegers([1], [])]);
+  const sums = graph.apply('GatherND', [cumulative, graph.apply('Transpose', [transitions])]);
+  graph.addOutput('transitions', 'int32', transitions);
+  graph.addOutput('sums', 'float32', sums);
+  return graph;
+}

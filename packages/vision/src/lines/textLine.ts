@@ -1,0 +1,48 @@
+import type { OrientedBox } from '../geometry';
+import type { Reading } from '../recognition/reading';
+import type { BookEdges } from '../spines/findBookEdges';
+
+export interface LineReading extends Reading {
+  /** Whether it was read against the direction of the line's box. */
+  isFlipped: boolean;
+  /** The index of the crop style that it was read with. */
+  styleIndex: number;
+}
+
+/** A detected line of text, and all that has been read from it. */
+export interface TextLine {
+  box: OrientedBox;
+  detectionScore: number;
+  /** Most evidence first. */
+  readings: LineReading[];
+  /** Measured once the line proves to be text. */
+  edges: BookEdges | null;
+  /** Whether the frame's border cut the line when it was detected. */
+  isCut: boolean;
+}
+
+/** Below these, a reading is an ornament, a logo or text that is upside down. */
+const LEGIBLE = { confidence: 0.62, evidence: 0.5 };
+/** From this confidence on, reading a line again rarely changes it. */
+const SETTLED_CONFIDENCE = 0.95;
+/** A sparser reading has skipped most of its line. In letters per line thickness. */
+const MIN_LETTER_DENSITY = 0.6;
+
+export function isLegible(reading: Reading | undefined): boolean {
+  return (
+    !!reading && reading.confidence >= LEGIBLE.confidence && reading.evidence >= LEGIBLE.evidence
+  );
+}
+
+export function getEvidence(line: TextLine): number {
+  return line.readings[0]?.evidence ?? 0;
+}
+
+/** Whether the best reading has at least `minConfidence` and accounts for the whole line. */
+export function isWellRead(line: TextLine, minConfidence = SETTLED_CONFIDENCE): boolean {
+  const { length, thickness } = line.box;
+  return (
+    (line.readings[0]?.confidence ?? 0) >= minConfidence &&
+    getEvidence(line) >= (MIN_LETTER_DENSITY * length) / thickness
+  );
+}

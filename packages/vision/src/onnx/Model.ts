@@ -1,0 +1,80 @@
+import type { InferenceSession, Tensor } from 'onnxruntime-common';
+import type { NetworkName, VisionRuntime } from '../runtime';
+import type { GraphBuilder } from './GraphBuilder';
+import { optimizeNetwork } from './optimizeNetwork';
+
+/** Phones cache the optimized networks, so increase this when they or their weights change. */
+const NETWORK_VERSION = 1;
+const NETWORK_THREAD_COUNT = 2;
+const ERROR_SEVERITY = 3;
+
+/** A plain array is fed as a list of int32. */
+export type ModelInputs = Record<
+  string,
+  Tensor | number[] | { values: Uint8Array | Float32Array; shape: number[] }
+>;
+
+/** One ONNX Runtime session. */
+export class Model {
+  private constructor(
+    private readonly runtime: VisionRuntime,
+    private readonly session: InferenceSession,
+  ) {}
+
+  static async loadNetwork(runtime: VisionRuntime, name: NetworkName): Promise<Model> {
+    const session = await runtime.createSession(
+      {
+        id: `${name}-${NETWORK_VERSION}`,
+        build: async () => optimizeNetwork(await runtime.readNetwork(name)),
+      },
+      {
+        intraOpNumThreads: NETWORK_THREAD_COUNT,
+        logSeverityLevel: ERROR_SEVERITY,
+        // The runtime would keep a memory plan for each input size.
+        enableMemPattern: false,
+      },
+    );
+    return new Model(runtime, session);
+  }
+
+  static async loadGraph(runtime: VisionRuntime, graph: GraphBuilder): Promise<Model> {
+    // Small messages are views of a pooled buffer.
+    const bytes = graph.encode().slice();
+    const checksum = bytes.reduce((hash, byte) => (Math.imul(hash, 31) + byte) >>> 0, 0);
+    const session = await runtime.createSession(
+      { id: `graph-${checksum}`, build: () => Promise.resolve(bytes) },
+      { intraOpNumThreads: 1, logSeverityLevel: ERROR_SEVERITY, enableMemPattern: false },
+    );
+    return new Model(runtime, session);
+  }
+
+  run(inputs: ModelInputs): Promise<InferenceSession.ReturnType> {
+    const feeds: Record<string, Tensor> = {};
+    for (const [name, input] of Object.entries(inputs)) feeds[name] = this.toTensor(input);
+    return this.session.run(feeds);
+  }
+
+  dispose(): Promise<void> {
+    return this.session.release();
+  }
+
+  private toTensor(input: ModelInputs[string]): Tensor {
+    if (Array.isArray(input)) return new this.runtime.Tensor(Int32Array.from(input));
+    if (!('values' in input)) return input;
+    return input.values instanceof Float32Array
+      ? new this.runtime.Tensor('float32', input.values, input.shape)
+      : new this.runtime.Tensor('uint8', input.values, input.shape);
+  }
+}
+
+export function getFloats(outputs: InferenceSession.ReturnType, name: string): Float32Array {
+  const data = outputs[name]?.data;
+  if (data instanceof Float32Array) return data;
+  throw new TypeError(`Expected model output "${name}" to be float32`);
+}
+
+export function getIntegers(outputs: InferenceSession.ReturnType, name: string): Int32Array {
+  const data = outputs[name]?.data;
+  if (data instanceof Int32Array) return data;
+  throw new TypeError(`Expected model output "${name}" to be int32`);
+}

@@ -1,0 +1,86 @@
+import type { Frame } from '../frame';
+import { getPointAt, isVertical, swapAxes, type OrientedBox } from '../geometry';
+import { DIFFERENCE_SPAN, PROFILE_COLUMN_COUNT } from '../graphs/edgeProfileGraph';
+import { getFrameInputs } from '../graphs/frameInputs';
+import { getGridInputs } from '../graphs/samplingGrid';
+import type { Models } from '../models';
+import { getFloats } from '../onnx/Model';
+
+/** A straight edge, as a box with no thickness. */
+export interface Edge extends OrientedBox {
+  strength: number;
+}
+
+/** The long edges around one line, among which are the sides of its book. */
+export interface BookEdges {
+  /** Whether the line is set across its spine, so that the edges are perpendicular to it. */
+  isCrosswise: boolean;
+  edges: Edge[];
+}
+
+/** The area searched around a line along its spine, in line thicknesses. */
+const LENGTHWISE_AREA = { width: 7, minLength: 10, overhang: 4 };
+/** The area searched around a line across its spine, in line lengths. */
+const CROSSWISE_AREA = { width: 2.6, length: 3 };
+/** No spine is wider than this many thicknesses of a line across it. */
+const MAX_CROSSWISE_LENGTH = 12;
+const MAX_ROW_COUNT = 128;
+const MIN_EDGE_STRENGTH = 0.55;
+
+export async function findBookEdges(
+  models: Models,
+  frame: Frame,
+  box: OrientedBox,
+): Promise<BookEdges> {
+  const { length, thickness } = box;
+  const lengthwise = await findEdges(models, frame, {
+    ...box,
+    length: Math.max(
+      length + LENGTHWISE_AREA.overhang * thickness,
+      LENGTHWISE_AREA.minLength * thickness,
+    ),
+    thickness: LENGTHWISE_AREA.width * thickness,
+  });
+  if (isVertical(box) || length > MAX_CROSSWISE_LENGTH * thickness) {
+    return { isCrosswise: false, edges: lengthwise };
+  }
+  const crosswise = await findEdges(models, frame, {
+    ...swapAxes(box),
+    length: Math.max(CROSSWISE_AREA.length * length, LENGTHWISE_AREA.minLength * thickness),
+    thickness: CROSSWISE_AREA.width * length,
+  });
+  const isCrosswise = getEnclosure(crosswise, box, 'x') > getEnclosure(lengthwise, box, 'y');
+  return { isCrosswise, edges: isCrosswise ? crosswise : lengthwise };
+}
+
+/** Finds the straight edges that run the length of `area`. */
+async function findEdges(models: Models, frame: Frame, area: OrientedBox): Promise<Edge[]> {
+  const rowCount = Math.min(MAX_ROW_COUNT, Math.ceil(area.thickness) + DIFFERENCE_SPAN);
+  const outputs = await models.edgeProfile.run({
+    ...getFrameInputs(frame),
+    ...getGridInputs(area, { width: PROFILE_COLUMN_COUNT, height: rowCount }),
+  });
+  const strengths = getFloats(outputs, 'strengths');
+  const edges: Edge[] = [];
+  for (let row = 1; row < strengths.length - 1; row++) {
+    const strength = strengths[row]!;
+    if (strength < MIN_EDGE_STRENGTH) continue;
+    if (strength <= strengths[row - 1]! || strength < strengths[row + 1]!) continue;
+    const across = ((row + (DIFFERENCE_SPAN + 1) / 2) / rowCount - 0.5) * area.thickness;
+    edges.push({ ...area, ...getPointAt(area, 0, across), thickness: 0, strength });
+  }
+  return edges;
+}
+
+/** Adds the strengths of the best edge on either side of `box`. */
+function getEnclosure(edges: Edge[], box: OrientedBox, axis: 'x' | 'y'): number {
+  const clearance = (axis === 'x' ? box.length - box.thickness : box.thickness) / 2;
+  const getBestStrength = (side: number) =>
+    Math.max(
+      0,
+      ...edges
+        .filter((edge) => side * (edge[axis] - box[axis]) > clearance)
+        .map((edge) => edge.strength),
+    );
+  return getBestStrength(-1) + getBestStrength(1);
+}
