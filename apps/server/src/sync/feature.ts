@@ -1,8 +1,58 @@
+import { formatStamp } from '@spinehound/logic';
+import { MAX_WAIT_SECONDS } from '@spinehound/types';
+import { compress } from 'hono/compress';
+import { requireUser } from '../auth/requireUser';
+import type { RefreshTier } from '../billing/feature';
 import type { ServerContext, ServerFeature } from '../context';
 import { createRouter } from '../http/router';
-import type { RefreshTier } from '../billing/feature';
+import { enforceRateLimit, type RateLimit } from '../rateLimit/rateLimit';
+import { ChangeListener } from './ChangeListener';
+import { parseCursor } from './cursor';
+import { ChangeWaiter } from './pull/ChangeWaiter';
+import { pullRoute, pushRoute } from './routes';
+import { SyncService } from './SyncService';
+
+const PUSH_RATE_LIMIT: RateLimit = { name: 'sync_push', maxRequests: 6000, windowMs: 60_000 };
+const MIN_COMPRESSED_ROW_COUNT = 10;
 
 export function createSyncFeature(context: ServerContext, refreshTier: RefreshTier): ServerFeature {
-  context.logger.debug({ refreshTier }, 'sync has no routes');
-  return { routes: createRouter() };
+  const service = new SyncService(context, refreshTier);
+  const listener = new ChangeListener(context);
+  const authenticate = requireUser(context);
+  const routes = createRouter();
+  routes.use('/sync', authenticate);
+  routes.get('/sync', compress());
+
+  routes.openapi(pushRoute, async (c) => {
+    await enforceRateLimit(context, PUSH_RATE_LIMIT, c.var.userId);
+    return c.json(await service.pushEdits(c.var.userId, c.req.valid('json')), 200);
+  });
+
+  routes.openapi(pullRoute, async (c) => {
+    const { userId } = c.var;
+    const query = c.req.valid('query');
+    const since = parseCursor(query.since);
+    const timeoutMs = Math.min(query.wait, MAX_WAIT_SECONDS) * 1000;
+    const signals = [c.req.raw.signal, context.shutdownSignal];
+    const waiter = new ChangeWaiter(listener, userId, timeoutMs, signals);
+    try {
+      let result = await service.pullPage(userId, since);
+      while (!result.hasChanged && timeoutMs > 0 && (await waiter.waitForNotification())) {
+        // The access token may have been revoked during the wait.
+        await authenticate(c, async () => {
+          result = await service.pullPage(userId, since);
+        });
+      }
+      if (result.page.changes.length < MIN_COMPRESSED_ROW_COUNT) {
+        c.header('Cache-Control', 'no-store, no-transform');
+      }
+      // Otherwise the client's next poll would reuse the connection and delay the shutdown.
+      if (context.shutdownSignal.aborted) c.header('Connection', 'close');
+      return c.json({ ...result.page, serverTime: formatStamp(context.clock.now()) }, 200);
+    } finally {
+      waiter.close();
+    }
+  });
+
+  return { routes, close: () => listener.closed };
 }
