@@ -16,6 +16,11 @@ export function createApp({ logger, settings }: ServerContext, routers: Router[]
   app.use(logRequests(logger), setSecurityHeaders(settings), disableCachingByDefault);
   // The photo endpoint sets its own, larger limit.
   app.use(except('/vision/spines', limitBodySize(MAX_JSON_BODY_BYTES)));
+  app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Spinehound', version: '1' } });
   for (const router of routers) app.route('/', router);
   app.notFound((c) => {
     throw new ApiError(404, 'not_found', `No ${c.req.method} route matches this path.`);
