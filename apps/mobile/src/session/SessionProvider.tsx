@@ -1,5 +1,39 @@
-import type { PropsWithChildren } from 'react';
+import { SessionManager } from '@spinehound/sync';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useStore } from 'zustand';
+import { dismissAllToasts } from '../components/toast/toastQueue';
+import { useServices } from '../services/useServices';
+import { SessionContext, SessionManagerContext } from './contexts';
+import { useSyncTriggers } from './useSyncTriggers';
 
+/** Renders nothing until the stored session has been read. */
 export function SessionProvider({ children }: PropsWithChildren) {
-  return children;
+  const { syncPlatform, apiUrl } = useServices();
+  const [manager] = useState(
+    () => new SessionManager({ ...syncPlatform, httpConfig: { baseURL: apiUrl } }),
+  );
+  const { status, session } = useStore(manager.state);
+  useSyncTriggers(session);
+
+  useEffect(() => {
+    const loadStoredSession = () => void manager.loadStoredSession();
+    loadStoredSession();
+    const unsubscribeFromInstances = syncPlatform.coordinator.subscribe(loadStoredSession);
+    // A toast can name the account's books, and its Undo would write to a closed session.
+    const unsubscribeFromSession = manager.state.subscribe((state, previous) => {
+      if (previous.session && !state.session) dismissAllToasts();
+    });
+    return () => {
+      unsubscribeFromInstances();
+      unsubscribeFromSession();
+      manager.closeSession();
+    };
+  }, [manager, syncPlatform]);
+
+  if (status === 'loading') return null;
+  return (
+    <SessionManagerContext value={manager}>
+      <SessionContext value={session}>{children}</SessionContext>
+    </SessionManagerContext>
+  );
 }

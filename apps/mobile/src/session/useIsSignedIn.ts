@@ -1,3 +1,6 @@
+import { use } from 'react';
+import { SessionContext } from './contexts';
+
 export function useIsSignedIn(): boolean {
-  return true;
+  return use(SessionContext) !== null;
 }

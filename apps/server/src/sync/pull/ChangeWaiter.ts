@@ -9,7 +9,7 @@ export class ChangeWaiter {
   private isClosed = false;
   private resolveWait?: () => void;
   private readonly unsubscribe: () => void;
-  private readonly timeout: NodeJS.Timeout;
+  private readonly timeout: ReturnType<typeof setTimeout>;
 
   constructor(
     listener: ChangeListener,

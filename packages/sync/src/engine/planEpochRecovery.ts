@@ -1,0 +1,41 @@
+import { formatStamp } from '@spinehound/logic';
+import {
+  entityNameSchema,
+  writableFieldSchemas,
+  type Edit,
+  type Fields,
+  type SyncedRow,
+} from '@spinehound/types';
+import type { Replica, ReplicaUpdate } from '../replica/Replica';
+
+function createResendEdit(row: SyncedRow, id: string): Edit {
+  const { entity, entityId } = row;
+  const fields: Fields = {};
+  const stamps: SyncedRow['stamps'] = {};
+  for (const [field, stamp] of Object.entries(row.stamps)) {
+    if (!(field in writableFieldSchemas[entity].shape)) continue;
+    // False loses a tie, so this ends only a link that was revoked or replaced after the backup.
+    fields[field] = field === 'shared' ? false : (row.fields[field] ?? null);
+    stamps[field] = stamp;
+  }
+  // A row that the server no longer has takes its creation date from `updatedAt`.
+  const updatedAt = String(row.fields.createdAt ?? row.fields.addedAt ?? formatStamp(0));
+  return { id, entity, entityId, updatedAt, fields, stamps };
+}
+
+function orderParentsFirst(edits: Edit[]): Edit[] {
+  return entityNameSchema.options.flatMap((name) => edits.filter(({ entity }) => entity === name));
+}
+
+/** After a database restore, turns every confirmed row into a pending edit and drops the cursor. */
+export function planEpochRecovery(replica: Replica, createUuid: () => string): ReplicaUpdate {
+  const resendEdits = replica.rows.listItems().map((row) => createResendEdit(row, createUuid()));
+  return {
+    rows: { removeKeys: replica.rows.listKeys() },
+    edits: {
+      removeKeys: replica.edits.listKeys(),
+      put: orderParentsFirst([...resendEdits, ...replica.edits.listItems()]),
+    },
+    metadata: { cursor: null, epochChangeCount: replica.metadata.epochChangeCount + 1 },
+  };
+}

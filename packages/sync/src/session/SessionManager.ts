@@ -1,0 +1,133 @@
+import { accountSchema, type TokenPair } from '@spinehound/types';
+import type { AxiosInstance } from 'axios';
+import { createStore } from 'zustand/vanilla';
+import { createAuthorizedApi, createPublicApi } from '../api/apiClients';
+import type { SyncEnvironment } from '../platform';
+import { AccountStorage } from '../replica/AccountStorage';
+import { Replica } from '../replica/Replica';
+import {
+  formatAuthorization,
+  KEYCHAIN_LOCK,
+  readCredentials,
+  writeCredentials,
+  type StoredCredentials,
+} from './credentials';
+import { Session } from './Session';
+import { TokenAuthorizer, type SignOutReason } from './TokenAuthorizer';
+
+export interface SessionManagerState {
+  /** `failed` means that the keychain or the storage could not be read. */
+  status: 'loading' | 'ready' | 'failed';
+  session: Session | null;
+  /** Why the server ended the last session. */
+  signOutReason: SignOutReason | null;
+}
+
+/** Keeps the open session equal to the account in the keychain, which all app instances share. */
+export class SessionManager {
+  readonly publicApi: AxiosInstance;
+  readonly state = createStore<SessionManagerState>(() => ({
+    status: 'loading',
+    session: null,
+    signOutReason: null,
+  }));
+  private current?: { session: Session; authorizer: TokenAuthorizer; requests: AbortController };
+
+  constructor(private readonly environment: SyncEnvironment) {
+    this.publicApi = createPublicApi(environment);
+  }
+
+  /** Opens, refreshes or closes the session to match what is stored. Sends no request. */
+  readonly loadStoredSession = async (): Promise<void> => {
+    try {
+      await this.environment.coordinator.runExclusive(KEYCHAIN_LOCK, () => this.matchKeychain());
+    } catch {
+      // An open session stays usable, and reports a storage failure at its next write.
+      if (!this.current) this.state.setState({ status: 'failed' });
+    }
+  };
+
+  readonly signIn = async (tokens: TokenPair): Promise<void> => {
+    const headers = { Authorization: formatAuthorization(tokens) };
+    const account = accountSchema.parse((await this.publicApi.get('/me', { headers })).data);
+    await this.changeKeychain(async () => {
+      const storage = new AccountStorage(this.environment, account.id);
+      await storage.runExclusive(() => storage.initialize(account));
+      await writeCredentials(this.environment.keychain, { ...tokens, accountId: account.id });
+    });
+  };
+
+  /** Wipes the account from the device, pending edits included. Also works in status `failed`. */
+  readonly signOut = (): Promise<void> =>
+    this.changeKeychain(async () => {
+      const credentials = await readCredentials(this.environment.keychain).catch(
+        () => this.current?.authorizer.credentials,
+      );
+      if (credentials) {
+        await this.wipeAccount(credentials.accountId);
+        const { refreshToken } = credentials;
+        // Signing out works offline. The token then stays valid, but no device holds it.
+        this.publicApi.post('/auth/logout', { refreshToken }).catch(() => {});
+      }
+      await this.environment.keychain.deleteSecret();
+    });
+
+  /** Stops the session's timers and requests, and leaves what is stored. */
+  closeSession(): void {
+    this.current?.session.dispose();
+    this.current?.requests.abort();
+    this.current = undefined;
+    this.state.setState({ session: null });
+  }
+
+  private handleRefusal(refused: StoredCredentials, signOutReason: SignOutReason): Promise<void> {
+    return this.changeKeychain(async () => {
+      const stored = await readCredentials(this.environment.keychain);
+      if (stored?.refreshToken !== refused.refreshToken) return;
+      if (signOutReason === 'accountDeleted') await this.wipeAccount(refused.accountId);
+      await this.environment.keychain.deleteSecret();
+      this.state.setState({ signOutReason });
+    });
+  }
+
+  private async changeKeychain(change: () => Promise<void>): Promise<void> {
+    const { coordinator } = this.environment;
+    await coordinator.runExclusive(KEYCHAIN_LOCK, async () => {
+      await change();
+      await this.matchKeychain();
+    });
+    coordinator.notifyOthers();
+  }
+
+  private async matchKeychain(): Promise<void> {
+    const credentials = await readCredentials(this.environment.keychain);
+    if (credentials && this.current?.session.accountId === credentials.accountId) {
+      this.current.authorizer.credentials = credentials;
+      return this.current.session.refreshFromStorage();
+    }
+    this.closeSession();
+    if (credentials) await this.openSession(credentials);
+    this.state.setState({ status: 'ready' });
+  }
+
+  private async openSession(credentials: StoredCredentials): Promise<void> {
+    const { environment, publicApi } = this;
+    const replica = await Replica.open(environment, credentials.accountId);
+    // The iOS keychain outlives an uninstall, and any keychain outlives an interrupted sign-out.
+    if (!replica) return environment.keychain.deleteSecret();
+
+    const authorizer = new TokenAuthorizer(environment, publicApi, credentials, (refused, reason) =>
+      this.handleRefusal(refused, reason),
+    );
+    const requests = new AbortController();
+    const api = createAuthorizedApi(publicApi, authorizer, requests.signal);
+    const session = new Session(replica, api, environment.createUuid);
+    this.current = { session, authorizer, requests };
+    this.state.setState({ session, signOutReason: null });
+  }
+
+  private wipeAccount(accountId: string): Promise<void> {
+    const storage = new AccountStorage(this.environment, accountId);
+    return storage.runExclusive(() => storage.wipe());
+  }
+}
