@@ -53,7 +53,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     createAuthFeature(context, adapters),
     createAccountFeature(context, adapters, billing.refreshTier),
     createSyncFeature(context, billing.refreshTier),
-    createAdsFeature(context),
+    createAdsFeature(context, billing.refreshTier),
     billing,
     createSharingFeature(context),
     createCrashReportsFeature(context),

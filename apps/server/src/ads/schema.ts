@@ -13,3 +13,16 @@ export const bonuses = pgTable(
   },
   (table) => [index().on(table.userId, table.expiresAt)],
 );
+
+/** A ticket travels with one ad, and is the callback's only link to a user and a book. */
+export const adTickets = pgTable(
+  'ad_tickets',
+  {
+    ticketHash: text().primaryKey(),
+    userId: userIdColumn(),
+    wantedBookId: uuid(),
+    expiresAt: timestampColumn().notNull(),
+    usedAt: timestampColumn(),
+  },
+  (table) => [index().on(table.userId)],
+);

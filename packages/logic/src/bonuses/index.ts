@@ -1,1 +1,3 @@
-export {};
+export * from './bonusLimits';
+export * from './formatCountdown';
+export * from './getSearchEndTime';
