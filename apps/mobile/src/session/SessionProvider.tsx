@@ -2,6 +2,8 @@ import { SessionManager } from '@spinehound/sync';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 import { dismissAllToasts } from '../components/toast/toastQueue';
+import { RejectionNotifier } from '../features/sync/RejectionNotifier';
+import { StorageFailureScreen } from '../features/sync/StorageFailureScreen';
 import { useServices } from '../services/useServices';
 import { SessionContext, SessionManagerContext } from './contexts';
 import { useSyncTriggers } from './useSyncTriggers';
@@ -33,7 +35,10 @@ export function SessionProvider({ children }: PropsWithChildren) {
   if (status === 'loading') return null;
   return (
     <SessionManagerContext value={manager}>
-      <SessionContext value={session}>{children}</SessionContext>
+      <SessionContext value={session}>
+        {status === 'failed' ? <StorageFailureScreen /> : children}
+        {session && <RejectionNotifier />}
+      </SessionContext>
     </SessionManagerContext>
   );
 }

@@ -13,7 +13,7 @@ function getRetryDelayMs(failureCount: number): number {
 /** Decides when the engine runs: a full sync, then long polls, with backoff after a failure. */
 export class SyncLoop {
   failure: SyncFailure | null = null;
-  /** True until the first attempt after `start` has succeeded or failed. */
+  /** True until the first attempt after `start` or `retryNow` has succeeded or failed. */
   isCatchingUp = true;
 
   private attempt: AbortController | undefined;
@@ -29,14 +29,15 @@ export class SyncLoop {
 
   start(): void {
     this.shouldPoll = true;
-    this.isCatchingUp = true;
     this.retryNow();
   }
 
   /** Abandons the requests in flight, which may hang on a network that the device has left. */
   retryNow(): void {
     this.failureCount = 0;
+    this.isCatchingUp = true;
     void this.runAttempt();
+    this.onStatusChange();
   }
 
   requestPush(): void {

@@ -22,7 +22,7 @@ export interface SyncStatus {
   pendingEditCount: number;
   /** Whether this device has ever received the whole account. */
   hasSynced: boolean;
-  /** Whether the first sync after a start or a return to the foreground is still running. */
+  /** Whether the first sync after a start, resume or reconnection is still running. */
   isCatchingUp: boolean;
   failure: SyncFailure | null;
   rejections: readonly Rejection[];
@@ -93,7 +93,6 @@ export class Session {
     if (this.suspensionAnchor) this.clock.advanceByWallGap(this.suspensionAnchor);
     this.suspensionAnchor = undefined;
     this.loop.start();
-    this.publishState();
     this.storeClockAnchor();
   }
 
