@@ -1,15 +1,14 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { assertImportSize, planImport, readBookListFile } from '@spinehound/logic';
+import { assertImportSize, readBookListFile } from '@spinehound/logic';
 
 // Node 20 decodes Windows-1252 as ISO 8859-1, which loses "œ" and curly quotes. Browsers conform.
 Object.assign(globalThis, { TextDecoder });
 
 function printBookList(filePath: string): void {
   assertImportSize(statSync(filePath).size);
-  const bookList = readBookListFile(readFileSync(filePath));
-  const entries = planImport(bookList.entries, [], { libraries: [], shelves: [], ownedBooks: [] });
+  const { entries } = readBookListFile(readFileSync(filePath));
   for (const { title, skipReason } of entries) {
     if (skipReason) console.error(`Skipped (${skipReason.code}): ${title}`);
   }

@@ -9,5 +9,5 @@ export {
 export { exportBookList } from './exportBookList';
 export { assertImportSize, MAX_IMPORT_BOOKS, MAX_IMPORT_MEGABYTES } from './limits';
 export type { ListEntry, SkipReason } from './listEntry';
-export { planImport } from './planImport';
+export { markDuplicates } from './markDuplicates';
 export { readBookList, readBookListFile, type BookList } from './readBookList';

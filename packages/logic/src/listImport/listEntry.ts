@@ -1,6 +1,6 @@
 import { MAX_AUTHOR_LENGTH } from '@spinehound/types';
 import type { OwnedLocation } from '../duplicates';
-import { cleanBookText, type BookError, type BookValues } from './bookValues';
+import { cleanBookText, findBookErrors, type BookError, type BookValues } from './bookValues';
 
 /** Far above the length of any valid book. Truncating bounds the cost of parsing and showing it. */
 export const MAX_ENTRY_LENGTH = 1000;
@@ -41,4 +41,11 @@ export function createEntry(title: string, author = ''): ListEntry {
 
 export function createHeadingEntry(text: string): ListEntry {
   return { ...createEntry(text), skipReason: { code: 'heading' } };
+}
+
+export function markInvalidEntry(entry: ListEntry): ListEntry {
+  if (entry.skipReason) return entry;
+  const errors = findBookErrors(entry);
+  const code = errors.title ?? errors.author;
+  return code ? { ...entry, skipReason: { code } } : entry;
 }

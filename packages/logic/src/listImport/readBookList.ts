@@ -7,7 +7,7 @@ import {
   assertPlainText,
 } from './inputChecks';
 import { assertImportSize } from './limits';
-import { createHeadingEntry, type ListEntry } from './listEntry';
+import { createHeadingEntry, markInvalidEntry, type ListEntry } from './listEntry';
 import { readLines } from './readLines';
 import { readTable } from './readTable';
 import { selectTableFormat, type TableFormat } from './tableFormats';
@@ -48,11 +48,11 @@ export function readBookList(input: string): BookList {
   assertPlainText(input);
   const text = input.replace(/\r\n?/g, '\n').replace(CODE_FENCE, '');
   const header = findTableHeader(text.split('\n', HEADER_SEARCH_LINE_COUNT));
-  const bookList = header ? readTableList(text, header) : readLineList(text);
-  if (bookList.entries.every(({ skipReason }) => skipReason?.code === 'heading')) {
+  const { format, entries } = header ? readTableList(text, header) : readLineList(text);
+  if (entries.every(({ skipReason }) => skipReason?.code === 'heading')) {
     throw new BookListError({ code: 'empty' });
   }
-  return bookList;
+  return { format, entries: entries.map(markInvalidEntry) };
 }
 
 /** Reads a UTF-8, UTF-16 or Windows-1252 file. Needs `TextDecoder`, which Hermes lacks. */

@@ -8,7 +8,7 @@ export type BookForm = ReturnType<typeof useBookForm>;
 
 /** The state of `BookFields`. Changes to `book` after the first render are ignored. */
 export function useBookForm(book: BookValues = EMPTY_VALUES) {
-  const [initialValues] = useState<BookValues>(book);
+  const [initialValues, setInitialValues] = useState<BookValues>(book);
   const [title, setTitle] = useState(book.title);
   const [author, setAuthor] = useState(book.author ?? '');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -34,6 +34,7 @@ export function useBookForm(book: BookValues = EMPTY_VALUES) {
 
   /** Empties the fields and focuses the title, ready for the next book. */
   function clearFields(): void {
+    setInitialValues(EMPTY_VALUES);
     setTitle('');
     setAuthor('');
     setWasSubmitted(false);

@@ -5,7 +5,8 @@ export const bookList = {
   addBook: 'Add a book',
   editBook: 'Edit book',
   search: 'Search titles and authors',
-  books: 'Books',
+  import: 'Import',
+  export: 'Export',
   filters: {
     label: 'Show',
     all: 'All',
@@ -13,7 +14,13 @@ export const bookList = {
     paused: 'Paused',
     found: 'Found',
   },
-  sortOrders: { label: 'Sort by', newest: 'Newest', title: 'Title', author: 'Author' },
+  sortOrders: {
+    label: 'Sort by',
+    current: 'Current order',
+    newest: 'Newest first',
+    title: 'Title',
+    author: 'Author',
+  },
   menu: {
     title: 'List options',
     import: 'Import a list',
@@ -40,7 +47,8 @@ export const bookList = {
     message: 'It will appear when Spinehound can connect. You can add books in the meantime.',
   },
   noResults: {
-    query: { title: 'No books match', message: 'Check the spelling, or add it to your list.' },
+    filteredQuery: { title: 'No books match here', message: 'The filter may be hiding it.' },
+    all: { title: 'No books match', message: 'Check the spelling, or add it to your list.' },
     searching: {
       title: 'No books are being searched',
       message: 'Switch a book on, and scans will look for it.',
@@ -57,12 +65,14 @@ export const bookList = {
     title: 'Title',
     author: 'Author (optional)',
     saveAndAddAnother: 'Save and add another',
+    added: 'Added “{{title}}”',
     errors: {
       titleMissing: 'Enter the title.',
       titleTooLong: 'Shorten the title to {{maxLength}} characters or fewer.',
       authorTooLong: 'Shorten the author to {{maxLength}} characters or fewer.',
     },
-    deletedElsewhere: 'This book was removed on another device. Saving puts it back on your list.',
+    deletedElsewhere:
+      'This book was removed on another device. Saving puts it back on your list, paused.',
   },
   missing: {
     title: "This book isn't on your list",
@@ -85,9 +95,7 @@ export const bookList = {
     },
   },
   toasts: {
-    added: 'Added “{{title}}”',
-    addedPaused:
-      "Saved “{{title}}” as paused: you're already searching {{capacity}} of {{capacity}}.",
+    addedPaused: "Saved as paused: you're already searching {{capacity}} books.",
     searchIt: 'Search it',
     deleted: 'Deleted “{{title}}”',
     restoredPaused: "“{{title}}” is back, but paused: you're at your limit.",

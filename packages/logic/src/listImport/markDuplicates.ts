@@ -2,11 +2,10 @@ import type { WantedBook } from '@spinehound/types';
 import { createTitledBook, getTitleKey } from '../duplicates/findDuplicates';
 import { createOwnedBookLocator, type Inventory } from '../duplicates/ownedLocations';
 import { BookSet } from './BookSet';
-import { findBookErrors } from './bookValues';
 import type { ListEntry, SkipReason } from './listEntry';
 
-/** Adds a `skipReason` to each entry that is invalid, listed, owned or repeats an earlier entry. */
-export function planImport(
+/** Adds a `skipReason` to each entry that is listed, is owned or repeats an earlier entry. */
+export function markDuplicates(
   entries: readonly ListEntry[],
   wantedBooks: readonly WantedBook[],
   inventory: Inventory,
@@ -16,12 +15,8 @@ export function planImport(
   const listedBooks = new BookSet();
   for (const book of wantedBooks) listedBooks.add(getTitleKey(book), book.author);
 
-  function planEntry(entry: ListEntry): ListEntry {
+  function markDuplicate(entry: ListEntry): ListEntry {
     const skipEntry = (skipReason: SkipReason) => ({ ...entry, skipReason });
-    const errors = findBookErrors(entry);
-    const error = errors.title ?? errors.author;
-    if (error) return skipEntry({ code: error });
-
     const book = createTitledBook(entry.title);
     const titleKey = getTitleKey(book);
     if (listedBooks.has(titleKey, entry.author)) return skipEntry({ code: 'alreadyListed' });
@@ -33,5 +28,5 @@ export function planImport(
     return entry;
   }
 
-  return entries.map((entry) => (entry.skipReason ? entry : planEntry(entry)));
+  return entries.map((entry) => (entry.skipReason ? entry : markDuplicate(entry)));
 }
