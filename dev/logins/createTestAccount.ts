@@ -6,7 +6,7 @@ import { users } from '@spinehound/server/users/schema';
 import { accountSchema, tokenPairSchema, type Credentials } from '@spinehound/types';
 import { readJson, sendRequest, TestAccount } from './TestAccount';
 
-const TEST_PASSWORD = 'spinehound-test';
+export const TEST_PASSWORD = 'spinehound-test';
 
 let testPasswordHash: Promise<string> | undefined;
 

@@ -26,3 +26,48 @@ export const refreshRequestSchema = z.object({ refreshToken: tokenSchema });
 export const resetCodeRequestSchema = z.object({ email: emailSchema });
 export const passwordResetSchema = signUpRequestSchema.extend({ code: emailCodeSchema });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+/** Both steps of a reset share one route. */
+export const resetRequestSchema = passwordResetSchema
+  .partial({ code: true, password: true })
+  .refine(
+    ({ code, password }) => (code === undefined) === (password === undefined),
+    'Expected both code and password, or neither',
+  );
+
+export const providerNameSchema = z.enum(['apple', 'google']);
+export type ProviderName = z.infer<typeof providerNameSchema>;
+
+export const providerListSchema = z.object({ providers: z.array(providerNameSchema) });
+
+/** Selects one of the two fixed links to which a platform sign-in returns. */
+export const signInClientSchema = z.enum(['phone', 'web']);
+export type SignInClient = z.infer<typeof signInClientSchema>;
+
+export const APP_LINK_SCHEME = 'spinehound';
+export const SIGN_IN_RETURN_PATH = 'sign-in/complete';
+
+export const platformStartRequestSchema = z.object({
+  provider: providerNameSchema,
+  client: signInClientSchema,
+});
+export type PlatformStartRequest = z.infer<typeof platformStartRequestSchema>;
+
+export const platformStartResponseSchema = z.object({
+  authorizationUrl: z.string(),
+  secret: z.string(),
+});
+export type PlatformStartResponse = z.infer<typeof platformStartResponseSchema>;
+
+export const platformSignInRequestSchema = z.object({
+  code: tokenSchema,
+  secret: tokenSchema,
+  emailCode: emailCodeSchema.optional(),
+});
+export type PlatformSignInRequest = z.infer<typeof platformSignInRequestSchema>;
+
+export const platformTokensSchema = tokenPairSchema.extend({ isPasswordRemoved: z.boolean() });
+export type PlatformTokens = z.infer<typeof platformTokensSchema>;
+
+export const emailChallengeSchema = z.object({ codeSentTo: z.string() });
+export type EmailChallenge = z.infer<typeof emailChallengeSchema>;
