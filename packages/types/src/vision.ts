@@ -28,6 +28,7 @@ export const spinesResponseSchema = z.array(spineReadSchema);
 
 /** Photos are downscaled to this many pixels on the long edge. */
 export const MAX_PHOTO_EDGE = 2048;
+export const MAX_PHOTOS_PER_SCAN = 10;
 
 export interface ScanSession {
   id: string;
