@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** The error code of a 404 response for a share link that is revoked or never existed. */
+export const NOT_SHARED_CODE = 'not_shared';
+
 export const shareLinkSchema = z.object({ token: z.string(), url: z.string() });
 export type ShareLink = z.infer<typeof shareLinkSchema>;
 

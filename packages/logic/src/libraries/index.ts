@@ -1,1 +1,3 @@
-export {};
+export * from './groupBooksByShelf';
+export * from './shelfOrder';
+export * from './sortLibraries';

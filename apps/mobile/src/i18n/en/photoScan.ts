@@ -1,1 +1,40 @@
-export const photoScan = {} as const;
+export const photoScan = {
+  choose: 'Choose photos',
+  pickerFailed: "Couldn't open those photos. Try choosing them again.",
+  tooMany: 'A scan takes {{maxCount}} photos, so only the first {{maxCount}} are read.',
+  empty: {
+    title: 'Scan photos of shelves',
+    message:
+      "Choose up to {{maxCount}}. They are sent to Spinehound's server to be read, and never stored.",
+  },
+  offline: {
+    title: 'Photo scanning needs a connection',
+    message: 'Connect to read photos, or go back and scan with the camera.',
+  },
+  noActiveBooks: 'Switch on the books you want, and they light up green in your photos.',
+  progress: 'Reading photos',
+  progressCount: '{{finishedCount}} of {{photoCount}} done',
+  matchedPhotos_zero: 'No matches',
+  matchedPhotos_one: 'Spotted in photo {{numbers}}',
+  matchedPhotos_other: 'Spotted in photos {{numbers}}',
+  failedPhotos_one: 'Photo {{numbers}} not read',
+  failedPhotos_other: 'Photos {{numbers}} not read',
+  position: 'Photo {{number}} of {{photoCount}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  reading: 'Reading…',
+  notRead: 'Not read',
+  noSpines: 'No spines found. Try a closer, sharper photo.',
+  result: '{{matches}} · {{spines}}',
+  matchCount_zero: 'No matches',
+  matchCount_one: '{{count, number}} match',
+  matchCount_other: '{{count, number}} matches',
+  retry: "Couldn't read this photo – retry",
+  failures: {
+    unreadable: 'The file may be damaged, or not a JPEG, PNG or WebP picture.',
+    busy: 'The reader is busy. Wait a moment first.',
+    rateLimited: "You've scanned a lot of photos. Wait a while first.",
+    unreachable: "The photo didn't get through. Check your connection.",
+    server: 'Something went wrong on our side.',
+  },
+} as const;

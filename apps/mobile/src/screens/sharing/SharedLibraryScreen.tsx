@@ -1,7 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { SharedLibraryView } from '../../features/sharing/SharedLibraryView';
+import type { RootStackParams } from '../../navigation/params';
 
-export function SharedLibraryScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('appName')} />;
+export function SharedLibraryScreen({
+  route,
+}: NativeStackScreenProps<RootStackParams, 'SharedLibrary'>) {
+  const { token } = route.params;
+  // Opening a second link changes the params of this screen without remounting it.
+  return <SharedLibraryView key={token} token={token} />;
 }

@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { sortLibraries } from '@spinehound/logic';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { StatusPanel } from '../../components/StatusPanel';
+import { useLibraries } from '../../session/useRows';
+import { useSyncStatus } from '../../session/useSyncStatus';
+import { FirstSyncStatus } from './FirstSyncStatus';
+import { LibraryCard } from './LibraryCard';
+import { LIST_PROPS } from './listProps';
+import type { SetSheet } from './sheets/SheetRequest';
+
+interface Props {
+  setSheet: SetSheet;
+  onOpenLibrary: (libraryId: string) => void;
+}
+
+export function LibraryList({ setSheet, onOpenLibrary }: Props) {
+  const { t } = useTranslation('libraries');
+  const { hasSynced } = useSyncStatus();
+  const libraries = useLibraries();
+  const sortedLibraries = useMemo(() => sortLibraries(libraries), [libraries]);
+  return (
+    <FlashList
+      {...LIST_PROPS}
+      data={sortedLibraries}
+      keyExtractor={(library) => library.id}
+      renderItem={({ item: library }) => (
+        <LibraryCard
+          library={library}
+          onOpen={() => onOpenLibrary(library.id)}
+          onOpenMenu={() => setSheet({ kind: 'libraryMenu', library })}
+        />
+      )}
+      ListEmptyComponent={
+        hasSynced ? (
+          <StatusPanel icon={LibraryBig} title={t('empty.title')} message={t('empty.message')}>
+            <Button
+              icon={Plus}
+              label={t('empty.action')}
+              onPress={() => setSheet({ kind: 'newLibrary' })}
+            />
+          </StatusPanel>
+        ) : (
+          <FirstSyncStatus />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { StatusPanel } from '../../components/StatusPanel';
+import { useSyncStatus } from '../../session/useSyncStatus';
+import { FirstSyncStatus } from './FirstSyncStatus';
+import { LIST_PROPS } from './listProps';
+
+export function MissingLibrary({ onBack }: { onBack: () => void }) {
+  const { t } = useTranslation('libraries', { keyPrefix: 'library.missing' });
+  const { hasSynced } = useSyncStatus();
+  return (
+    <ScrollView contentContainerStyle={LIST_PROPS.contentContainerStyle}>
+      {hasSynced ? (
+        <StatusPanel icon={LibraryBig} tone="muted" title={t('title')} message={t('message')}>
+          <Button label={t('action')} onPress={onBack} />
+        </StatusPanel>
+      ) : (
+        <FirstSyncStatus />
+      )}
+    </ScrollView>
+  );
+}
