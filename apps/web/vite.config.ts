@@ -1,17 +1,20 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, mergeConfig, type ConfigEnv, type UserConfig } from 'vite';
+import { createCompressionPlugin } from './scripts/compressionPlugin.ts';
+import { createOfflinePlugin } from './scripts/offlinePlugin.ts';
 import { createReactNativePlugin } from './scripts/reactNativePlugin.ts';
 
 // The libraries ship their browser implementations as `.web` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-export default defineConfig(({ mode }) => {
+/** What the production and dev entry points share. */
+export function createBaseConfig({ mode }: ConfigEnv): UserConfig {
   const define = { global: 'globalThis', __DEV__: String(mode !== 'production') };
   return {
-    plugins: [createReactNativePlugin(), react()],
+    plugins: [createReactNativePlugin(), react(), createOfflinePlugin()],
     define,
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
-    worker: { format: 'es' as const },
+    worker: { format: 'es' },
     // Inlined assets are data: URLs, which the content security policy refuses.
     build: {
       assetsInlineLimit: 0,
@@ -20,6 +23,8 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: { checks: { bundlerTimings: false } },
     },
     optimizeDeps: {
+      // The dependency scan does not enter workers, and a late discovery reloads the page.
+      include: ['protobufjs/minimal.js'],
       exclude: ['onnxruntime-web'],
       rolldownOptions: {
         resolve: { extensions },
@@ -28,4 +33,8 @@ export default defineConfig(({ mode }) => {
       },
     },
   };
-});
+}
+
+export default defineConfig((environment) =>
+  mergeConfig(createBaseConfig(environment), { plugins: [createCompressionPlugin()] }),
+);

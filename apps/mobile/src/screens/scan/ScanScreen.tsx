@@ -1,7 +1,32 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { palettes } from '@spinehound/tokens';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LiveScan } from '../../features/scan/LiveScan';
+import { useIsAppVisible } from '../../features/scan/useIsAppVisible';
+import type { ScanStackParams } from '../../navigation/ScanStack';
+import { SchemeContext } from '../../theme/usePalette';
 
-export function ScanScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.scan')} />;
+export function ScanScreen({ navigation }: NativeStackScreenProps<ScanStackParams, 'Scan'>) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isAppVisible = useIsAppVisible();
+  return (
+    <SchemeContext value="dark">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <View role="main" style={styles.screen}>
+        <LiveScan
+          isActive={isFocused && isAppVisible}
+          onOpenPhotoScan={() => navigation.navigate('PhotoScan')}
+        />
+        <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      </View>
+    </SchemeContext>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palettes.dark.background },
+  statusBarScrim: { position: 'absolute', width: '100%', backgroundColor: palettes.dark.scrim },
+});

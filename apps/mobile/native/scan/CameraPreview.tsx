@@ -1,0 +1,74 @@
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  VisionCamera,
+  type CameraDevice,
+  type CameraRef,
+} from 'react-native-vision-camera';
+import type { CameraViewProps, RunningCamera } from '../../src/services/Services';
+import { useFrameCapture } from './useFrameCapture';
+
+type Props = Pick<CameraViewProps, 'onStatusChange'>;
+
+/** Runs the back camera while mounted. Unmounting ends the session, which turns the torch off. */
+export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Props) {
+  const cameraRef = useRef<CameraRef>(null);
+  const rotationDegrees = useRef(0);
+  const [device, setDevice] = useState<CameraDevice>();
+  const { frameOutput, captureFrame } = useFrameCapture();
+
+  const reportError = useCallback(
+    () => onStatusChange({ state: 'failed', failure: 'unavailable' }),
+    [onStatusChange],
+  );
+
+  // `useCameraDevice` returns undefined both while loading and without a camera.
+  useEffect(() => {
+    VisionCamera.createDeviceFactory()
+      .then((factory) => {
+        const backCamera = factory.getDefaultCamera('back');
+        if (backCamera) setDevice(backCamera);
+        else onStatusChange({ state: 'failed', failure: 'missing' });
+      })
+      .catch(reportError);
+    return () => onStatusChange({ state: 'stopped' });
+  }, [onStatusChange, reportError]);
+
+  // Torch and zoom bypass the props, which report a superseded request as a camera error.
+  const reportRunning = useCallback(() => {
+    const controller = cameraRef.current?.controller;
+    if (!controller) return;
+    const camera: RunningCamera = {
+      hasTorch: controller.device.hasTorch,
+      maxZoom: controller.maxZoom,
+      captureFrame: async () => ({
+        frame: await captureFrame(),
+        rotationDegrees: rotationDegrees.current,
+      }),
+      setTorch: (isOn) => controller.setTorchMode(isOn ? 'on' : 'off'),
+      setZoom: (zoom) => controller.setZoom(zoom),
+    };
+    onStatusChange({ state: 'running', camera });
+  }, [captureFrame, onStatusChange]);
+
+  if (!device) return null;
+  return (
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      device={device}
+      isActive
+      outputs={[frameOutput]}
+      resizeMode="cover"
+      // Frames stay upright for the reader however the phone is held.
+      orientationSource="device"
+      onUIRotationChanged={(degrees) => (rotationDegrees.current = degrees)}
+      // By default iOS mutes haptics while the camera runs.
+      allowHapticsAndSystemSoundsPlayback
+      enableNativeTapToFocusGesture={device.supportsFocusMetering}
+      onStarted={reportRunning}
+      onError={reportError}
+    />
+  );
+});

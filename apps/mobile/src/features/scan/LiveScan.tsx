@@ -1,0 +1,103 @@
+import type { TitleMatch } from '@spinehound/logic';
+import { space } from '@spinehound/tokens';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useScreenPadding } from '../../components/useScreenPadding';
+import { useServices } from '../../services/useServices';
+import { useCapacity } from '../../session/useCapacity';
+import { CameraControls } from './CameraControls';
+import { MatchStrip } from './MatchStrip';
+import { SpineOverlay } from './overlay/SpineOverlay';
+import { ScanFailurePanel } from './ScanFailurePanel';
+import { ScanGuidance } from './ScanGuidance';
+import { SearchSummary } from './SearchSummary';
+import { useCameraState } from './useCameraState';
+import { useLiveScan } from './useLiveScan';
+import { useScanSession } from './useScanSession';
+import { useSessionTimeout } from './useSessionTimeout';
+import { ZoomableCamera } from './ZoomableCamera';
+
+interface Props {
+  /** Whether the screen is focused and the app is in the foreground. */
+  isActive: boolean;
+  onOpenPhotoScan: () => void;
+}
+
+export function LiveScan({ isActive, onOpenPhotoScan }: Props) {
+  const { t } = useTranslation('scan');
+  const { vibrate, keepScreenAwake } = useServices();
+  const padding = useScreenPadding();
+  const [headerBottom, setHeaderBottom] = useState(0);
+  const cameraState = useCameraState();
+  const { camera } = cameraState;
+  const session = useScanSession('camera');
+  useSessionTimeout(isActive, session.startNewSession);
+  useEffect(() => (camera ? keepScreenAwake() : undefined), [camera, keepScreenAwake]);
+
+  function announceNewMatches(matches: TitleMatch[]) {
+    const descriptions = session
+      .recordMatches(matches)
+      .map(({ title, doubtful }) => t(doubtful ? 'box.doubtful' : 'box.sure', { title }));
+    if (descriptions.length === 0) return;
+    vibrate();
+    AccessibilityInfo.announceForAccessibility(descriptions.join('. '));
+  }
+
+  const { result, downloadFraction, hasFailed, retry } = useLiveScan({
+    camera,
+    titles: useCapacity().activeBooks,
+    sessionId: session.id,
+    onMatches: announceNewMatches,
+    onCameraError: () => cameraState.updateStatus({ state: 'failed', failure: 'unavailable' }),
+  });
+  const failure = hasFailed ? 'reader' : cameraState.failure;
+
+  return (
+    <>
+      <ZoomableCamera isActive={isActive && !hasFailed} cameraState={cameraState} />
+      {result && <SpineOverlay {...result} resizeMode="cover" topInset={headerBottom} />}
+      <View style={[styles.layer, padding]}>
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent: { layout } }) => setHeaderBottom(layout.y + layout.height)}
+        >
+          <SearchSummary readCount={result?.readCount} />
+        </View>
+        {failure ? (
+          <ScanFailurePanel
+            failure={failure}
+            onRetry={hasFailed ? retry : cameraState.restart}
+            onOpenPhotoScan={onOpenPhotoScan}
+          />
+        ) : (
+          <View style={styles.footer}>
+            <View style={styles.guidance}>
+              {isActive && (
+                <ScanGuidance
+                  cameraState={cameraState}
+                  result={result}
+                  downloadFraction={downloadFraction}
+                />
+              )}
+            </View>
+            <MatchStrip matches={session.matches} inset={space.md} />
+            <CameraControls
+              cameraState={cameraState}
+              onOpenPhotoScan={onOpenPhotoScan}
+              onStartNewScan={session.matches.length > 0 ? session.startNewSession : undefined}
+            />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+// Touches between the controls reach the camera, for pinch to zoom and tap to focus.
+const styles = StyleSheet.create({
+  layer: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  header: { padding: space.md, paddingBottom: 0, pointerEvents: 'box-none' },
+  footer: { gap: space.sm, paddingBottom: space.md, pointerEvents: 'box-none' },
+  guidance: { alignItems: 'center', paddingHorizontal: space.md, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,61 @@
+import type { ScanHint } from '@spinehound/vision';
+import Moon from 'lucide-react-native/icons/moon';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Snail from 'lucide-react-native/icons/snail';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import type { Glyph } from '../../components/Icon';
+import { ProgressMeter } from '../../components/ProgressMeter';
+import { NoActiveBooksNotice } from './NoActiveBooksNotice';
+import type { FrameResult } from './runScanLoop';
+import { StatusPill } from './StatusPill';
+import { useBookCounts } from './useBookCounts';
+import type { CameraState } from './useCameraState';
+
+const HINT_ICONS: Record<ScanHint, Glyph> = {
+  'move-closer': ZoomIn,
+  'slow-down': Snail,
+  'too-dark': Moon,
+};
+
+interface Props {
+  cameraState: CameraState;
+  result: FrameResult | null;
+  downloadFraction: number;
+}
+
+/** Shows the one message that helps most at this moment, if any. */
+export function ScanGuidance({ cameraState, result, downloadFraction }: Props) {
+  const { t } = useTranslation('scan');
+  const { activeCount, pausedCount } = useBookCounts();
+  const { camera, isTorchOn, toggleTorch } = cameraState;
+
+  if (activeCount === 0) return <NoActiveBooksNotice pausedCount={pausedCount} />;
+  if (!camera) return <StatusPill message={t('camera.starting')} />;
+  if (!result) {
+    return (
+      <StatusPill message={t('reader.loading')}>
+        {downloadFraction > 0 && downloadFraction < 1 && (
+          <View style={styles.progress}>
+            <ProgressMeter label={t('offline.downloading')} fraction={downloadFraction} />
+          </View>
+        )}
+      </StatusPill>
+    );
+  }
+  const { hint, readCount } = result;
+  if (hint) {
+    return (
+      <StatusPill icon={HINT_ICONS[hint]} message={t(`hints.${hint}`)}>
+        {hint === 'too-dark' && camera.hasTorch && !isTorchOn && (
+          <Button variant="text" label={t('hints.turnOnTorch')} onPress={toggleTorch} />
+        )}
+      </StatusPill>
+    );
+  }
+  return readCount === 0 ? <StatusPill icon={ScanLine} message={t('hints.start')} /> : null;
+}
+
+const styles = StyleSheet.create({ progress: { width: 64 } });

@@ -1,0 +1,41 @@
+import type { Corners, Point } from '@spinehound/types';
+
+export type BoxKind = 'unmatched' | 'match' | 'doubtfulMatch';
+
+/** A spine's outline in points of the view. */
+export interface PreviewBox {
+  id: number;
+  kind: BoxKind;
+  corners: Corners;
+}
+
+export function mapCorners(
+  [topLeft, topRight, bottomRight, bottomLeft]: Corners,
+  mapCorner: (corner: Point, index: 0 | 1 | 2 | 3) => Point,
+): Corners {
+  'worklet';
+  return [
+    mapCorner(topLeft, 0),
+    mapCorner(topRight, 1),
+    mapCorner(bottomRight, 2),
+    mapCorner(bottomLeft, 3),
+  ];
+}
+
+export function measureDistance(from: Point, to: Point): number {
+  'worklet';
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+/** The rectangle closest to `corners`. `angle` is its clockwise lean in radians. */
+export function fitRectangle([topLeft, topRight, bottomRight, bottomLeft]: Corners) {
+  'worklet';
+  const top = { x: (topLeft.x + topRight.x) / 2, y: (topLeft.y + topRight.y) / 2 };
+  const bottom = { x: (bottomLeft.x + bottomRight.x) / 2, y: (bottomLeft.y + bottomRight.y) / 2 };
+  return {
+    center: { x: (top.x + bottom.x) / 2, y: (top.y + bottom.y) / 2 },
+    width: (measureDistance(topLeft, topRight) + measureDistance(bottomLeft, bottomRight)) / 2,
+    height: measureDistance(top, bottom),
+    angle: Math.atan2(top.x - bottom.x, bottom.y - top.y),
+  };
+}

@@ -1,0 +1,43 @@
+import { FRAME_INTERVAL_MS, type LiveResult, type LiveScanner } from '@spinehound/vision';
+import type { RunningCamera } from '../../services/scan';
+import type { Size } from './overlay/previewMapping';
+
+export interface FrameResult extends LiveResult {
+  frameSize: Size;
+  rotationDegrees: number;
+  /** The time from capturing the frame to this result. */
+  ageMs: number;
+}
+
+export class FrameCaptureError extends Error {
+  override name = 'FrameCaptureError';
+}
+
+interface ScanLoopOptions {
+  camera: Pick<RunningCamera, 'captureFrame'>;
+  scanner: Pick<LiveScanner, 'push'>;
+  signal: AbortSignal;
+  onResult: (result: FrameResult) => void;
+}
+
+/** Reads the newest frame at most every `FRAME_INTERVAL_MS`, one at a time, until `signal` aborts. */
+export async function runScanLoop(options: ScanLoopOptions): Promise<void> {
+  const { camera, scanner, signal, onResult } = options;
+  while (!signal.aborted) {
+    const captureTimeMs = performance.now();
+    const { frame, rotationDegrees } = await camera.captureFrame().catch((cause: unknown) => {
+      throw new FrameCaptureError('captureFrame failed.', { cause });
+    });
+    if (signal.aborted) return;
+
+    const result = await scanner.push(frame, captureTimeMs);
+    if (signal.aborted) return;
+
+    const ageMs = performance.now() - captureTimeMs;
+    const frameSize = { width: frame.width, height: frame.height };
+    onResult({ ...result, frameSize, rotationDegrees, ageMs });
+    if (ageMs < FRAME_INTERVAL_MS) {
+      await new Promise<void>((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS - ageMs));
+    }
+  }
+}

@@ -1,0 +1,71 @@
+import type { TitleMatch, WantedTitle } from '@spinehound/logic';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { RunningCamera } from '../../services/scan';
+import { useServices } from '../../services/useServices';
+import { FrameCaptureError, runScanLoop, type FrameResult } from './runScanLoop';
+import { useScanner } from './useScanner';
+
+interface LiveScanOptions {
+  /** Null while the camera is off. */
+  camera: RunningCamera | null;
+  titles: readonly WantedTitle[];
+  /** Tracking and the count of spines start again when this changes. */
+  sessionId: string;
+  /** Called for each frame, with the matches in view. */
+  onMatches: (matches: TitleMatch[]) => void;
+  onCameraError: () => void;
+}
+
+/** Feeds the camera's frames to the scanner, which loads when a camera first runs. */
+export function useLiveScan({
+  camera,
+  titles,
+  sessionId,
+  onMatches,
+  onCameraError,
+}: LiveScanOptions) {
+  const { reportError } = useServices();
+  const [result, setResult] = useState<FrameResult | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [hasCameraRun, setHasCameraRun] = useState(false);
+  if (camera && !hasCameraRun) setHasCameraRun(true);
+
+  function recordFailure(error: Error) {
+    reportError(error);
+    if (error instanceof FrameCaptureError) onCameraError();
+    else setHasFailed(true);
+  }
+
+  const { scanner, downloadFraction } = useScanner(hasCameraRun && !hasFailed, recordFailure);
+  const handleError = useEffectEvent(recordFailure);
+  const handleResult = useEffectEvent((frameResult: FrameResult) => {
+    setResult(frameResult);
+    onMatches(frameResult.spines.flatMap(({ match }) => match ?? []));
+  });
+
+  useEffect(() => {
+    scanner?.reset().catch((error: Error) => handleError(error));
+  }, [scanner, sessionId]);
+
+  // Waits for the camera, so that editing the Book List does not index the titles on each edit.
+  useEffect(() => {
+    if (camera) scanner?.setTitles(titles).catch((error: Error) => handleError(error));
+  }, [camera, scanner, titles]);
+
+  useEffect(() => {
+    if (!camera || !scanner) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    runScanLoop({ camera, scanner, signal, onResult: (next) => handleResult(next) }).catch(
+      (error: Error) => {
+        if (!signal.aborted) handleError(error);
+      },
+    );
+    return () => {
+      controller.abort();
+      setResult(null);
+    };
+  }, [camera, scanner, sessionId]);
+
+  return { result, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
+}

@@ -1,0 +1,63 @@
+import type { CameraFrame, RunningCamera } from '@spinehound/mobile/Services';
+import { transfer } from 'comlink';
+import type { FrameWorker } from './frame.worker';
+import frameWorkerUrl from './frame.worker?worker&url';
+import { startWorker } from './startWorker';
+
+// From the MediaStream Image Capture specification, which TypeScript's DOM types omit.
+declare global {
+  interface MediaTrackCapabilities {
+    torch?: boolean;
+    zoom?: { min: number; max: number };
+  }
+  interface MediaTrackConstraintSet {
+    torch?: boolean;
+    zoom?: number;
+  }
+}
+
+interface CameraOptions {
+  openStream: () => Promise<MediaStream>;
+  video: HTMLVideoElement;
+  /** Aborting stops the camera, also while it is starting. */
+  signal: AbortSignal;
+  onDisconnect: () => void;
+}
+
+export async function startCamera(options: CameraOptions): Promise<RunningCamera> {
+  const { openStream, video, signal, onDisconnect } = options;
+  const stream = await openStream();
+  const [track] = stream.getVideoTracks();
+  if (!track) throw new Error('The camera stream has no video track.');
+  if (signal.aborted) track.stop();
+  signal.throwIfAborted();
+
+  const worker = startWorker<FrameWorker>(frameWorkerUrl);
+  track.addEventListener('ended', onDisconnect);
+  signal.addEventListener('abort', () => {
+    track.stop();
+    video.srcObject = null;
+    worker.terminate();
+  });
+
+  video.srcObject = stream;
+  await video.play();
+  signal.throwIfAborted();
+
+  async function captureFrame(): Promise<CameraFrame> {
+    const bitmap = await createImageBitmap(video);
+    const frame = await worker.call((api) => api.convertToFrame(transfer(bitmap, [bitmap])));
+    return { frame, rotationDegrees: 0 };
+  }
+
+  // Phones count zoom from 1, and most webcams from 100.
+  const { torch = false, zoom = { min: 1, max: 1 } } = track.getCapabilities();
+  const zoomUnit = Math.max(1, zoom.min);
+  return {
+    hasTorch: torch,
+    maxZoom: zoom.max / zoomUnit,
+    captureFrame,
+    setTorch: (isOn) => track.applyConstraints({ advanced: [{ torch: isOn }] }),
+    setZoom: (factor) => track.applyConstraints({ advanced: [{ zoom: factor * zoomUnit }] }),
+  };
+}

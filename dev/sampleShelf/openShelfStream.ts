@@ -1,0 +1,21 @@
+import shelfUrl from './shelf.jpg';
+import { getViewLeft, getViewWidth, SHELF_SIZE } from './shelfGeometry';
+
+const FRAMES_PER_SECOND = 30;
+
+/** A video stream of a camera that sways in front of the sample shelf. */
+export async function openShelfStream(): Promise<MediaStream> {
+  const shelf = await createImageBitmap(await (await fetch(shelfUrl)).blob());
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('2d', { alpha: false });
+  canvas.height = SHELF_SIZE.height;
+  const stream = canvas.captureStream();
+
+  const timer = setInterval(() => {
+    if (!stream.active) return clearInterval(timer);
+    const viewWidth = getViewWidth(innerWidth / innerHeight);
+    if (canvas.width !== viewWidth) canvas.width = viewWidth;
+    context?.drawImage(shelf, -Math.round(getViewLeft(viewWidth, Date.now())), 0);
+  }, 1000 / FRAMES_PER_SECOND);
+  return stream;
+}
