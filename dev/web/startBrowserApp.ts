@@ -34,6 +34,7 @@ export async function startBrowserApp({ environment, chromiumArguments }: Browse
       baseURL: server.url,
       viewport: PHONE_VIEWPORT,
       colorScheme: 'dark',
+      serviceWorkers: 'block',
       ...options,
     });
     return context.newPage();
