@@ -58,7 +58,7 @@ export class SessionManager {
   };
 
   /** Wipes the account from the device, pending edits included. Also works in status `failed`. */
-  readonly signOut = (): Promise<void> =>
+  readonly signOut = (signOutReason: SignOutReason | null = null): Promise<void> =>
     this.changeKeychain(async () => {
       const credentials = await readCredentials(this.environment.keychain).catch(
         () => this.current?.authorizer.credentials,
@@ -70,6 +70,7 @@ export class SessionManager {
         this.publicApi.post('/auth/logout', { refreshToken }).catch(() => {});
       }
       await this.environment.keychain.deleteSecret();
+      this.state.setState({ signOutReason });
     });
 
   /** Stops the session's timers and requests, and leaves what is stored. */
