@@ -1,5 +1,6 @@
 import type { BillingServices } from '../../src/services/Services';
+import { StoreBilling } from './StoreBilling';
 
 export function createBillingServices(): BillingServices {
-  return {};
+  return { billing: new StoreBilling() };
 }

@@ -1,1 +1,56 @@
-export const billing = {} as const;
+export const billing = {
+  tiers: { free: 'Free', t10: 'Reader', t25: 'Collector', unlimited: 'Unlimited' },
+  stores: { ios: 'the App Store', android: 'Google Play' },
+  capacity: '{{bookCount}} books at once',
+  unlimitedCapacity: 'All your books at once',
+  date: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
+  manage: 'Manage subscription',
+  openFailed: "Couldn't open that page. Try again.",
+  list: {
+    title: 'Plans',
+    current: 'Current',
+    next: 'Next',
+    price: '{{price}}/month',
+    buy: 'Choose {{tier}}, {{price}}/month',
+    loadingPrice: 'Loading price',
+    phoneOnly: 'Plans are available in the phone app.',
+    offline: 'Connect to the internet to change your plan.',
+    loadFailed: "Couldn't load prices.",
+    notForSale: "Plans aren't on sale right now. Check back later.",
+    otherStore: 'Your plan is billed through {{store}}. Change it there.',
+    renewalTerms:
+      'Paid plans have no banner ads. They renew automatically every month at the price shown, unless you cancel in {{store}} at least a day before. Upgrades start at once, downgrades at the next renewal.',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+  },
+  purchase: {
+    started: "You're now on the {{tier}} plan.",
+    scheduled: 'Your plan changes to {{tier}} on {{date}}.',
+  },
+  problems: {
+    pending: 'Your purchase is waiting for approval. The plan starts as soon as it goes through.',
+    alreadyOwned: 'You already have this plan. Tap Restore purchases to use it here.',
+    failed: "The store couldn't complete the purchase. Try again.",
+    unconfirmed:
+      "We couldn't confirm your purchase yet. There's no need to buy again: we'll finish it next time you open the app.",
+    otherAccount:
+      'This subscription belongs to another Spinehound account. Sign in to that account to use it.',
+    inactive: 'The store says this subscription has ended.',
+    invalid: "The store didn't recognise this purchase. Check it under Manage subscription.",
+  },
+  restore: {
+    label: 'Restore purchases',
+    restored: 'Your {{tier}} plan is restored.',
+    empty: 'No subscription to restore was found in {{store}}.',
+    failed: "Couldn't restore your purchases. Try again.",
+  },
+  plan: {
+    title: 'Plan',
+    see: 'See plans',
+    change: 'Change plan',
+    renews: 'Renews on {{date}}',
+    changes: 'Changes to {{tier}} on {{date}}',
+    ends: 'Cancelled. Ends on {{date}}',
+    awaitingRenewal: 'Waiting for the store to confirm your renewal',
+  },
+} as const;

@@ -1,0 +1,48 @@
+import { compareTiers, type Account, type PaidTier } from '@spinehound/types';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/toast/toastQueue';
+import { useServices } from '../../services/useServices';
+import { useAccount } from '../../session/useAccount';
+import { useSession } from '../../session/useSession';
+import { verifyPurchase, type VerificationProblem } from './verifyPurchase';
+
+type PurchaseProblem = VerificationProblem | 'pending' | 'alreadyOwned' | 'failed';
+
+export function useBuyTier() {
+  const { t } = useTranslation('billing');
+  const { billing } = useServices();
+  const session = useSession();
+  const { id: accountId } = useAccount();
+  const [requestedTier, setRequestedTier] = useState<PaidTier | null>(null);
+  const [problem, setProblem] = useState<PurchaseProblem | null>(null);
+
+  function announcePurchase(tier: PaidTier, account: Account) {
+    const tierName = t(`tiers.${tier}`);
+    if (tier === account.tier) {
+      showToast({ message: t('purchase.started', { tier: tierName }) });
+    } else if (compareTiers(tier, account.tier) < 0 && account.tierExpiresAt) {
+      const date = t('date', { date: new Date(account.tierExpiresAt) });
+      showToast({ message: t('purchase.scheduled', { tier: tierName, date }) });
+    } else {
+      setProblem('pending');
+    }
+  }
+
+  async function buyTier(tier: PaidTier) {
+    if (!billing) return;
+    setProblem(null);
+    setRequestedTier(tier);
+    const result = await billing.buy(tier, accountId);
+    if (result.status === 'purchased') {
+      const verification = await verifyPurchase(session, result.purchase);
+      if (verification.status === 'verified') announcePurchase(tier, verification.account);
+      else setProblem(verification.status);
+    } else if (result.status !== 'cancelled') {
+      setProblem(result.status);
+    }
+    setRequestedTier(null);
+  }
+
+  return { buyTier, requestedTier, problem };
+}
