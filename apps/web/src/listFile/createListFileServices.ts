@@ -1,23 +1,14 @@
 import type { ListFileServices, PickedFile } from '@spinehound/mobile/Services';
+import { pickFiles } from '../pickFiles';
 
 /** Safari reads a download's URL only after the user confirms it. */
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 
-function toPickedFile(file: File): PickedFile {
-  return { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
-}
-
-function pickListFile(): Promise<PickedFile | null> {
+async function pickListFile(): Promise<PickedFile | null> {
   // No `accept` filter: for a file of another type, the importer's message says what to do.
-  const input = Object.assign(document.createElement('input'), { type: 'file' });
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => {
-      const file = input.files?.[0];
-      resolve(file ? toPickedFile(file) : null);
-    });
-    input.addEventListener('cancel', () => resolve(null));
-    input.click();
-  });
+  const [file] = await pickFiles();
+  if (!file) return null;
+  return { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
 }
 
 function exportCsvFile(fileName: string, csvText: string): Promise<void> {

@@ -1,8 +1,11 @@
+export type RowProblemCode = 'unclosedQuote' | 'extraCells' | 'missingCells';
+
 export type BookListProblem =
-  | { code: 'empty' | 'archive' | 'binary' | 'markup' | 'unsupportedEncoding' | 'noTitles' }
+  | { code: 'archive' | 'binary' | 'markup' | 'unsupportedEncoding' }
+  | { code: 'empty' | 'noTitles' | 'emptyTitleColumn' }
   | { code: 'tooLarge' | 'tooManyBooks'; limit: number }
   | { code: 'missingTitleColumn' | 'repeatedTitleColumn'; excerpt: string }
-  | { code: 'unclosedQuote' | 'extraCells'; lineNumber: number; excerpt: string };
+  | { code: RowProblemCode; lineNumber: number; excerpt: string };
 
 const MAX_EXCERPT_LENGTH = 60;
 
@@ -26,6 +29,8 @@ function describeProblem(problem: BookListProblem): string {
       return 'The input has an unsupported or mixed text encoding. Save it as UTF-8.';
     case 'noTitles':
       return 'The input holds numbers, links or paragraphs. Expected one book title per line.';
+    case 'emptyTitleColumn':
+      return 'The title column is empty in every row.';
     case 'tooLarge':
       return `The input exceeds the limit of ${problem.limit} MB.`;
     case 'tooManyBooks':
@@ -36,6 +41,8 @@ function describeProblem(problem: BookListProblem): string {
       return `The table has several title columns. Rename all but one. Header: ${problem.excerpt}`;
     case 'unclosedQuote':
       return `Line ${problem.lineNumber} has an unbalanced quotation mark: ${problem.excerpt}`;
+    case 'missingCells':
+      return `Line ${problem.lineNumber} ends before its status column. The file is truncated or a cell has an unquoted line break: ${problem.excerpt}`;
     case 'extraCells':
       return `Line ${problem.lineNumber} has more cells than the header. Quote each value that contains the separator: ${problem.excerpt}`;
   }

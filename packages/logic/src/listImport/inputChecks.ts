@@ -61,6 +61,13 @@ export function assertNotTable(text: string): void {
   }
 }
 
+export function assertHasBooks(entries: ListEntry[]): void {
+  const books = entries.filter(({ skipReason }) => skipReason?.code !== 'heading');
+  if (books.length === 0) throw new BookListError({ code: 'empty' });
+  if (books.every(({ title }) => title === ''))
+    throw new BookListError({ code: 'emptyTitleColumn' });
+}
+
 function isUnlikeTitle({ title }: ListEntry): boolean {
   return title.length > MAX_TITLE_LENGTH || !/\p{L}/u.test(title) || /^https?:\/\//.test(title);
 }

@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
-import { BookListError } from './BookListError';
 import {
+  assertHasBooks,
   assertLegibleText,
   assertLinesAreTitles,
   assertNotTable,
@@ -49,9 +49,7 @@ export function readBookList(input: string): BookList {
   const text = input.replace(/\r\n?/g, '\n').replace(CODE_FENCE, '');
   const header = findTableHeader(text.split('\n', HEADER_SEARCH_LINE_COUNT));
   const { format, entries } = header ? readTableList(text, header) : readLineList(text);
-  if (entries.every(({ skipReason }) => skipReason?.code === 'heading')) {
-    throw new BookListError({ code: 'empty' });
-  }
+  assertHasBooks(entries);
   return { format, entries: entries.map(markInvalidEntry) };
 }
 

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import { normalizeText } from '../matching';
-import { BookListError, createExcerpt } from './BookListError';
+import { BookListError, createExcerpt, type RowProblemCode } from './BookListError';
 import { assertBookCount } from './limits';
 import type { ListEntry } from './listEntry';
-import type { TableFormat } from './tableFormats';
+import type { TableFormat, TableRow } from './tableFormats';
 import type { TableHeader } from './tableHeader';
 
 /** An empty cell, or the rule under the header of a Markdown table. */
@@ -50,9 +50,22 @@ export function readTable(table: Table): ListEntry[] {
   const entries: ListEntry[] = [];
   let rowOffset = 0;
 
-  function createRowError(code: 'unclosedQuote' | 'extraCells'): BookListError {
+  function createRowError(code: RowProblemCode): BookListError {
     const lineNumber = header.lineIndex + 1 + body.slice(0, rowOffset).split('\n').length;
     return new BookListError({ code, lineNumber, excerpt: createExcerpt(body.slice(rowOffset)) });
+  }
+
+  function createRow(cells: string[]): TableRow {
+    const getCell = (columnName: string) => cells[columnNames.indexOf(columnName)] ?? '';
+    return {
+      title: getCell(titleColumn),
+      author: authorColumn ? getCell(authorColumn) : '',
+      getCell,
+      getRequiredCell(columnName) {
+        if (columnNames.indexOf(columnName) >= cells.length) throw createRowError('missingCells');
+        return getCell(columnName);
+      },
+    };
   }
 
   function readCells(cells: string[]): void {
@@ -61,9 +74,7 @@ export function readTable(table: Table): ListEntry[] {
     if (cells.slice(columnNames.length).some((cell) => cell.trim() !== '')) {
       throw createRowError('extraCells');
     }
-    const getCell = (columnName: string) => cells[columnNames.indexOf(columnName)] ?? '';
-    const author = authorColumn ? getCell(authorColumn) : '';
-    entries.push(format.readRow({ title: getCell(titleColumn), author, getCell }));
+    entries.push(format.readRow(createRow(cells)));
     assertBookCount(entries.length);
   }
 

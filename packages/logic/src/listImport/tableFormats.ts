@@ -9,6 +9,8 @@ export interface TableRow {
   author: string;
   /** Returns the cell under a normalized column name. */
   getCell: (columnName: string) => string;
+  /** Like `getCell`, but throws if the row ends before that column. */
+  getRequiredCell: (columnName: string) => string;
 }
 
 export interface TableFormat {
@@ -40,38 +42,38 @@ const EXPORT_FORMATS: TableFormat[] = [
   {
     name: 'goodreads',
     requiredColumns: ['exclusive shelf'],
-    readRow: ({ title, author, getCell }) =>
-      applyStatus(createEntry(title, author), getCell('exclusive shelf'), ['to read']),
+    readRow: ({ title, author, getRequiredCell }) =>
+      applyStatus(createEntry(title, author), getRequiredCell('exclusive shelf'), ['to read']),
   },
   {
     name: 'storyGraph',
     requiredColumns: ['authors', 'read status'],
-    readRow: ({ title, author, getCell }) =>
-      applyStatus(createEntry(title, author), getCell('read status'), ['to read']),
+    readRow: ({ title, author, getRequiredCell }) =>
+      applyStatus(createEntry(title, author), getRequiredCell('read status'), ['to read']),
   },
   {
     name: 'libraryThing',
     requiredColumns: ['primary author', 'collections'],
-    readRow({ title, author, getCell }) {
+    readRow({ title, author, getRequiredCell }) {
       const entry = createEntry(title, author.replace(INVERTED_NAME, '$2 $1'));
-      return applyStatus(entry, getCell('collections'), ['to read', 'wishlist']);
+      return applyStatus(entry, getRequiredCell('collections'), ['to read', 'wishlist']);
     },
   },
   {
     name: 'openreads',
     requiredColumns: ['status', 'deleted'],
-    readRow({ title, author, getCell }) {
+    readRow({ title, author, getRequiredCell }) {
       const entry = createEntry(title, author);
-      const isDeleted = normalizeText(getCell('deleted')) === 'true';
+      const isDeleted = normalizeText(getRequiredCell('deleted')) === 'true';
       if (isDeleted) return { ...entry, skipReason: { code: 'deleted' } };
-      return applyStatus(entry, getCell('status'), ['planned']);
+      return applyStatus(entry, getRequiredCell('status'), ['planned']);
     },
   },
   {
     name: 'babelio',
     requiredColumns: ['titre', 'statut'],
-    readRow: ({ title, author, getCell }) =>
-      applyStatus(createEntry(title, author), getCell('statut'), ['a lire', 'pense bete']),
+    readRow: ({ title, author, getRequiredCell }) =>
+      applyStatus(createEntry(title, author), getRequiredCell('statut'), ['a lire', 'pense bete']),
   },
   {
     name: 'spinehound',

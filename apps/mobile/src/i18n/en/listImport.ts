@@ -22,6 +22,7 @@ export const listImport = {
     unsupportedEncoding:
       'Its letters would come out garbled. Save it as “CSV UTF-8”, or paste its text instead.',
     noTitles: 'It holds numbers, links or paragraphs. Spinehound needs one book title a line.',
+    emptyTitleColumn: 'Its “Title” column is empty. Put that heading above the titles.',
     tooLarge: "It's larger than {{limit}} MB. Split it into smaller lists.",
     tooManyBooks: 'It has more than {{limit, number}} books. Split it into smaller lists.',
     missingTitleColumn:
@@ -29,6 +30,8 @@ export const listImport = {
     repeatedTitleColumn: 'More than one column is named “Title”. Rename the others: {{excerpt}}',
     unclosedQuote:
       'Line {{lineNumber, number}} has a quotation mark without its pair. Fix or remove it: {{excerpt}}',
+    missingCells:
+      'Line {{lineNumber, number}} is cut short. Export the file again, or fix that line: {{excerpt}}',
     extraCells:
       'Line {{lineNumber, number}} has more columns than the header. If a title contains the separator, put it in quotation marks: {{excerpt}}',
   },

@@ -1,0 +1,45 @@
+import type { BookValues } from '@spinehound/logic';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/toast/toastQueue';
+import { useSession } from '../../session/useSession';
+import { useBookForm } from '../books/useBookForm';
+import { useSaveChanges } from '../books/useSaveChanges';
+import { useActivateBook } from '../capacity/useActivateBook';
+import { createBookChange } from './createBookChange';
+
+export function useAddBookForm(initialTitle = '') {
+  const { t } = useTranslation('bookList');
+  const session = useSession();
+  const saveChanges = useSaveChanges();
+  const activateBook = useActivateBook();
+  const form = useBookForm({ title: initialTitle, author: null });
+
+  /** Saves the book as active if there is room, else as paused. Resolves to whether it was saved. */
+  async function addBook(values: BookValues): Promise<boolean> {
+    const bookId = session.createId();
+    const { capacity, activeBookIds } = session.state.getState().capacity;
+    const active = activeBookIds.size < capacity;
+    const createdAt = new Date(session.clock.now()).toISOString();
+    const isSaved = await saveChanges([createBookChange(bookId, { ...values, active, createdAt })]);
+    if (isSaved && !active) {
+      showToast({
+        message: t('toasts.addedPaused', { capacity }),
+        action: { label: t('toasts.searchIt'), onPress: () => activateBook(bookId) },
+      });
+    }
+    return isSaved;
+  }
+
+  /** Clears the fields before the save finishes, so that no keystroke of the next title is lost. */
+  async function submitAndClear(): Promise<BookValues | null> {
+    const values = form.validateValues();
+    if (!values) return null;
+    form.clearFields();
+    if (await addBook(values)) return values;
+    form.setTitle(values.title);
+    form.setAuthor(values.author ?? '');
+    return null;
+  }
+
+  return { form, addBook, submitAndClear };
+}

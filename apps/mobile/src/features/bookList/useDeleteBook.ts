@@ -1,0 +1,39 @@
+import type { WantedBook } from '@spinehound/types';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/toast/toastQueue';
+import { useSession } from '../../session/useSession';
+import { useSaveChanges } from '../books/useSaveChanges';
+import { createBookChange } from './createBookChange';
+
+/** The returned function deletes a book, offers Undo, and resolves to whether it was deleted. */
+export function useDeleteBook(): (book: WantedBook) => Promise<boolean> {
+  const { t } = useTranslation(['bookList', 'common']);
+  const session = useSession();
+  const saveChanges = useSaveChanges();
+
+  return useCallback(
+    async ({ id, title, active }) => {
+      async function restoreBook(): Promise<void> {
+        const { capacity, activeBookIds } = session.state.getState().capacity;
+        // Restoring it as active would pause the book that was activated in the meantime.
+        const exceedsCapacity = active && activeBookIds.size >= capacity;
+        const fields = exceedsCapacity ? { deleted: false, active: false } : { deleted: false };
+        const isRestored = await saveChanges([createBookChange(id, fields)]);
+        if (isRestored && exceedsCapacity) {
+          showToast({ message: t('toasts.restoredPaused', { title }) });
+        }
+      }
+
+      const isDeleted = await saveChanges([createBookChange(id, { deleted: true })]);
+      if (isDeleted) {
+        showToast({
+          message: t('toasts.deleted', { title }),
+          action: { label: t('common:undo'), onPress: () => void restoreBook() },
+        });
+      }
+      return isDeleted;
+    },
+    [saveChanges, session, t],
+  );
+}

@@ -1,0 +1,50 @@
+import { markDuplicates, type BookValues, type ListEntry } from '@spinehound/logic';
+import { useMemo, useState } from 'react';
+import { useCapacity } from '../../session/useCapacity';
+import { useWantedBooks } from '../../session/useRows';
+import { useInventory } from '../books/useInventory';
+import { createImportRows } from './importRows';
+
+/** The account as it was when the preview opened, so that saving does not turn rows to duplicates. */
+function useAccountSnapshot() {
+  const wantedBooks = useWantedBooks();
+  const inventory = useInventory();
+  const { capacity, activeBookIds } = useCapacity();
+  const [snapshot] = useState({
+    wantedBooks,
+    inventory,
+    freeCapacity: capacity - activeBookIds.size,
+  });
+  return snapshot;
+}
+
+/** The rows of the preview, with the user's selections and corrections applied. */
+export function useImportDraft(originalEntries: ListEntry[]) {
+  const { wantedBooks, inventory, freeCapacity } = useAccountSnapshot();
+  const [entries, setEntries] = useState(originalEntries);
+  const [selectionOverrides, setSelectionOverrides] = useState(new Map<number, boolean>());
+
+  const markedEntries = useMemo(
+    () => markDuplicates(entries, wantedBooks, inventory),
+    [entries, wantedBooks, inventory],
+  );
+  const rows = useMemo(
+    () => createImportRows(markedEntries, selectionOverrides, freeCapacity),
+    [markedEntries, selectionOverrides, freeCapacity],
+  );
+
+  function setRowSelected(rowIndex: number, isSelected: boolean): void {
+    setSelectionOverrides((overrides) => new Map(overrides).set(rowIndex, isSelected));
+  }
+
+  function correctRow(rowIndex: number, values: BookValues): void {
+    setEntries(
+      entries.map((entry, index) =>
+        index === rowIndex ? { ...entry, ...values, skipReason: undefined } : entry,
+      ),
+    );
+  }
+
+  const isModified = entries !== originalEntries || selectionOverrides.size > 0;
+  return { rows, isModified, setRowSelected, correctRow };
+}

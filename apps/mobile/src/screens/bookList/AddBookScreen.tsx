@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useAddBookForm } from '../../features/bookList/useAddBookForm';
+import { WantedBookWarnings } from '../../features/bookList/WantedBookWarnings';
+import { BookFields } from '../../features/books/BookFields';
+import { useLeaveGuard } from '../../features/books/useLeaveGuard';
+import type { BooksScreenProps } from '../../navigation/BooksStack';
+
+export function AddBookScreen({ navigation, route }: BooksScreenProps<'AddBook'>) {
+  const { t } = useTranslation(['bookList', 'common']);
+  const { form, addBook, submitAndClear } = useAddBookForm(route.params?.title);
+  const { discardSheet, leaveWithoutConfirmation } = useLeaveGuard(form.isDirty);
+  const [isSaving, setIsSaving] = useState(false);
+  const [lastAddedTitle, setLastAddedTitle] = useState<string>();
+
+  async function saveAndLeave(): Promise<void> {
+    const values = form.validateValues();
+    if (!values || isSaving) return;
+    setIsSaving(true);
+    if (await addBook(values)) leaveWithoutConfirmation();
+    else setIsSaving(false);
+  }
+
+  async function saveAndStay(): Promise<void> {
+    const addedBook = await submitAndClear();
+    setLastAddedTitle(addedBook?.title);
+  }
+
+  return (
+    <Screen layout="form" title={t('addBook')} onBack={() => navigation.goBack()}>
+      <BookFields form={form} autoFocus onSubmit={() => void saveAndLeave()} />
+      {/* The saved book would count as its own duplicate while the screen closes. */}
+      {!isSaving && <WantedBookWarnings title={form.title} />}
+      {lastAddedTitle !== undefined && !form.isDirty && (
+        <Notice tone="accent" icon={Check} message={t('form.added', { title: lastAddedTitle })} />
+      )}
+      <Button label={t('common:save')} loading={isSaving} onPress={() => void saveAndLeave()} />
+      <Button
+        variant="secondary"
+        label={t('form.saveAndAddAnother')}
+        disabled={isSaving}
+        onPress={() => void saveAndStay()}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

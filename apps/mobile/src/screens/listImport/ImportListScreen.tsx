@@ -1,0 +1,34 @@
+import type { BookList } from '@spinehound/logic';
+import { useState } from 'react';
+import { useLeaveGuard } from '../../features/books/useLeaveGuard';
+import { ImportPreviewStep } from '../../features/listImport/ImportPreviewStep';
+import { ImportSourceStep } from '../../features/listImport/ImportSourceStep';
+import type { BooksScreenProps } from '../../navigation/BooksStack';
+
+export function ImportListScreen({ navigation }: BooksScreenProps<'ImportList'>) {
+  const [text, setText] = useState('');
+  const [bookList, setBookList] = useState<BookList | null>(null);
+  const { discardSheet, leaveWithoutConfirmation } = useLeaveGuard(
+    text.trim() !== '' || bookList !== null,
+  );
+
+  return (
+    <>
+      {bookList ? (
+        <ImportPreviewStep
+          bookList={bookList}
+          onImported={leaveWithoutConfirmation}
+          onBack={() => setBookList(null)}
+        />
+      ) : (
+        <ImportSourceStep
+          text={text}
+          onChangeText={setText}
+          onRead={setBookList}
+          onBack={() => navigation.goBack()}
+        />
+      )}
+      {discardSheet}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Page } from 'playwright-core';
+import { expect, it } from 'vitest';
+import { seedLibrary } from '../../dev/libraries/seedLibrary';
+import { DESKTOP_VIEWPORT } from '../../dev/web/startBrowserApp';
+import {
+  expectText,
+  expectTitles,
+  getButton,
+  getField,
+  getToggle,
+  setUpBookListTests,
+} from '../support/bookListPage';
+import { inspectScreen } from '../support/inspectScreen';
+
+const createReader = setUpBookListTests();
+
+async function typeNewTitle(reader, title: string): Promise<Page> {
+  const page = await reader.openDevice();
+  await getButton(page, 'Add a book').click();
+  await getField(page, 'Title').fill(title);
+  return page;
+}
+
+it('adds one book after another from the keyboard on a wide screen', async () => {
+  const page = await (await createReader()).openDevice(DESKTOP_VIEWPORT);
+
+  await getField(page, 'Title').focus();
+  await page.keyboard.type('Dune\nEmma');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('Austen\nUbik\n');
+
+  await expectTitles(page, ['Ubik', 'Emma', 'Dune']);
+  await expectText(page, 'Austen');
+  await expectText(page, 'Searching 3 of 3');
+});
+
+it('saves a book as paused at the limit, and says so', async () => {
+  const books = ['Dune', 'Emma', 'Ubik'].map((title) => ({ title, active: true }));
+  const page = await typeNewTitle(await createReader(books), 'Beloved');
+
+  await getButton(page, 'Save').click();
+
+  await expectText(page, "Saved as paused: you're already searching 3 books.");
+  expect(await getToggle(page, 'Beloved').isChecked()).toBe(false);
+  await inspectScreen(page, 'book-saved-paused');
+});
+
+it('shows each validation error beside its field', async () => {
+  const page = await typeNewTitle(await createReader(), ' ');
+  await getField(page, 'Author').fill('x'.repeat(121));
+
+  await getButton(page, 'Save').click();
+
+  await expectText(page, 'Enter the title.');
+  await expectText(page, 'Shorten the author to 120 characters or fewer.');
+  await inspectScreen(page, 'book-form-errors');
+});
+
+it('warns while typing a title that is listed, owned and too short to match', async () => {
+  const reader = await createReader([{ title: 'It', author: 'Stephen King' }]);
+  await seedLibrary(reader.account, 'Home', { Hall: ['It'] });
+
+  const page = await typeNewTitle(reader, 'IT');
+
+  await expectText(page, 'You already own this (Home › Hall)');
+  await expectText(page, 'This is already on your Book List');
+  await expectText(page, "Scans can't find this title");
+  await inspectScreen(page, 'book-form-warnings');
+});
+
+it("asks before the browser's Back discards typed text", async () => {
+  const page = await typeNewTitle(await createReader(), 'Middlemarch');
+  await page.waitForURL('**/books/new');
+
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+  expect(await getField(page, 'Title').inputValue()).toBe('Middlemarch');
+
+  await page.goBack();
+  await getButton(page, 'Discard').click();
+  await page.waitForURL('**/books');
+});
+
+it("keeps another device's change to the field that was not edited", async () => {
+  const reader = await createReader([{ title: 'Dune' }]);
+  const [entityId] = reader.bookIds;
+  const page = await reader.openDevice();
+  await page.goto(`/books/${entityId}`);
+  await getField(page, 'Title').fill('Dune Messiah');
+  await inspectScreen(page, 'book-edit');
+
+  await reader.pushChanges([{ entity: 'wantedBook', entityId, fields: { author: 'Herbert' } }]);
+  await getButton(page, 'Save').click();
+
+  await expectTitles(page, ['Dune Messiah']);
+  await expectText(page, 'Herbert');
+});
+
+it('keeps an edit of a book that another device deletes meanwhile', async () => {
+  const reader = await createReader([{ title: 'Dune' }]);
+  const [entityId] = reader.bookIds;
+  const page = await reader.openDevice(DESKTOP_VIEWPORT);
+  await getButton(page, 'Edit Dune').click();
+  await page.waitForURL(`**/books/${entityId}`);
+  await getField(page, 'Title').fill('Dune Messiah');
+
+  await reader.pushChanges([{ entity: 'wantedBook', entityId, fields: { deleted: true } }]);
+  await expectText(page, 'This book was removed on another device.');
+  await getButton(page, 'Save').click();
+
+  await expectTitles(page, ['Dune Messiah']);
+});
