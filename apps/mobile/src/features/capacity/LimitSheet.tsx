@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
+import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCapacity } from '../../session/useCapacity';
@@ -10,6 +11,7 @@ import { useWantedBooks } from '../../session/useRows';
 import { useSession } from '../../session/useSession';
 import { AdOffer } from '../ads/AdOffer';
 import { isBusyPhase, type BonusFlow } from '../ads/BonusFlow';
+import { TierList } from '../billing/TierList';
 import { BookSummary } from './BookSummary';
 import { saveActiveFlags } from './saveActiveFlags';
 import { SwapList } from './SwapList';
@@ -73,7 +75,7 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
     );
   }
 
-  const plan = { tier, base, bonusCount: bonuses.length };
+  const plan = { tier: t(`billing:tiers.${tier}`), base, bonusCount: bonuses.length };
   return (
     <Sheet
       title={t(hasRoom ? 'sheet.titleWithRoom' : 'sheet.title')}
@@ -94,6 +96,9 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
           onPress={() => setIsSwapping(true)}
         />
       )}
+      <Section title={t('billing:list.title')}>
+        <TierList onNavigate={onClose} />
+      </Section>
     </Sheet>
   );
 }

@@ -1,0 +1,112 @@
+import { BONUS_DURATION_MS } from '@spinehound/logic';
+import type { Page } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
+import { createAdViewer } from '../../dev/adNetwork/createAdViewer';
+import { signInPage } from '../../dev/logins/signInPage';
+import { startBrowserApp } from '../../dev/web/startBrowserApp';
+import { getActiveTitles, getBonusCount } from '../support/adViewer';
+import { inspectScreen } from '../support/inspectScreen';
+import { getBookSwitch, waitForText } from '../support/limitSheet';
+
+const MINUTE_MS = 60_000;
+const EXPIRY_TOAST = 'Your limit is now 3 books. Paused “Middlemarch”.';
+
+let app, viewer, page;
+
+beforeAll(async () => {
+  app = await startBrowserApp();
+});
+beforeEach(async () => {
+  viewer = await createAdViewer(app.server, ['Middlemarch', 'Persuasion']);
+  await viewer.earnBonus('Middlemarch');
+  page = await app.openDevice();
+  await page.clock.install();
+  await signInPage(page, viewer.account);
+  await waitForText(page, 'Searching 4 of 4');
+  await page.getByRole('button', { name: 'Sync status: Synced' }).waitFor();
+});
+afterEach(() => app.closeDevices());
+afterAll(() => app.close());
+
+function readCountdown(device: Page) {
+  return device.getByRole('timer', { name: 'Bonus book' }).innerText();
+}
+
+it('acceptance check 4: an expired bonus pauses the newest extra book, with a toast', async () => {
+  const [{ expiresAt }] = (await viewer.account.getAccount()).bonuses;
+  await app.server.clock.advance(Date.parse(expiresAt) - app.server.clock.now() - MINUTE_MS);
+  await expect.poll(() => readCountdown(page)).toMatch(/^00:00:\d\d$/);
+
+  await app.server.clock.advance(MINUTE_MS - 2000);
+  await waitForText(page, EXPIRY_TOAST);
+  await waitForText(page, 'Searching 3 of 3');
+  expect(await getBookSwitch(page, 'Middlemarch').isChecked()).toBe(false);
+  expect(await page.getByRole('timer').count()).toBe(0);
+  await expect.poll(() => getBonusCount(viewer)).toBe(0);
+  expect(await getActiveTitles(viewer)).toEqual(['Beloved', 'Dune', 'Emma']);
+});
+
+it('shows a bonus that another device earned', async () => {
+  await viewer.earnBonus('Persuasion');
+
+  await waitForText(page, 'Bonus added: one more book for 24 hours.');
+  await waitForText(page, 'Searching 5 of 5');
+  expect(await page.getByRole('timer').count()).toBe(2);
+  await inspectScreen(page, 'book-list-countdowns');
+});
+
+it('expires a bonus on an offline device', async () => {
+  await page.context().setOffline(true);
+  await page.clock.fastForward(BONUS_DURATION_MS);
+
+  await waitForText(page, EXPIRY_TOAST);
+  expect(await getBookSwitch(page, 'Middlemarch').isChecked()).toBe(false);
+});
+
+it('shows the toast on each device', async () => {
+  const secondDevice = await app.openDevice();
+  await signInPage(secondDevice, viewer.account);
+  await secondDevice.getByRole('button', { name: 'Sync status: Synced' }).waitFor();
+  await app.server.clock.advance(BONUS_DURATION_MS);
+
+  await Promise.all(
+    [page, secondDevice].map((device) =>
+      expect.poll(() => device.getByRole('log').innerText()).toBe(EXPIRY_TOAST),
+    ),
+  );
+});
+
+it('names, in one toast, the books that were paused while the app was closed', async () => {
+  await page.goto('about:blank');
+  await viewer.earnBonus('Persuasion');
+  await app.server.clock.advance(BONUS_DURATION_MS);
+  await page.goto('/books');
+
+  await expect
+    .poll(() => page.getByRole('log').innerText())
+    .toBe('Your limit is now 3 books. Paused “Middlemarch” and “Persuasion”.');
+});
+
+it('does not repeat the toast after a restart', async () => {
+  await app.server.clock.advance(BONUS_DURATION_MS);
+  await waitForText(page, EXPIRY_TOAST);
+  await page.goto('about:blank');
+  await viewer.earnBonus('Persuasion');
+  await app.server.clock.advance(BONUS_DURATION_MS);
+  await page.goto('/books');
+
+  await expect
+    .poll(() => page.getByRole('log').innerText())
+    .toBe('Your limit is now 3 books. Paused “Persuasion”.');
+});
+
+it.each([
+  ['back', -7 * BONUS_DURATION_MS],
+  ['forward', 7 * BONUS_DURATION_MS],
+])("keeps counting down when the device's clock is set %s", async (_direction, offsetMs) => {
+  await page.clock.setSystemTime(Date.now() + offsetMs);
+  const firstReading = await readCountdown(page);
+
+  await expect.poll(() => readCountdown(page)).not.toBe(firstReading);
+  expect(await readCountdown(page)).toMatch(/^23:5\d:\d\d$/);
+});

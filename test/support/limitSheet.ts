@@ -1,0 +1,17 @@
+import type { Page } from 'playwright-core';
+
+export function getBookSwitch(page: Page, title: string) {
+  return page.getByRole('switch', { name: `Search for ${title}` });
+}
+
+export function getLimitSheet(page: Page) {
+  return page.getByRole('dialog', { name: "You're at your limit" });
+}
+
+export function getWatchButton(page: Page) {
+  return page.getByRole('button', { name: 'Watch an ad for +1 book (24 h)' });
+}
+
+export function waitForText(page: Page, text: string) {
+  return page.getByText(text, { exact: true }).waitFor();
+}
