@@ -22,7 +22,7 @@ async function readPhoto(
 export type ReadPhoto = typeof readPhoto;
 
 // API requests and PostgreSQL get the cores first.
-setPriority(constants.priority.PRIORITY_LOW);
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 // The operation cache would keep photos in memory after their requests.
 sharp.cache(false);
 workerpool.worker({ readPhoto });
