@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { accountSchema } from '@spinehound/types';
 import type { AuthAdapters } from '../auth/feature';
+import { createSignInProviders } from '../auth/platform/createSignInProviders';
 import { requireUser } from '../auth/requireUser';
 import type { RefreshTier } from '../billing/feature';
 import type { ServerContext, ServerFeature } from '../context';
@@ -35,9 +36,10 @@ const deleteAccountRoute = createRoute({
 
 export function createAccountFeature(
   context: ServerContext,
-  _adapters: AuthAdapters,
+  adapters: AuthAdapters,
   refreshTier: RefreshTier,
 ): ServerFeature {
+  const providers = createSignInProviders(context, adapters.createOpenIdClient);
   const routes = createRouter();
   routes.use('/me', requireUser(context));
 
@@ -47,7 +49,7 @@ export function createAccountFeature(
   });
 
   routes.openapi(deleteAccountRoute, async (c) => {
-    await deleteAccount(context, c.var.userId);
+    await deleteAccount(context, providers, c.var.userId);
     return c.body(null, 204);
   });
 

@@ -1,3 +1,4 @@
+import { getEffectiveTier } from '@spinehound/logic';
 import type { Account } from '@spinehound/types';
 import { and, eq, gt } from 'drizzle-orm';
 import { bonuses } from '../ads/schema';
@@ -17,12 +18,14 @@ export async function loadAccount({ db, clock }: ServerContext, userId: string):
     .where(and(eq(bonuses.userId, userId), gt(bonuses.expiresAt, now)))
     .orderBy(bonuses.expiresAt);
 
+  const tier = getEffectiveTier(user, now.getTime());
+  const isSubscribed = tier !== 'free';
   return {
     id: user.id,
     email: user.email,
-    tier: user.tier,
-    tierExpiresAt: user.tierExpiresAt?.toISOString() ?? null,
-    tierAutoRenews: user.tierAutoRenews,
+    tier,
+    tierExpiresAt: isSubscribed && user.tierExpiresAt ? user.tierExpiresAt.toISOString() : null,
+    tierAutoRenews: isSubscribed && user.tierAutoRenews,
     bonuses: unexpiredBonuses.map(({ id, grantedAt, expiresAt }) => ({
       id,
       grantedAt: grantedAt.toISOString(),

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
@@ -14,19 +14,26 @@ function createUnauthorizedError(message: string): ApiError {
 
 /** Sets `userId` from the request's access token, or answers 401. */
 export function requireUser({ db, clock }: ServerContext): MiddlewareHandler<RouterEnv> {
+  // Built once, because every authenticated request runs it.
+  const findAccessToken = db
+    .select({ userId: tokenPairs.userId })
+    .from(tokenPairs)
+    .where(
+      and(
+        eq(tokenPairs.accessTokenHash, sql.placeholder('tokenHash')),
+        gt(tokenPairs.accessExpiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_access_token');
+
   return async (c, next) => {
     const accessToken = c.req.header('Authorization')?.match(BEARER_HEADER)?.[1];
     if (!accessToken) throw createUnauthorizedError('The request has no bearer token.');
 
-    const [pair] = await db
-      .select({ userId: tokenPairs.userId })
-      .from(tokenPairs)
-      .where(
-        and(
-          eq(tokenPairs.accessTokenHash, computeSha256(accessToken)),
-          gt(tokenPairs.accessExpiresAt, new Date(clock.now())),
-        ),
-      );
+    const [pair] = await findAccessToken.execute({
+      tokenHash: computeSha256(accessToken),
+      now: new Date(clock.now()),
+    });
     if (!pair) throw createUnauthorizedError('The access token is invalid or expired.');
 
     c.set('userId', pair.userId);

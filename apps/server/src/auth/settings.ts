@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { privateKeySchema } from '../billing/settings';
 
 export const authSettingsShape = {
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -8,4 +9,11 @@ export const authSettingsShape = {
   SMTP_PASSWORD: z.string().optional(),
   SMTP_REQUIRE_TLS: z.stringbool().default(true),
   MAIL_FROM: z.string().optional(),
+  GOOGLE_SIGN_IN_CLIENT_ID: z.string().optional(),
+  GOOGLE_SIGN_IN_CLIENT_SECRET: z.string().optional(),
+  APPLE_SIGN_IN_CLIENT_ID: z.string().optional(),
+  APPLE_SIGN_IN_TEAM_ID: z.string().optional(),
+  APPLE_SIGN_IN_KEY_ID: z.string().optional(),
+  APPLE_SIGN_IN_PRIVATE_KEY: privateKeySchema.optional(),
+  APPLE_SIGN_IN_ENCRYPTION_KEY: z.hex().length(64).optional(),
 };

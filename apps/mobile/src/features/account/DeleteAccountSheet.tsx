@@ -10,6 +10,7 @@ import { useLibraries, useWantedBooks } from '../../session/useRows';
 import { useSession } from '../../session/useSession';
 import { useSessionManager } from '../../session/useSessionManager';
 import { useRequest } from '../auth/useRequest';
+import { ManageSubscriptionButton } from '../billing/ManageSubscriptionButton';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
@@ -22,7 +23,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 
   async function deleteAccount(): Promise<void> {
     await api.delete('/me');
-    await sessionManager.signOut();
+    await sessionManager.signOut('accountDeleted');
   }
 
   return (
@@ -45,6 +46,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         </Panel>
       )}
       <Notice tone="warning" message={t('delete.billing')} detail={t('delete.billingDetail')} />
+      <ManageSubscriptionButton />
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
     </ConfirmationSheet>
   );

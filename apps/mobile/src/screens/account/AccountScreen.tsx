@@ -3,14 +3,18 @@ import { Screen } from '../../components/Screen';
 import { AccountActions } from '../../features/account/AccountActions';
 import { ProfileCard } from '../../features/account/ProfileCard';
 import { AdChoicesSection } from '../../features/ads/AdChoicesSection';
+import { PlanSection } from '../../features/billing/PlanSection';
 import { BonusSection } from '../../features/capacity/BonusSection';
+import { OfflineScanningSection } from '../../features/scan/OfflineScanningSection';
 
 export function AccountScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('tabs.account')}>
       <ProfileCard />
+      <PlanSection />
       <BonusSection />
+      <OfflineScanningSection />
       <AdChoicesSection />
       <AccountActions />
     </Screen>

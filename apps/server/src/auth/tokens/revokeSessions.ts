@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database';
+import { notifyAccountChanged } from '../../sync/notifyAccountChanged';
 import { lockUser } from '../../users/lockUser';
 import { computeSha256 } from '../secrets';
 import { tokenPairs } from './schema';
@@ -23,4 +24,6 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
 /** `transaction` must hold the user's lock, or a concurrent refresh could outlive it. */
 export async function revokeAllSessions(transaction: Transaction, userId: string): Promise<void> {
   await transaction.delete(tokenPairs).where(eq(tokenPairs.userId, userId));
+  // Ends the long polls that were authorised before the revocation.
+  await notifyAccountChanged(transaction, userId);
 }

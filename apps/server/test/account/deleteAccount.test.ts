@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { ACTIVE_TITLES, createAdViewer } from '../../../../dev/adNetwork/createAdViewer';
+import { createTestAccount, insertTestAccount } from '../../../../dev/logins/createTestAccount';
+import { readJson } from '../../../../dev/logins/TestAccount';
+import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
+import { pullAllRows, seedRows, seedWantedBooks } from '../../../../dev/simulation/seedRows';
+import { createAuthRequests } from '../../../../test/support/authRequests';
+import { authorizeWithProvider } from '../../../../test/support/authorizeWithProvider';
+import { dumpDatabase } from '../../../../test/support/dumpDatabase';
+import { expectApiError } from '../../../../test/support/expectApiError';
+import { platformIdentities } from '../../src/auth/platform/schema';
+import { computeSha256 } from '../../src/auth/secrets';
+
+const APPLE_SUBJECT = 'apple-subject';
+const TABLES_WITHOUT_USER_DATA = ['platform_attempts', 'sync_epoch'];
+
+let server;
+let auth;
+beforeAll(async () => {
+  server = await startTemporaryServer();
+  auth = createAuthRequests(server.url);
+});
+afterAll(() => server.close());
+
+/** Maps each table in `dump` to its rows. */
+function parseDump(dump: string): Record<string, string[]> {
+  const blocks = [...dump.matchAll(/^COPY public\.(\w+) .*\n([^]*?)^\\\.$/gm)];
+  return Object.fromEntries(
+    blocks.map(([, table, rows]) => [table, rows.split('\n').slice(0, -1)]),
+  );
+}
+
+async function signInWithApple(account, subject: string) {
+  const grant = await authorizeWithProvider(server.url, 'apple', { subject, email: account.email });
+  account.tokens = await readJson(await auth.post('/auth/platform', grant));
+}
+
+async function shareLibrary(account): Promise<string> {
+  const libraryId = randomUUID();
+  const shelfId = randomUUID();
+  await seedRows(server.url, account.tokens.accessToken, [
+    { entity: 'library', entityId: libraryId, fields: { name: 'Cottage' } },
+    { entity: 'shelf', entityId: shelfId, fields: { name: 'Landing', position: 0, libraryId } },
+    {
+      entity: 'ownedBook',
+      entityId: randomUUID(),
+      fields: { title: 'Ulysses', libraryId, shelfId },
+    },
+  ]);
+  return (await account.requestJson('POST', `/libraries/${libraryId}/share`)).token;
+}
+
+async function scanPhoto({ headers }) {
+  const image = sharp({ create: { width: 64, height: 64, channels: 3, background: 'white' } });
+  const body = await image.jpeg().toBuffer();
+  await readJson(await fetch(`${server.url}/vision/spines`, { method: 'POST', headers, body }));
+}
+
+describe('deleting a user who has used every feature', () => {
+  let account;
+  let shareToken;
+  let dumpBefore;
+  let dumpAfter;
+
+  beforeAll(async () => {
+    const viewer = await createAdViewer(server);
+    ({ account } = viewer);
+    const { id, email } = account;
+    await viewer.earnBonus('Middlemarch');
+    await signInWithApple(account, APPLE_SUBJECT);
+    await server.store.devStore.buyTier({
+      platform: 'ios',
+      tier: 't25',
+      customerId: id,
+      accountId: id,
+    });
+    shareToken = await shareLibrary(account);
+    await scanPhoto(account);
+    await auth.refreshTokens(account.tokens);
+    await auth.logIn({ email, password: 'incorrect' });
+    // These three are left unfinished.
+    await auth.post('/auth/reset', { email });
+    await authorizeWithProvider(server.url, 'google', { email });
+    await authorizeWithProvider(server.url, 'apple', {
+      subject: APPLE_SUBJECT,
+      email: 'relay@example.com',
+    });
+
+    dumpBefore = await dumpDatabase(server.databaseUrl);
+    expect((await account.request('DELETE', '/me')).status).toBe(204);
+    dumpAfter = await dumpDatabase(server.databaseUrl);
+  });
+
+  it('starts with rows in every table that can hold user data', () => {
+    const emptyTables = Object.entries(parseDump(dumpBefore)).filter(
+      ([, rows]) => rows.length === 0,
+    );
+    expect(emptyTables.map(([table]) => table).sort()).toEqual(TABLES_WITHOUT_USER_DATA);
+  });
+
+  it("leaves none of the user's identifiers or text in a dump", () => {
+    const identifiers = [account.id, account.email];
+    const texts = [APPLE_SUBJECT, shareToken, 'Cottage', 'Landing', 'Ulysses', ...ACTIVE_TITLES];
+    for (const value of [...identifiers, ...identifiers.map(computeSha256), ...texts]) {
+      expect(dumpBefore).toContain(value);
+      expect(dumpAfter).not.toContain(value);
+    }
+  });
+
+  it('leaves no row but the rate limit counters of the client address', () => {
+    const addressHash = computeSha256('127.0.0.1');
+    const rows = Object.values(parseDump(dumpAfter)).flat();
+    expect(rows.filter((row) => !row.startsWith(addressHash))).toEqual([]);
+  });
+
+  it("leaves neither the user's id nor address in the log", () => {
+    expect(server.logLines.join()).not.toContain(account.id);
+    expect(server.logLines.join()).not.toContain(account.email);
+  });
+
+  it('refuses the access token', async () => {
+    await expectApiError(await auth.getAccount(account.tokens), 401, 'unauthorized');
+  });
+
+  it('answers a refresh with account_deleted, even after the address signs up again', async () => {
+    await createTestAccount(server, { email: account.email });
+    await expectApiError(await auth.refreshTokens(account.tokens), 401, 'account_deleted');
+  });
+
+  it('ends the share link', async () => {
+    expect((await fetch(`${server.url}/shared/${shareToken}`)).status).toBe(404);
+  });
+
+  it("revokes Apple's refresh token", () => {
+    expect(server.signInProvider.revokedSubjects).toEqual([APPLE_SUBJECT]);
+  });
+});
+
+it("keeps another user's data", async () => {
+  const { accessToken } = (await insertTestAccount(server)).tokens;
+  await seedWantedBooks(server.url, accessToken, [{ title: 'Dune' }]);
+  await (await insertTestAccount(server)).request('DELETE', '/me');
+  expect(await pullAllRows(server.url, accessToken)).toMatchObject([{ fields: { title: 'Dune' } }]);
+});
+
+it("deletes the account when Apple's token cannot be revoked", async () => {
+  const account = await insertTestAccount(server);
+  await signInWithApple(account, 'another-subject');
+  await server.context.db.update(platformIdentities).set({ encryptedRefreshToken: 'corrupt' });
+
+  expect((await account.request('DELETE', '/me')).status).toBe(204);
+  await expectApiError(await auth.refreshTokens(account.tokens), 401, 'account_deleted');
+});
