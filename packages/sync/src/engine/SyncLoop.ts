@@ -5,7 +5,7 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** The jitter spreads out the devices that one server restart disconnects together. */
-function getRetryDelayMs(failureCount: number): number {
+export function getRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
 }
