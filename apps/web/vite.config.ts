@@ -20,7 +20,13 @@ export function createBaseConfig({ mode }: ConfigEnv): UserConfig {
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 2500,
       reportCompressedSize: false,
-      rolldownOptions: { checks: { bundlerTimings: false } },
+      rolldownOptions: {
+        checks: { bundlerTimings: false },
+        onLog(level, log, handleLog) {
+          // CanvasKit requires `fs` and `path` in a branch that only Node takes.
+          if (!/externalized.*canvaskit-wasm/.test(log.message)) handleLog(level, log);
+        },
+      },
     },
     optimizeDeps: {
       // The dependency scan does not enter workers, and a late discovery reloads the page.

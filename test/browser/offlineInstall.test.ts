@@ -5,7 +5,7 @@ import { openDeviceWithBooks } from '../../dev/sampleShelf/openDeviceWithBooks';
 import { SAMPLE_SHELF_PATH } from '../../dev/sampleShelf/shelfPath';
 import type { BrowserApp } from '../../dev/web/startBrowserApp';
 import { inspectScreen } from '../support/inspectScreen';
-import { downloadReader, findGreenColumns, getMatchLabel } from '../support/scanScreen';
+import { downloadReader, findBoxedSpines, getMatchLabel } from '../support/scanScreen';
 
 const BOOKS = [{ title: 'Dune' }];
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -58,16 +58,18 @@ test('after the download, a cold start with no network and an expired token ends
   await page.goto('/scan');
 
   await getMatchLabel(page, 'Dune').waitFor();
-  await expect.poll(() => findGreenColumns(page)).not.toEqual([]);
+  await expect.poll(() => findBoxedSpines(page)).toEqual(['Dune']);
 });
 
-test('offline and without the download, Scan says what is missing', async () => {
+test('offline and without the download, Scan waits for a connection', async () => {
   const page = await restartOffline((await openInstalledApp()).page);
 
   await page.goto('/scan');
 
   await page.getByRole('heading', { name: "The scanner isn't downloaded" }).waitFor();
   await inspectScreen(page, 'scan-not-downloaded');
+  await page.context().setOffline(false);
+  await page.getByText('Getting ready to read').waitFor();
 });
 
 test('Sign-in and the Book List neither load nor precache any part of the scanner', async () => {

@@ -8,14 +8,11 @@ import type { BrowserApp } from '../../dev/web/startBrowserApp';
 import { inspectScreen } from '../support/inspectScreen';
 import {
   downloadReader,
-  findGreenColumns,
+  findBoxedSpines,
   getMatchChip,
   getMatchLabel,
   openTab,
 } from '../support/scanScreen';
-
-/** The middles of Dune's spine and of its neighbours, in points of the 360-point screen. */
-const SPINE_CENTERS = { emma: 118, dune: 181, italianCooking: 248 };
 
 let app: BrowserApp;
 
@@ -51,12 +48,7 @@ test('acceptance check 5: offline, a wanted spine gets a labelled green box and 
   await openTab(page, 'Scan');
 
   await getMatchLabel(page, 'Dune').waitFor();
-  await expect.poll(() => findGreenColumns(page)).not.toEqual([]);
-  const columns = await findGreenColumns(page);
-  const boxedSpines = Object.entries(SPINE_CENTERS)
-    .filter(([, x]) => columns[0] < x && x < columns.at(-1))
-    .map(([name]) => name);
-  expect(boxedSpines).toEqual(['dune']);
+  await expect.poll(() => findBoxedSpines(page)).toEqual(['Dune']);
   await inspectScreen(page, 'scan-match');
   expect(vibrations).toHaveLength(1);
 });

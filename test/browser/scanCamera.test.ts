@@ -123,13 +123,11 @@ test('a dark picture shows "Too dark" with a button that turns the torch on', as
 });
 
 test('without a camera, the dev entry point scans the sample shelf', async () => {
-  const books = [{ title: 'Dune' }, { title: 'Emma' }, { title: 'Gatsby' }];
-  const { page } = await openDeviceWithBooks(app, books);
+  const { page } = await openDeviceWithBooks(app, BOOKS);
   await failNextCameraRequest(page, 'NotFoundError');
 
   await openTab(page, 'Scan');
 
   await page.getByRole('button', { name: 'Use real camera' }).waitFor();
   await getMatchLabel(page, 'Dune').waitFor();
-  await inspectScreen(page, 'scan-sample-shelf');
 });

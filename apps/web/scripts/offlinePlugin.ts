@@ -10,6 +10,7 @@ export function createOfflinePlugin() {
     filename: 'serviceWorker.ts',
     injectRegister: 'script-defer',
     includeManifestIcons: false,
+    integration: { configureCustomSWViteBuild: (config) => void (config.logLevel = 'warn') },
     injectManifest: {
       globPatterns: ['index.html', 'assets/*', 'icons/icon.svg', 'registerSW.js'],
       // Offline, boxes are drawn without Skia. Browsers with service workers all read WOFF2.

@@ -39,6 +39,8 @@ export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Pro
   const reportRunning = useCallback(() => {
     const controller = cameraRef.current?.controller;
     if (!controller) return;
+    // iOS keeps the zoom of the previous session.
+    if (controller.zoom > 1) void controller.setZoom(1);
     const camera: RunningCamera = {
       hasTorch: controller.device.hasTorch,
       maxZoom: controller.maxZoom,

@@ -50,6 +50,11 @@ export async function startCamera(options: CameraOptions): Promise<RunningCamera
     return { frame, rotationDegrees: 0 };
   }
 
+  // Each call replaces the track's constraints, so the earlier ones are sent again.
+  const constraints: MediaTrackConstraintSet = {};
+  const updateConstraints = (changes: MediaTrackConstraintSet) =>
+    track.applyConstraints({ advanced: [Object.assign(constraints, changes)] });
+
   // Phones count zoom from 1, and most webcams from 100.
   const { torch = false, zoom = { min: 1, max: 1 } } = track.getCapabilities();
   const zoomUnit = Math.max(1, zoom.min);
@@ -57,7 +62,7 @@ export async function startCamera(options: CameraOptions): Promise<RunningCamera
     hasTorch: torch,
     maxZoom: zoom.max / zoomUnit,
     captureFrame,
-    setTorch: (isOn) => track.applyConstraints({ advanced: [{ torch: isOn }] }),
-    setZoom: (factor) => track.applyConstraints({ advanced: [{ zoom: factor * zoomUnit }] }),
+    setTorch: (isOn) => updateConstraints({ torch: isOn }),
+    setZoom: (factor) => updateConstraints({ zoom: factor * zoomUnit }),
   };
 }

@@ -2,7 +2,7 @@ import { space } from '@spinehound/tokens';
 import type { ScanSession, WantedBook } from '@spinehound/types';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MenuSheet } from '../../components/MenuSheet';
@@ -22,6 +22,7 @@ export const MatchStrip = memo(function MatchStrip({ matches, inset = 0 }: Props
   const { t } = useTranslation('scan');
   const { activeBooks } = useCapacity();
   const setFound = useSetFound();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [foundBook, setFoundBook] = useState<WantedBook | null>(null);
   const [bookToMove, setBookToMove] = useState<WantedBook | null>(null);
   const books = matches
@@ -35,7 +36,9 @@ export const MatchStrip = memo(function MatchStrip({ matches, inset = 0 }: Props
   return (
     <View role="log" aria-label={t('matches.title')}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
+        onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: 0 })}
         alwaysBounceHorizontal={false}
         contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
       >

@@ -75,7 +75,7 @@ function OfflineDownload({ reader }: { reader: OfflineReader }) {
           onPress={() => void downloadReader()}
         />
       </Panel>
-      {failure && <Notice tone="danger" message={t(`offline.${failure}`)} />}
+      {failure && <Notice tone="warning" message={t(`offline.${failure}`)} />}
     </>
   );
 }

@@ -24,7 +24,7 @@ export function useLiveScan({
   onMatches,
   onCameraError,
 }: LiveScanOptions) {
-  const { reportError } = useServices();
+  const { network, reportError } = useServices();
   const [result, setResult] = useState<FrameResult | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [hasCameraRun, setHasCameraRun] = useState(false);
@@ -66,6 +66,15 @@ export function useLiveScan({
       setResult(null);
     };
   }, [camera, scanner, sessionId]);
+
+  // A reader that could not be downloaded loads by itself when the connection returns.
+  useEffect(
+    () =>
+      network.subscribe(() => {
+        if (network.isOnline()) setHasFailed(false);
+      }),
+    [network],
+  );
 
   return { result, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
 }

@@ -1,22 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/toast/toastQueue';
 import { useSession } from '../../session/useSession';
+import { createBookChange } from '../bookList/createBookChange';
+import { useSaveChanges } from '../books/useSaveChanges';
 
 /** Returns a function that sets `lastFoundAt` to now or null, and resolves with whether it saved. */
 export function useSetFound() {
-  const { t } = useTranslation('scan');
-  const { saveChanges, clock } = useSession();
+  const { clock } = useSession();
+  const saveChanges = useSaveChanges();
 
-  return async function setFound(wantedBookId: string, isFound: boolean): Promise<boolean> {
+  return function setFound(wantedBookId: string, isFound: boolean): Promise<boolean> {
     const lastFoundAt = isFound ? new Date(clock.now()).toISOString() : null;
-    try {
-      await saveChanges([
-        { entity: 'wantedBook', entityId: wantedBookId, fields: { lastFoundAt } },
-      ]);
-      return true;
-    } catch {
-      showToast({ tone: 'danger', message: t('matches.saveFailed') });
-      return false;
-    }
+    return saveChanges([createBookChange(wantedBookId, { lastFoundAt })]);
   };
 }

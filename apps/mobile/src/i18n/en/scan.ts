@@ -25,7 +25,6 @@ export const scan = {
     moveToLibraryHelp: 'You own it now, so it leaves your Book List',
     unmark: 'Not this book',
     unmarkHelp: 'Remove the found mark and keep searching',
-    saveFailed: "Couldn't save that. Check that your device has free space, then try again.",
   },
   noActiveBooks: {
     title: 'No books are being searched',
@@ -72,6 +71,7 @@ export const scan = {
     ready: 'Ready for offline scanning',
     readyHelp: 'Spinehound opens and scans in this browser with no signal.',
     failed: "Couldn't finish the download. Check your connection and free space, then try again.",
-    unsupported: "Spinehound can't be stored for offline use in this browser window.",
+    unsupported:
+      "Offline use isn't available here. It needs the released app, at a secure address, in a window that isn't private.",
   },
 } as const;

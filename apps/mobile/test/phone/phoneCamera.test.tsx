@@ -1,0 +1,113 @@
+import { act, render, screen } from '@testing-library/react-native';
+import {
+  Camera,
+  useCameraPermission,
+  useFrameOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
+import { PhoneCameraView } from '../../native/scan/PhoneCameraView';
+
+jest.mock('react-native-worklets', () => ({
+  scheduleOnRN: (callback, argument) => callback(argument),
+  createSynchronizable: (value) => ({
+    getBlocking: () => value,
+    setBlocking: (nextValue) => (value = nextValue),
+  }),
+}));
+
+jest.mock('react-native-vision-camera', () => ({
+  Camera({ ref }) {
+    const controller = { device: { hasTorch: true }, zoom: 1, maxZoom: 8 };
+    require('react').useImperativeHandle(ref, () => ({ controller }));
+    return null;
+  },
+  CommonResolutions: {},
+  HybridFrameConverter: {
+    convertFrameToImage: ({ toRawPixelData }) => ({ toRawPixelData, dispose() {} }),
+  },
+  VisionCamera: { createDeviceFactory: jest.fn() },
+  useCameraPermission: jest.fn(),
+  useFrameOutput: jest.fn(),
+}));
+
+async function renderCamera({ permission = 'authorized', device = {}, isActive = true } = {}) {
+  const requestPermission = jest.fn(async () => false);
+  const onStatusChange = jest.fn();
+  VisionCamera.createDeviceFactory.mockResolvedValue({ getDefaultCamera: () => device });
+  render(<></>);
+
+  async function update(state) {
+    useCameraPermission.mockReturnValue({
+      hasPermission: state.permission === 'authorized',
+      canRequestPermission: state.permission === 'not-determined',
+      requestPermission,
+    });
+    screen.rerender(<PhoneCameraView isActive={state.isActive} onStatusChange={onStatusChange} />);
+    await act(async () => {});
+  }
+
+  await update({ permission, isActive });
+  return { update, requestPermission, getStatus: () => onStatusChange.mock.lastCall?.[0] };
+}
+
+async function startCamera() {
+  const { getStatus } = await renderCamera();
+  screen.UNSAFE_getByType(Camera).props.onStarted();
+  return getStatus().camera;
+}
+
+function deliverFrame() {
+  const pixelData = { buffer: new ArrayBuffer(8), width: 1, height: 2, pixelFormat: 'BGRX' };
+  const frame = { toRawPixelData: jest.fn(() => pixelData), dispose: jest.fn() };
+  useFrameOutput.mock.lastCall[0].onFrame(frame);
+  return frame;
+}
+
+test('does not ask for permission while the screen is inactive', async () => {
+  const { requestPermission } = await renderCamera({
+    permission: 'not-determined',
+    isActive: false,
+  });
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test("a refusal of Android's prompt reports denial and does not prompt again", async () => {
+  const permission = 'not-determined';
+  const { update, requestPermission, getStatus } = await renderCamera({ permission });
+
+  await update({ permission, isActive: false });
+  await update({ permission, isActive: true });
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+  expect(getStatus()).toEqual({ state: 'failed', failure: 'denied' });
+});
+
+test('starts when permission is granted in Settings', async () => {
+  const { update } = await renderCamera({ permission: 'denied' });
+  await update({ permission: 'authorized', isActive: true });
+  expect(screen.UNSAFE_queryByType(Camera)).not.toBeNull();
+});
+
+test('ends the camera session when the screen becomes inactive', async () => {
+  const { update } = await renderCamera();
+  await update({ permission: 'authorized', isActive: false });
+  expect(screen.UNSAFE_queryByType(Camera)).toBeNull();
+});
+
+test('reports a device without a back camera', async () => {
+  const { getStatus } = await renderCamera({ device: null });
+  expect(getStatus()).toEqual({ state: 'failed', failure: 'missing' });
+});
+
+test('captureFrame resolves with the next frame and its channel order', async () => {
+  const pendingCapture = (await startCamera()).captureFrame();
+  deliverFrame();
+  expect((await pendingCapture).frame).toMatchObject({ width: 1, height: 2, channelOrder: 'BGRA' });
+});
+
+test('disposes of a frame that was not requested without copying it', async () => {
+  await startCamera();
+  const frame = deliverFrame();
+  expect(frame.toRawPixelData).not.toHaveBeenCalled();
+  expect(frame.dispose).toHaveBeenCalled();
+});
