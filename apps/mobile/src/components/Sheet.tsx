@@ -71,7 +71,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastStack />
+      <ToastStack edge="top" />
     </Modal>
   );
 }

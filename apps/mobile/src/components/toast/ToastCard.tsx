@@ -16,7 +16,7 @@ export function ToastCard({ toast }: { toast: QueuedToast }) {
   const { id, message, tone = 'neutral', action } = toast;
   const styles = useStyles();
   const { t } = useTranslation();
-  const entrance = useEntranceAnimation(-space.md);
+  const entrance = useEntranceAnimation(space.md);
   useAnnouncement(message);
 
   function runAction() {

@@ -6,6 +6,8 @@ import { create } from 'zustand';
 import { ToastCard } from './ToastCard';
 import { useToastQueue } from './toastQueue';
 
+const EDGE_OFFSETS = { top: space.md, bottom: 80 };
+
 const useMountedStacks = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** A modal covers the root view, so each sheet mounts a stack and only the newest one draws. */
@@ -20,12 +22,13 @@ function useIsTopStack(): boolean {
   return useMountedStacks(({ ids }) => ids.at(-1) === stackId);
 }
 
-export function ToastStack() {
+/** Toasts sit above the tab bar, within thumb reach, or at the top while a sheet is there. */
+export function ToastStack({ edge }: { edge: 'top' | 'bottom' }) {
   const toasts = useToastQueue((state) => state.toasts);
   const isTopStack = useIsTopStack();
   const insets = useSafeAreaInsets();
   return (
-    <View role="log" style={[styles.stack, { top: insets.top + space.md }]}>
+    <View role="log" style={[styles.stack, { [edge]: insets[edge] + EDGE_OFFSETS[edge] }]}>
       {isTopStack && toasts.map((toast) => <ToastCard key={toast.id} toast={toast} />)}
     </View>
   );
