@@ -5,7 +5,8 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createAdViewer } from '../../dev/adNetwork/createAdViewer';
 import { signInPage } from '../../dev/logins/signInPage';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
-import { getBookSwitch, waitForText } from '../support/limitSheet';
+import { getToggle } from '../support/bookListPage';
+import { waitForText } from '../support/limitSheet';
 
 let app, viewer, page, banner;
 
@@ -24,7 +25,7 @@ afterAll(() => app.close());
 
 /** Returns the y coordinate of the bottom edge of the list's scroll container. */
 function getListBottom() {
-  return getBookSwitch(page, 'Middlemarch').evaluate((element) => {
+  return getToggle(page, 'Middlemarch').evaluate((element) => {
     while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
     return element.getBoundingClientRect().bottom;
   });
@@ -46,7 +47,7 @@ it('moves no row when the banner loads', async () => {
   const adRequest = new Promise((resolve) => page.context().route('**/dev/ads/next', resolve));
   await signInPage(page, viewer.account);
   await page.getByRole('button', { name: 'Sync status: Synced' }).waitFor();
-  const bookSwitch = getBookSwitch(page, 'Middlemarch');
+  const bookSwitch = getToggle(page, 'Middlemarch');
   await bookSwitch.click({ trial: true });
   const initialBox = await bookSwitch.boundingBox();
 

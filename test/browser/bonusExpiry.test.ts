@@ -6,7 +6,8 @@ import { signInPage } from '../../dev/logins/signInPage';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
 import { getActiveTitles, getBonusCount } from '../support/adViewer';
 import { inspectScreen } from '../support/inspectScreen';
-import { getBookSwitch, waitForText } from '../support/limitSheet';
+import { getToggle } from '../support/bookListPage';
+import { waitForText } from '../support/limitSheet';
 
 const MINUTE_MS = 60_000;
 const EXPIRY_TOAST = 'Your limit is now 3 books. Paused “Middlemarch”.';
@@ -40,7 +41,7 @@ it('acceptance check 4: an expired bonus pauses the newest extra book, with a to
   await app.server.clock.advance(MINUTE_MS - 2000);
   await waitForText(page, EXPIRY_TOAST);
   await waitForText(page, 'Searching 3 of 3');
-  expect(await getBookSwitch(page, 'Middlemarch').isChecked()).toBe(false);
+  expect(await getToggle(page, 'Middlemarch').isChecked()).toBe(false);
   expect(await page.getByRole('timer').count()).toBe(0);
   await expect.poll(() => getBonusCount(viewer)).toBe(0);
   expect(await getActiveTitles(viewer)).toEqual(['Beloved', 'Dune', 'Emma']);
@@ -60,7 +61,17 @@ it('expires a bonus on an offline device', async () => {
   await page.clock.fastForward(BONUS_DURATION_MS);
 
   await waitForText(page, EXPIRY_TOAST);
-  expect(await getBookSwitch(page, 'Middlemarch').isChecked()).toBe(false);
+  expect(await getToggle(page, 'Middlemarch').isChecked()).toBe(false);
+});
+
+it('swaps in the chosen book, not the expired one, while offline', async () => {
+  await page.context().setOffline(true);
+  await page.clock.fastForward(BONUS_DURATION_MS);
+  await getToggle(page, 'Persuasion').click();
+  await page.getByRole('button', { name: 'Pause another book instead' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Emma' }).click();
+
+  await expect.poll(() => getToggle(page, 'Persuasion').isChecked()).toBe(true);
 });
 
 it('shows the toast on each device', async () => {

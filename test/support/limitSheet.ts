@@ -1,9 +1,5 @@
 import type { Page } from 'playwright-core';
 
-export function getBookSwitch(page: Page, title: string) {
-  return page.getByRole('switch', { name: `Search for ${title}` });
-}
-
 export function getLimitSheet(page: Page) {
   return page.getByRole('dialog', { name: "You're at your limit" });
 }

@@ -59,6 +59,13 @@ describe('BonusFlow', () => {
     expect(flow.phase).toBe('confirmed');
   });
 
+  it('sends no poll while an earlier one is in flight', async () => {
+    steps.refreshAccount.mockReturnValue(new Promise(() => {}));
+    await flow.watchAd('book');
+    await vi.advanceTimersByTimeAsync(3 * POLL_INTERVAL_MS);
+    expect(steps.refreshAccount).toHaveBeenCalledOnce();
+  });
+
   it('stays confirmed when the bonus arrives before the ad closes', async () => {
     steps.showAd.mockImplementation(async () => {
       flow.confirmBonus();

@@ -22,8 +22,9 @@ function BannerSlot({ Banner }: Pick<Ads, 'Banner'>) {
 
   return (
     <View
-      role={isLoaded ? 'region' : undefined}
-      aria-label={isLoaded ? t('banner') : undefined}
+      role="region"
+      aria-label={t('banner')}
+      aria-hidden={!isLoaded}
       style={isLoaded && styles.loadedSlot}
       // A hidden tab reports a width of 0, and every change of width requests a new ad.
       onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}

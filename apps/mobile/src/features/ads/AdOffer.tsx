@@ -1,4 +1,4 @@
-import { findBonusRefusal, MAX_UNEXPIRED_BONUSES } from '@spinehound/logic';
+import { MAX_UNEXPIRED_BONUSES } from '@spinehound/logic';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -7,11 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { PanelRow } from '../../components/PanelRow';
 import { useServices } from '../../services/useServices';
 import { useCapacity } from '../../session/useCapacity';
 import { useIsOnline } from '../../session/useIsOnline';
 import { Countdown } from '../capacity/Countdown';
 import { isBusyPhase, type BonusPhase } from './BonusFlow';
+import { useBonusRefusal } from './useBonusRefusal';
 
 const NOTICE_STYLES = {
   noAd: { tone: 'warning' },
@@ -45,25 +48,22 @@ function AdNotice({ name }: { name: NoticeName }) {
 export function AdOffer({ phase, onWatch }: { phase: BonusPhase; onWatch: () => void }) {
   const { t } = useTranslation('capacity');
   const { ads } = useServices();
-  const { tier, activeBooks, bonuses } = useCapacity();
+  const { bonuses } = useCapacity();
   const isOnline = useIsOnline();
   const isBusy = isBusyPhase(phase);
   const [nextExpiringBonus] = bonuses;
-  const refusal = findBonusRefusal({
-    tier,
-    activeCount: activeBooks.length,
-    unexpiredBonusCount: bonuses.length,
-  });
+  const refusal = useBonusRefusal();
 
   if (refusal === 'below_base') return null;
   if (refusal === 'too_many_bonuses' && nextExpiringBonus) {
     return (
-      <Notice
-        message={t('bonusLimit.message', { max: MAX_UNEXPIRED_BONUSES })}
-        detail={t('bonusLimit.detail')}
-      >
-        <Countdown endTime={nextExpiringBonus.expiresAt} />
-      </Notice>
+      <Panel>
+        <PanelRow
+          title={t('bonusLimit.message', { max: MAX_UNEXPIRED_BONUSES })}
+          subtitle={t('bonusLimit.detail')}
+          trailing={<Countdown endTime={nextExpiringBonus.expiresAt} />}
+        />
+      </Panel>
     );
   }
   if (!ads) return <AdNotice name={Platform.OS === 'web' ? 'phoneOnly' : 'noAd'} />;

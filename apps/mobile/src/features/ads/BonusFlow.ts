@@ -25,6 +25,7 @@ export interface BonusFlowSteps {
 export class BonusFlow {
   readonly state = createStore<{ phase: BonusPhase }>(() => ({ phase: 'idle' }));
   private attempt = new AbortController();
+  private isPollInFlight = false;
 
   constructor(private readonly steps: BonusFlowSteps) {}
 
@@ -68,11 +69,16 @@ export class BonusFlow {
     this.state.setState({ phase });
   }
 
+  private async pollAccount(): Promise<void> {
+    if (this.isPollInFlight) return;
+    this.isPollInFlight = true;
+    // The next poll retries, and the timeout reports a lasting failure.
+    await this.steps.refreshAccount().catch(() => undefined);
+    this.isPollInFlight = false;
+  }
+
   private startPolling(signal: AbortSignal): void {
-    const pollTimer = setInterval(() => {
-      // The next poll retries, and the timeout reports a lasting failure.
-      this.steps.refreshAccount().catch(() => undefined);
-    }, POLL_INTERVAL_MS);
+    const pollTimer = setInterval(() => void this.pollAccount(), POLL_INTERVAL_MS);
     const delayTimer = setTimeout(() => this.state.setState({ phase: 'delayed' }), DELAY_NOTICE_MS);
     const timeoutTimer = setTimeout(() => this.endAttempt('unconfirmed'), CONFIRMATION_TIMEOUT_MS);
     signal.addEventListener('abort', () => {

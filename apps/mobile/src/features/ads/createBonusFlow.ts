@@ -38,6 +38,10 @@ export function createBonusFlow(session: Session, ads: Ads | undefined): BonusFl
       }
     },
     showAd: async () => (await ads?.show()) ?? 'failed',
-    refreshAccount: () => session.refreshAccount(),
+    async refreshAccount() {
+      await session.refreshAccount();
+      // Pulls the activated book, in case the long poll is in its retry backoff.
+      await session.flush();
+    },
   });
 }

@@ -1,4 +1,3 @@
-import { findBonusRefusal } from '@spinehound/logic';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Gift from 'lucide-react-native/icons/gift';
@@ -9,21 +8,18 @@ import { PanelRow } from '../../components/PanelRow';
 import { Section } from '../../components/Section';
 import { useServices } from '../../services/useServices';
 import { useCapacity } from '../../session/useCapacity';
+import { useBonusRefusal } from '../ads/useBonusRefusal';
 import { Countdown } from './Countdown';
 import { useOpenLimitSheet } from './useOpenLimitSheet';
 
 export function BonusSection() {
   const { t } = useTranslation('capacity', { keyPrefix: 'bonuses' });
   const { ads } = useServices();
-  const { tier, bonuses, activeBooks } = useCapacity();
+  const { tier, bonuses } = useCapacity();
+  const refusal = useBonusRefusal();
   const openLimitSheet = useOpenLimitSheet();
   if (tier === 'unlimited' && bonuses.length === 0) return null;
 
-  const refusal = findBonusRefusal({
-    tier,
-    activeCount: activeBooks.length,
-    unexpiredBonusCount: bonuses.length,
-  });
   return (
     <Section title={t('title')}>
       <Panel>

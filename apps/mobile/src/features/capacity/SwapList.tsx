@@ -18,11 +18,17 @@ interface Props {
 export function SwapList({ pendingBook, onSwapped }: Props) {
   const { t } = useTranslation('capacity', { keyPrefix: 'swap' });
   const session = useSession();
-  const { activeBooks } = useCapacity();
+  const { activeBooks, deactivations } = useCapacity();
 
   async function swapBook(book: WantedBook) {
-    const isSaved = await saveActiveFlags(session, { [book.id]: false, [pendingBook.id]: true });
-    if (!isSaved) return;
+    const flagsByBookId = { [book.id]: false };
+    // Until the server writes its deactivation, an excess book would take the freed capacity.
+    for (const { book: excessBook } of deactivations) {
+      if (excessBook.active) flagsByBookId[excessBook.id] = false;
+    }
+    flagsByBookId[pendingBook.id] = true;
+
+    if (!(await saveActiveFlags(session, flagsByBookId))) return;
     onSwapped();
     showToast({ message: t('done', { pausedTitle: book.title, title: pendingBook.title }) });
   }

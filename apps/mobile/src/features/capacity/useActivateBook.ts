@@ -9,8 +9,9 @@ export function useActivateBook(): (wantedBookId: string) => void {
   const openLimitSheet = useOpenLimitSheet();
   return useCallback(
     (wantedBookId) => {
-      const { activeBooks, capacity } = session.state.getState().capacity;
-      if (activeBooks.length < capacity) void saveActiveFlags(session, { [wantedBookId]: true });
+      const { activeBookIds, capacity } = session.state.getState().capacity;
+      if (activeBookIds.has(wantedBookId)) return;
+      if (activeBookIds.size < capacity) void saveActiveFlags(session, { [wantedBookId]: true });
       else openLimitSheet(wantedBookId);
     },
     [session, openLimitSheet],

@@ -45,11 +45,11 @@ export const capacity = {
   },
   bonusLimit: {
     message: 'You already have {{max}} bonuses',
-    detail: "That's the most at one time. You can watch another ad in",
+    detail: 'You can watch another ad when the first one ends.',
   },
   confirmed: {
     title: 'Bonus added',
-    message: 'You can search one more book for 24 hours.',
+    message: 'One more book for 24 hours',
     done: 'Done',
   },
   swap: {
@@ -86,7 +86,7 @@ export const capacity = {
     privacy: 'Ad privacy options',
     privacyFailed: "Couldn't open the privacy options. Check your connection and try again.",
     report: 'Report an ad',
-    reportDetail: 'Tell us about an unsuitable or misleading ad.',
+    reportDetail: 'Tell us if one was unsuitable',
     reportSubject: 'Report of an ad in Spinehound',
     reportBody: 'What did the ad show, and roughly when did you see it?',
     reportFailed: "Couldn't open your mail app. Write to {{email}}.",
