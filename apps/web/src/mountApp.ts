@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import './global.css';
+import { suppressClicksAfterSwipe } from './suppressClicksAfterSwipe';
 
 const SPACE_ACTIVATED_ROLES = ['switch', 'checkbox', 'radio', 'tab'];
 
@@ -17,5 +18,6 @@ export function mountApp(app: ReactNode): void {
   const container = document.getElementById('root');
   if (!container) throw new Error('index.html has no #root element.');
   document.addEventListener('keydown', activateControlOnSpace);
+  suppressClicksAfterSwipe();
   createRoot(container).render(app);
 }
