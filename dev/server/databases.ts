@@ -28,12 +28,21 @@ export async function createDatabaseIfMissing(): Promise<void> {
   if (rowCount === 0) await runMaintenanceQuery(`create database ${pg.escapeIdentifier(name)}`);
 }
 
+async function dropDatabase(name: string): Promise<void> {
+  // `with (force)` fails for a role that is no superuser while autovacuum is attached.
+  await runMaintenanceQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+    [name],
+  );
+  await runMaintenanceQuery(`drop database ${name}`);
+}
+
 /** Creates an empty database on the PostgreSQL server of `DATABASE_URL`. */
 export async function createTemporaryDatabase() {
   const name = `spinehound_test_${randomBytes(6).toString('hex')}`;
   await runMaintenanceQuery(`create database ${name}`);
   return {
     url: replaceDatabaseName(name),
-    drop: async () => void (await runMaintenanceQuery(`drop database ${name} with (force)`)),
+    drop: () => dropDatabase(name),
   };
 }

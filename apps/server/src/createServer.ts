@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import type { Logger } from 'pino';
 import { createAccountFeature } from './account/feature';
@@ -43,8 +42,6 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await runMigrations(db);
 
   const shutdown = new AbortController();
-  // Every waiting long poll listens to this signal.
-  setMaxListeners(Infinity, shutdown.signal);
   const context = { settings, db, clock, logger, shutdownSignal: shutdown.signal };
 
   const billing = createBillingFeature(context, adapters);
