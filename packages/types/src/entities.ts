@@ -17,10 +17,15 @@ function createTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength).refine(isStorableText, 'Contains an invalid character');
 }
 
+// An offset can move a time past year 9999, where ISO strings no longer sort by time.
+const MAX_TIME_MS = Date.UTC(9999, 0, 1);
+
+function normalizeTime(time: string): string {
+  return new Date(Math.min(Math.max(0, Date.parse(time)), MAX_TIME_MS)).toISOString();
+}
+
 export const idSchema = z.uuid().toLowerCase();
-export const timeSchema = z.iso
-  .datetime({ offset: true, abort: true })
-  .overwrite((time) => new Date(Math.max(0, Date.parse(time))).toISOString());
+export const timeSchema = z.iso.datetime({ offset: true, abort: true }).overwrite(normalizeTime);
 
 const title = createTextSchema(MAX_TITLE_LENGTH).min(1);
 const author = createTextSchema(MAX_AUTHOR_LENGTH).nullable();

@@ -17,12 +17,22 @@ export class ChangeListener {
 
   constructor(private readonly context: ServerContext) {
     this.closed = this.listenUntilShutdown();
+    // One listener for all polls, because adding to an AbortSignal is linear in its listeners.
+    context.shutdownSignal.addEventListener('abort', () => this.notifyAll());
   }
 
-  /** Calls `listener` whenever the user's data may have changed. Returns the unsubscriber. */
+  get isShuttingDown(): boolean {
+    return this.context.shutdownSignal.aborted;
+  }
+
+  /** Calls `listener` when the user's data may have changed, and at shutdown. */
   subscribe(userId: string, listener: () => void): () => void {
     this.emitter.on(userId, listener);
     return () => this.emitter.off(userId, listener);
+  }
+
+  private notifyAll(): void {
+    for (const userId of this.emitter.eventNames()) this.emitter.emit(userId);
   }
 
   private async listenUntilShutdown(): Promise<void> {
@@ -53,7 +63,7 @@ export class ChangeListener {
       await client.connect();
       await client.query(`listen ${CHANGE_CHANNEL}`);
       // Notifications sent while there was no connection are lost.
-      for (const userId of this.emitter.eventNames()) this.emitter.emit(userId);
+      this.notifyAll();
       await once(client, 'end', { signal: this.context.shutdownSignal });
     } finally {
       await client.end();

@@ -5,17 +5,26 @@ import type { ServerContext } from '../context';
 import { lockUser } from '../users/lockUser';
 import { assertSameEpoch, formatCursor, type Cursor } from './cursor';
 import { enforceCapacity } from './enforceCapacity';
-import { loadSnapshot, type RowRange, type Snapshot } from './pull/loadSnapshot';
+import {
+  createSnapshotLoader,
+  type LoadSnapshot,
+  type RowRange,
+  type Snapshot,
+} from './pull/createSnapshotLoader';
 import { pushEdits } from './push/pushEdits';
 
 const PAGE_SIZE = 1000;
 const NO_ROWS: RowRange = { afterSequence: 0, maxRowCount: 0 };
 
 export class SyncService {
+  private readonly loadSnapshot: LoadSnapshot;
+
   constructor(
     private readonly context: ServerContext,
     private readonly refreshTier: RefreshTier,
-  ) {}
+  ) {
+    this.loadSnapshot = createSnapshotLoader(context);
+  }
 
   async pushEdits(userId: string, request: PushRequest): Promise<PushResponse> {
     const { db, clock } = this.context;
@@ -51,7 +60,7 @@ export class SyncService {
   /** Costs one query, unless the tier has expired or the active books exceed the capacity. */
   private async loadSnapshotWithinCapacity(userId: string, range: RowRange): Promise<Snapshot> {
     const { db, clock } = this.context;
-    const snapshot = await loadSnapshot(this.context, userId, range);
+    const snapshot = await this.loadSnapshot(userId, range);
     const { entitlements, activeCount } = snapshot;
 
     const { tier, tierExpiresAt } = entitlements;
@@ -63,6 +72,6 @@ export class SyncService {
     await db.transaction(async (transaction) =>
       enforceCapacity(transaction, await lockUser(transaction, userId), clock.now()),
     );
-    return loadSnapshot(this.context, userId, range);
+    return this.loadSnapshot(userId, range);
   }
 }

@@ -1,9 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import type { Cursor } from './cursor';
 import { syncEpoch } from './schema';
 
-export const CURRENT_EPOCH = sql`coalesce((select epoch from sync_epoch), 'initial')`;
+/** Selects the account's latest cursor, in a query that left-joins `sync_states`. */
+export const HEAD_CURSOR = sql<Cursor>`json_build_object(
+  'epoch', coalesce((select epoch from sync_epoch), 'initial'),
+  'sequence', coalesce(sequence, 0))`;
 
 /** Invalidates every cursor. The value is random, because one backup can be restored twice. */
 export async function startNewEpoch(db: Database): Promise<string> {

@@ -33,16 +33,16 @@ export function createSyncFeature(context: ServerContext, refreshTier: RefreshTi
     const query = c.req.valid('query');
     const since = parseCursor(query.since);
     const timeoutMs = Math.min(query.wait, MAX_WAIT_SECONDS) * 1000;
-    const signals = [c.req.raw.signal, context.shutdownSignal];
-    const waiter = new ChangeWaiter(listener, userId, timeoutMs, signals);
+    const waiter = new ChangeWaiter(listener, userId, timeoutMs, c.req.raw.signal);
     try {
       let result = await service.pullPage(userId, since);
+      const { accountVersion } = result.page;
       while (!result.hasChanged && timeoutMs > 0 && (await waiter.waitForNotification())) {
-        // The access token may have been revoked during the wait.
-        await authenticate(c, async () => {
-          result = await service.pullPage(userId, since);
-        });
+        result = await service.pullPage(userId, since);
       }
+      // Revoking a token changes the account, and may have happened during the wait.
+      if (result.page.accountVersion !== accountVersion) await authenticate(c, async () => {});
+      // no-transform skips compression, which costs more than it saves on a small page.
       if (result.page.changes.length < MIN_COMPRESSED_ROW_COUNT) {
         c.header('Cache-Control', 'no-store, no-transform');
       }

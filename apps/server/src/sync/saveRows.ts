@@ -34,27 +34,31 @@ export async function saveRows(
   const addedRowCount = previousRows.filter((row) => !row).length;
   const activeCountChange = countActiveRows(rows) - countActiveRows(previousRows);
 
-  await transaction.execute(sql`
-    with state as (
-      insert into sync_states (user_id, sequence, row_count, active_count)
-      values (${userId}, ${rows.length}, ${addedRowCount}, ${activeCountChange})
-      on conflict (user_id) do update set
-        sequence = sync_states.sequence + excluded.sequence,
-        row_count = sync_states.row_count + excluded.row_count,
-        active_count = sync_states.active_count + excluded.active_count
-      returning user_id, sequence - ${rows.length} as previous_sequence
-    ), saved_rows as (
-      insert into synced_rows (user_id, entity, entity_id, fields, stamps, sequence)
-      select user_id, item->>'entity', (item->>'entityId')::uuid, item->'fields', item->'stamps',
-        previous_sequence + ordinal
-      from state, jsonb_array_elements(${JSON.stringify(rows)}) with ordinality items(item, ordinal)
-      on conflict (user_id, entity_id, entity) do update set
-        fields = excluded.fields, stamps = excluded.stamps, sequence = excluded.sequence
-    ), saved_verdicts as (
-      insert into edit_verdicts (user_id, edit_id, rejection_code, expires_at)
-      select user_id, "editId", "rejectionCode", "expiresAt"
-      from state, jsonb_to_recordset(${JSON.stringify(verdicts)})
-        verdicts("editId" uuid, "rejectionCode" text, "expiresAt" timestamptz)
-    )
-    select pg_notify(${CHANGE_CHANNEL}, user_id::text) from state`);
+  const state = transaction.$with('state', {}).as(sql`
+    insert into sync_states (user_id, sequence, row_count, active_count)
+    values (${userId}, ${rows.length}, ${addedRowCount}, ${activeCountChange})
+    on conflict (user_id) do update set
+      sequence = sync_states.sequence + excluded.sequence,
+      row_count = sync_states.row_count + excluded.row_count,
+      active_count = sync_states.active_count + excluded.active_count
+    returning user_id, sequence - ${rows.length} as previous_sequence`);
+  const savedRows = transaction.$with('saved_rows', {}).as(sql`
+    insert into synced_rows (user_id, entity, entity_id, fields, stamps, sequence)
+    select user_id, item->>'entity', (item->>'entityId')::uuid, item->'fields', item->'stamps',
+      previous_sequence + ordinal
+    from state, jsonb_array_elements(${JSON.stringify(rows)}) with ordinality items(item, ordinal)
+    on conflict (user_id, entity_id, entity) do update set
+      fields = excluded.fields, stamps = excluded.stamps, sequence = excluded.sequence`);
+  const savedVerdicts = transaction.$with('saved_verdicts', {}).as(sql`
+    insert into edit_verdicts (user_id, edit_id, rejection_code, expires_at)
+    select user_id, "editId", "rejectionCode", "expiresAt"
+    from state, jsonb_to_recordset(${JSON.stringify(verdicts)})
+      verdicts("editId" uuid, "rejectionCode" text, "expiresAt" timestamptz)`);
+
+  await transaction
+    .with(state, savedRows, savedVerdicts)
+    .select({ notification: sql`pg_notify(${CHANGE_CHANNEL}, user_id::text)` })
+    .from(sql`state`)
+    .prepare('save_synced_rows')
+    .execute();
 }

@@ -84,7 +84,11 @@ export class SyncLoop {
   private async runPolls(): Promise<void> {
     const { signal } = (this.poll = new AbortController());
     try {
-      while (!signal.aborted) await this.engine.waitForChanges(signal);
+      while (!signal.aborted) {
+        await this.engine.waitForChanges(signal);
+        // Another tab may have closed before it pushed its edits.
+        if (!signal.aborted) this.requestPush();
+      }
     } catch {
       // Idle connections are dropped routinely, so only a failure of the retry is reported.
       if (!signal.aborted) this.scheduleRetry();

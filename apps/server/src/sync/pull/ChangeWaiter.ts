@@ -12,34 +12,36 @@ export class ChangeWaiter {
   private readonly timeout: ReturnType<typeof setTimeout>;
 
   constructor(
-    listener: ChangeListener,
+    private readonly listener: ChangeListener,
     userId: string,
     timeoutMs: number,
-    private readonly signals: AbortSignal[],
+    requestSignal: AbortSignal,
   ) {
     this.unsubscribe = listener.subscribe(userId, () => {
       this.isNotified = true;
       this.resolveWait?.();
     });
-    this.timeout = setTimeout(this.close, timeoutMs);
-    for (const signal of signals) signal.addEventListener('abort', this.close);
-    if (signals.some((signal) => signal.aborted)) this.close();
+    this.timeout = setTimeout(() => this.close(), requestSignal.aborted ? 0 : timeoutMs);
+    requestSignal.addEventListener('abort', () => this.close());
   }
 
-  /** Resolves to true on a notification, and to false after the timeout or an abort. */
+  /** Resolves to true on a notification, and to false on timeout, disconnection or shutdown. */
   async waitForNotification(): Promise<boolean> {
-    if (!this.isNotified && !this.isClosed) {
+    if (this.isOpen() && !this.isNotified) {
       await new Promise<void>((resolve) => (this.resolveWait = resolve));
     }
     this.isNotified = false;
-    return !this.isClosed;
+    return this.isOpen();
   }
 
-  readonly close = (): void => {
+  close(): void {
     this.isClosed = true;
     this.unsubscribe();
     clearTimeout(this.timeout);
-    for (const signal of this.signals) signal.removeEventListener('abort', this.close);
     this.resolveWait?.();
-  };
+  }
+
+  private isOpen(): boolean {
+    return !this.isClosed && !this.listener.isShuttingDown;
+  }
 }
