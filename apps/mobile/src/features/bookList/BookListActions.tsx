@@ -10,6 +10,7 @@ import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { Sheet } from '../../components/Sheet';
 import { useWindowClass } from '../../responsive/useWindowClass';
+import { useSyncStatus } from '../../session/useSyncStatus';
 import { useExportBookList } from './useExportBookList';
 
 interface Props {
@@ -23,6 +24,8 @@ export function BookListActions({ hasBooks, onAdd, onImport }: Props) {
   const { t } = useTranslation('bookList');
   const isCompact = useWindowClass() === 'compact';
   const exportBooks = useExportBookList();
+  // An export during the first sync would be incomplete.
+  const canExport = useSyncStatus().hasSynced && hasBooks;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const closeMenu = () => setIsMenuOpen(false);
 
@@ -34,7 +37,7 @@ export function BookListActions({ hasBooks, onAdd, onImport }: Props) {
           variant="secondary"
           icon={Download}
           label={t('export')}
-          disabled={!hasBooks}
+          disabled={!canExport}
           onPress={() => void exportBooks()}
         />
       </>
@@ -67,7 +70,7 @@ export function BookListActions({ hasBooks, onAdd, onImport }: Props) {
               icon={Download}
               title={t('menu.export')}
               subtitle={t('menu.exportHint')}
-              disabled={!hasBooks}
+              disabled={!canExport}
               onPress={() => void exportBooks().then(closeMenu)}
             />
           </Panel>

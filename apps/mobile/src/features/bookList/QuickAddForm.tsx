@@ -27,7 +27,7 @@ export function QuickAddForm({ onAdded }: { onAdded: () => void }) {
         <BookFields form={form} inline={isWide} onSubmit={() => void submitBook()} />
         <Button
           icon={Plus}
-          label={t('add')}
+          label={t('form.add')}
           onPress={() => void submitBook()}
           style={isWide && styles.inlineButton}
         />

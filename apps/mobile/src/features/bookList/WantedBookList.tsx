@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { space } from '@spinehound/tokens';
 import type { WantedBook } from '@spinehound/types';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useWindowClass } from '../../responsive/useWindowClass';
 import { useBookActions } from './useBookActions';
@@ -15,6 +15,7 @@ const SCROLL_ANCHORING = { disabled: true };
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface Props {
+  listRef: RefObject<FlashListRef<WantedBook> | null>;
   books: readonly WantedBook[];
   activeBookIds: ReadonlySet<string>;
   header: ReactElement;
@@ -25,10 +26,9 @@ function getBookId(book: WantedBook): string {
   return book.id;
 }
 
-export function WantedBookList({ books, activeBookIds, header, emptyState }: Props) {
+export function WantedBookList({ listRef, books, activeBookIds, header, emptyState }: Props) {
   const isWide = useWindowClass() !== 'compact';
   const { actions, actionSheets } = useBookActions();
-  const listRef = useRef<FlashListRef<WantedBook>>(null);
   useScrollToTop(listRef);
 
   const renderBook = useCallback(

@@ -22,11 +22,11 @@ interface Props {
 export function ImportPreviewStep({ bookList, onImported, onBack }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('listImport');
-  const draft = useImportDraft(bookList.entries);
   const saveImport = useSaveImport();
   const [correctedRow, setCorrectedRow] = useState<ImportRow | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
+  const draft = useImportDraft(bookList.entries, isSaving);
   const selectedRows = draft.rows.filter((row) => row.isSelected);
 
   function toggleRow(row: ImportRow): void {

@@ -5,22 +5,21 @@ import { useWantedBooks } from '../../session/useRows';
 import { useInventory } from '../books/useInventory';
 import { createImportRows } from './importRows';
 
-/** The account as it was when the preview opened, so that saving does not turn rows to duplicates. */
-function useAccountSnapshot() {
+/** Stops updating while `isFrozen`, or saving would turn every row into a duplicate of itself. */
+function useExistingBooks(isFrozen: boolean) {
   const wantedBooks = useWantedBooks();
-  const inventory = useInventory();
   const { capacity, activeBookIds } = useCapacity();
-  const [snapshot] = useState({
-    wantedBooks,
-    inventory,
-    freeCapacity: capacity - activeBookIds.size,
-  });
+  const freeCapacity = capacity - activeBookIds.size;
+  const [snapshot, setSnapshot] = useState({ wantedBooks, freeCapacity });
+  const isStale = snapshot.wantedBooks !== wantedBooks || snapshot.freeCapacity !== freeCapacity;
+  if (isStale && !isFrozen) setSnapshot({ wantedBooks, freeCapacity });
   return snapshot;
 }
 
 /** The rows of the preview, with the user's selections and corrections applied. */
-export function useImportDraft(originalEntries: ListEntry[]) {
-  const { wantedBooks, inventory, freeCapacity } = useAccountSnapshot();
+export function useImportDraft(originalEntries: ListEntry[], isSaving: boolean) {
+  const { wantedBooks, freeCapacity } = useExistingBooks(isSaving);
+  const inventory = useInventory();
   const [entries, setEntries] = useState(originalEntries);
   const [selectionOverrides, setSelectionOverrides] = useState(new Map<number, boolean>());
 

@@ -64,6 +64,7 @@ export const bookList = {
   form: {
     title: 'Title',
     author: 'Author (optional)',
+    add: 'Add book',
     saveAndAddAnother: 'Save and add another',
     added: 'Added “{{title}}”',
     errors: {

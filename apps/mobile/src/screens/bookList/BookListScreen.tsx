@@ -1,4 +1,6 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { WantedBook } from '@spinehound/types';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { AdBanner } from '../../features/ads/AdBanner';
@@ -25,6 +27,7 @@ export function BookListScreen({ navigation }: BooksScreenProps<'BookList'>) {
   const { filter, sortOrder, setFilter, setSortOrder } = useListOptions();
   const [query, setQuery] = useState('');
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const listRef = useRef<FlashListRef<WantedBook>>(null);
 
   const deferredQuery = useDeferredValue(query.trim());
   const sortedBooks = useMemo(() => sortBooks(books, sortOrder), [books, sortOrder]);
@@ -34,17 +37,27 @@ export function BookListScreen({ navigation }: BooksScreenProps<'BookList'>) {
   );
 
   const hasBooks = books.length > 0;
-  const openAddScreen = () => navigation.navigate('AddBook');
-  const openImportScreen = () => navigation.navigate('ImportList');
 
-  function showAllBooks(): void {
+  /** Removes whatever would hide a newly added book. */
+  function resetView(): void {
     setQuery('');
     if (filter !== 'all') setFilter('all');
+    listRef.current?.scrollToTop();
+  }
+
+  function openAddScreen(): void {
+    resetView();
+    navigation.navigate('AddBook');
+  }
+
+  function openImportScreen(): void {
+    resetView();
+    navigation.navigate('ImportList');
   }
 
   const header = (
     <>
-      <QuickAddForm onAdded={showAllBooks} />
+      <QuickAddForm onAdded={resetView} />
       {hasBooks && (
         <BookListFilters
           query={query}
@@ -79,6 +92,7 @@ export function BookListScreen({ navigation }: BooksScreenProps<'BookList'>) {
     >
       <BookListStatus />
       <WantedBookList
+        listRef={listRef}
         books={booksByFilter[filter]}
         activeBookIds={activeBookIds}
         header={header}
