@@ -33,7 +33,7 @@ function waitForAlert(page: Page, text: string) {
 
 async function expectSignedInAs(page: Page, email: string) {
   await page.waitForURL('**/books');
-  await page.goto('/account');
+  await page.getByRole('tab', { name: 'Account' }).click();
   await page.getByText(email, { exact: true }).waitFor();
 }
 
@@ -118,6 +118,20 @@ describe('with a password', () => {
     await getField(page, 'Code').fill(code);
     await getButton(page, 'Set new password').click();
     await expectSignedInAs(page, email);
+  });
+
+  it('accepts a reset code that was mailed before the app restarted', async () => {
+    const account = await insertTestAccount(app.server);
+    await account.request('POST', '/auth/reset', { email: account.email });
+    const page = await app.openDevice();
+    await page.goto('/reset-password');
+    await getField(page, 'E-mail').fill(account.email);
+    await getButton(page, 'I already have a code').click();
+
+    await getField(page, 'Code').fill(await takeEmailCode(app.server.mailbox, account.email));
+    await getField(page, 'New password').fill('a new password');
+    await getButton(page, 'Set new password').click();
+    await expectSignedInAs(page, account.email);
   });
 });
 

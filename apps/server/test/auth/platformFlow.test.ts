@@ -1,3 +1,4 @@
+import { customFetch } from 'openid-client';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { generateCredentials } from '../../../../dev/logins/createTestAccount';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
@@ -10,6 +11,8 @@ import {
   submitAccountForm,
 } from '../../../../test/support/authorizeWithProvider';
 import { MINUTE_MS } from '../../src/auth/durations';
+import { createSignInProviders } from '../../src/auth/platform/createSignInProviders';
+import { handleCallback } from '../../src/auth/platform/handleCallback';
 
 let server;
 let auth;
@@ -73,6 +76,20 @@ describe('the callback', () => {
     const callback = await createCallback();
     await server.clock.advance(30 * MINUTE_MS);
     expect((await sendCallback(callback)).search).toBe('?error=failed');
+  });
+
+  it("is refused when the provider's published key did not sign the ID token", async () => {
+    const { createOpenIdClient } = server.signInProvider.adapters;
+    const provider = createSignInProviders(server.context, createOpenIdClient).get('google');
+    provider.openIdClient[customFetch] = async (url, options) => {
+      const body = await (await fetch(url, options)).json();
+      body.id_token &&= body.id_token.replace(/.{8}$/, 'AAAAAAAA');
+      return Response.json(body);
+    };
+    const { searchParams } = new URL((await createCallback()).url);
+
+    expect(await handleCallback(server.context, provider, searchParams)).toContain('error=failed');
+    expect(server.logLines.at(-1)).toContain('OAUTH_INVALID_RESPONSE');
   });
 
   it("is refused on the other provider's route", async () => {

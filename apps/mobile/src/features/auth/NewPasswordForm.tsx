@@ -15,10 +15,10 @@ import { useSignIn } from './useSignIn';
 
 interface Props {
   email: string;
-  onResendCode: (email: string) => Promise<void>;
+  requestCode: (email: string) => Promise<void>;
 }
 
-export function NewPasswordForm({ email, onResendCode }: Props) {
+export function NewPasswordForm({ email, requestCode }: Props) {
   const { t } = useTranslation('auth');
   const [code, setCode] = useState('');
   const [password, setPassword] = useState('');
@@ -28,7 +28,7 @@ export function NewPasswordForm({ email, onResendCode }: Props) {
   const resendRequest = useRequest();
 
   async function resendCode(): Promise<void> {
-    await onResendCode(email);
+    await requestCode(email);
     showToast({ message: t('reset.codeResent') });
   }
 

@@ -37,10 +37,16 @@ export function useAuthForm<Values extends FieldTexts>(
     fieldErrors.password = describePasswordError(values.password, t);
   }
 
-  function submitForm(): void {
+  /** Shows the field errors, and returns the parsed values if there are none. */
+  function validateForm(): Values | undefined {
     setHasSubmitted(true);
-    if (result.success) runRequest(() => onSubmit(result.data));
+    return result.data;
   }
 
-  return { submitForm, fieldErrors, isPending, errorMessage };
+  function submitForm(): void {
+    const parsedValues = validateForm();
+    if (parsedValues) runRequest(() => onSubmit(parsedValues));
+  }
+
+  return { validateForm, submitForm, fieldErrors, isPending, errorMessage };
 }

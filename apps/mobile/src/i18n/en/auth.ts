@@ -52,6 +52,7 @@ export const auth = {
     title: 'Reset password',
     detail: "Enter your account's e-mail and we'll send you a code.",
     sendCode: 'Send code',
+    haveCode: 'I already have a code',
     codeSent:
       'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes. Check your spam folder too.',
     otherDevices: 'This signs you out on your other devices.',

@@ -1,6 +1,6 @@
 export const privacy = {
   summary:
-    'Spinehound stores your e-mail address and your books so that it can sync them. What your camera sees never leaves your device.',
+    'Spinehound stores your e-mail address and your books so that it can sync them. Live scanning never sends a picture anywhere.',
   topics: {
     account: {
       title: 'Your account',
@@ -46,7 +46,7 @@ export const privacy = {
     crashReports: {
       title: 'Crash reports',
       paragraphs: [
-        "If the app fails, it may send Bugsnag a report: the kind of error, where in our code it happened, the app's version, and technical details of your device or browser. The phone app also reports that it was opened, under a random id for the installation.",
+        "If the app fails, it may send Bugsnag a report: the kind of error, where in our code it happened, the app's version, and technical details of your device or browser. The phone app also reports that it was opened, under an id for your device that is not tied to your account.",
         'Reports hold no e-mail address, sign-in tokens, book titles or share links.',
       ],
     },

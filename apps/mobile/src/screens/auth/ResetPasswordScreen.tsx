@@ -22,9 +22,9 @@ export function ResetPasswordScreen({ navigation }: Props) {
   return (
     <AuthLayout title={t('reset.title')} onBack={() => navigation.popTo('SignIn')}>
       {recipientEmail ? (
-        <NewPasswordForm email={recipientEmail} onResendCode={requestCode} />
+        <NewPasswordForm email={recipientEmail} requestCode={requestCode} />
       ) : (
-        <ResetRequestForm onSubmit={requestCode} />
+        <ResetRequestForm requestCode={requestCode} onContinue={setRecipientEmail} />
       )}
     </AuthLayout>
   );

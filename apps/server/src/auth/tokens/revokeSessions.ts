@@ -1,9 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database';
 import { notifyAccountChanged } from '../../sync/notifyAccountChanged';
 import { lockUser } from '../../users/lockUser';
 import { computeSha256 } from '../secrets';
 import { tokenPairs } from './schema';
+
+async function revokeTokens(transaction: Transaction, userId: string, filter?: SQL): Promise<void> {
+  await transaction.delete(tokenPairs).where(and(eq(tokenPairs.userId, userId), filter));
+  // Ends the long polls that were authorised before the revocation.
+  await notifyAccountChanged(transaction, userId);
+}
 
 /** Revokes every token that descends from the same sign-in as `refreshToken`. */
 export async function revokeSession(db: Database, refreshToken: string): Promise<void> {
@@ -15,15 +21,11 @@ export async function revokeSession(db: Database, refreshToken: string): Promise
 
   await db.transaction(async (transaction) => {
     await lockUser(transaction, pair.userId);
-    await transaction
-      .delete(tokenPairs)
-      .where(and(eq(tokenPairs.userId, pair.userId), eq(tokenPairs.sessionId, pair.sessionId)));
+    await revokeTokens(transaction, pair.userId, eq(tokenPairs.sessionId, pair.sessionId));
   });
 }
 
 /** `transaction` must hold the user's lock, or a concurrent refresh could outlive it. */
-export async function revokeAllSessions(transaction: Transaction, userId: string): Promise<void> {
-  await transaction.delete(tokenPairs).where(eq(tokenPairs.userId, userId));
-  // Ends the long polls that were authorised before the revocation.
-  await notifyAccountChanged(transaction, userId);
+export function revokeAllSessions(transaction: Transaction, userId: string): Promise<void> {
+  return revokeTokens(transaction, userId);
 }
