@@ -14,7 +14,7 @@ export function createBaseConfig({ mode }: ConfigEnv): UserConfig {
     plugins: [createReactNativePlugin(), react(), createOfflinePlugin()],
     define,
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
-    worker: { format: 'es' },
+    worker: { format: 'es', rolldownOptions: { checks: { bundlerTimings: false } } },
     // Inlined assets are data: URLs, which the content security policy refuses.
     build: {
       assetsInlineLimit: 0,

@@ -10,6 +10,8 @@ export const EMULATED_GPU_ARGUMENTS = ['--use-angle=swiftshader', '--ignore-gpu-
 
 const VIDEO_SIZE = { width: 720, height: 1280 };
 
+/** One screen width in three seconds, at the 30 frames a second at which Chromium plays MJPEG. */
+const SWEEP_PIXELS_PER_FRAME = 8;
 const MARKER_HEIGHT = 8;
 
 /** The single JPEG frame of a camera that rests on the middle of a picture. */
@@ -17,29 +19,17 @@ export async function renderStillVideo(imagePath: string): Promise<Buffer[]> {
   return [await sharp(imagePath).resize(VIDEO_SIZE).jpeg({ quality: 90 }).toBuffer()];
 }
 
-interface SweepOptions {
-  /** Chromium plays 30 frames a second, so the default is one screen width in three seconds. */
-  pixelsPerFrame?: number;
-  /** Limits the sweep to this many pixels about the picture's middle. */
-  maxTravel?: number;
-}
-
 /**
  * The JPEG frames of a camera that sweeps across a picture and back. A white bar along each frame's
  * top edge gives the frame's left edge in the picture, as a fraction of the frame's width.
  */
-export async function renderSweepVideo(
-  imagePath: string,
-  { pixelsPerFrame = 8, maxTravel = Infinity }: SweepOptions = {},
-): Promise<Buffer[]> {
+export async function renderSweepVideo(imagePath: string): Promise<Buffer[]> {
   const { data, info } = await sharp(imagePath)
     .resize({ height: VIDEO_SIZE.height })
     .raw()
     .toBuffer({ resolveWithObject: true });
   const frames: Buffer[] = [];
-  const travel = Math.min(info.width - VIDEO_SIZE.width, maxTravel);
-  const firstLeft = Math.floor((info.width - VIDEO_SIZE.width - travel) / 2);
-  for (let left = firstLeft; left <= firstLeft + travel; left += pixelsPerFrame) {
+  for (let left = 0; left + VIDEO_SIZE.width <= info.width; left += SWEEP_PIXELS_PER_FRAME) {
     const marker = `<svg width="${VIDEO_SIZE.width}" height="${MARKER_HEIGHT}">
       <rect width="100%" height="100%"/>
       <rect width="${(100 * left) / info.width}%" height="100%" fill="white"/>

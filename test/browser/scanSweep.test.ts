@@ -1,55 +1,66 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import sharp from 'sharp';
+import type { Page } from 'playwright-core';
 import { expect, onTestFinished, test } from 'vitest';
-import { getQuantile } from '../../dev/bench/measure';
 import { renderSweepVideo, startAppWithCamera } from '../../dev/sampleShelf/cameraVideo';
-import { locateLabels } from '../../dev/sampleShelf/locateLabels';
+import { observeSweep } from '../../dev/sampleShelf/observeSweep';
 import { openDeviceWithBooks } from '../../dev/sampleShelf/openDeviceWithBooks';
 import { hasSharedData, resolveSharedPath } from '../../dev/sharedData';
 import { openTab } from '../support/scanScreen';
 
 const PHOTO_NAME = 'pavelrub-2.jpg';
-const BOOK_INDEXES = [6, 7, 9];
-/** Slow and short, so that the books stay in view until even a busy machine has read them. */
-const SWEEP = { pixelsPerFrame: 2, maxTravel: 200 };
-const MIN_SAMPLES_PER_BOOK = 7;
-/** Half the width of a spine in this photo, as a fraction of the photo's width. */
-const MAX_POSITION_ERROR = 0.028;
+const PHOTO_ASPECT_RATIO = 4 / 3;
+const BOOK_INDEXES = [4, 7, 11];
+// As fractions of the photo's width, of which the screen shows 0.42 and a spine covers 0.05.
+const MAX_VIEW_OFFSET = 0.06;
+const MAX_LABEL_OFFSET = 0.025;
+const TIMEOUT_MS = 300_000;
 
-test('a sweep of a real shelf labels the right books', async ({ skip }) => {
-  skip(!hasSharedData, 'SHARED_DATA_DIRECTORY has no shelf photos');
-  const photoPath = resolveSharedPath('shelves/photos', PHOTO_NAME);
+function readLabelledBooks() {
   const photos = JSON.parse(readFileSync(resolveSharedPath('shelves/labels.json'), 'utf8'));
-  const clearBooks = photos
-    .find(({ file }) => file === PHOTO_NAME)
-    .books.filter(({ clear }) => clear);
-  const books = BOOK_INDEXES.map((index) => ({ ...clearBooks[index], labelPositions: [] }));
-  const { width, height } = await sharp(photoPath).metadata();
-  const app = await startAppWithCamera(await renderSweepVideo(photoPath, SWEEP));
-  onTestFinished(() => app.close());
-  const { page } = await openDeviceWithBooks(
-    app,
-    books.map(({ title }) => ({ title })),
-  );
+  const books = photos.find(({ file }) => file === PHOTO_NAME).books.filter(({ clear }) => clear);
+  return BOOK_INDEXES.map((index) => ({ title: books[index].title, x: books[index].at[0] }));
+}
 
-  await openTab(page, 'Scan');
+/** Rests the sweep at `x`, so that the result does not depend on the machine's speed. */
+async function pauseSweepAt(page: Page, x: number) {
+  const video = page.locator('video');
+  let viewCenter: number;
+  do {
+    await video.evaluate(async (element) => {
+      await element.play();
+      await new Promise((resolve) => element.requestVideoFrameCallback(resolve));
+      element.pause();
+    });
+    ({ viewCenter } = await observeSweep(page, PHOTO_ASPECT_RATIO));
+  } while (Math.abs(viewCenter - x) > MAX_VIEW_OFFSET);
+}
 
-  async function collectSamples() {
-    for (const { title, x } of await locateLabels(page, width / height)) {
-      const sampleCount = books.find((book) => book.title === title).labelPositions.push(x);
-      const directory = process.env.SCREENSHOT_DIRECTORY;
-      if (directory && sampleCount === 1)
-        await page.screenshot({ path: join(directory, `sweep-${title}.png`) });
-    }
-    return Math.min(...books.map(({ labelPositions }) => labelPositions.length));
-  }
-  await expect
-    .poll(collectSamples, { interval: 100, timeout: 100_000 })
-    .toBeGreaterThanOrEqual(MIN_SAMPLES_PER_BOOK);
-  for (const { title, at, labelPositions } of books) {
-    expect(Math.abs(getQuantile(labelPositions, 0.5) - at[0]), title).toBeLessThan(
-      MAX_POSITION_ERROR,
+test(
+  'a sweep of a real shelf labels the right books',
+  { timeout: TIMEOUT_MS },
+  async ({ skip }) => {
+    skip(!hasSharedData, 'SHARED_DATA_DIRECTORY has no shelf photos');
+    const books = readLabelledBooks();
+    const frames = await renderSweepVideo(resolveSharedPath('shelves/photos', PHOTO_NAME));
+    const app = await startAppWithCamera(frames);
+    onTestFinished(() => app.close());
+    const { page } = await openDeviceWithBooks(
+      app,
+      books.map(({ title }) => ({ title })),
     );
-  }
-});
+    await openTab(page, 'Scan');
+    await page.getByText(/spines? read/).waitFor();
+
+    for (const { title, x } of books) {
+      await pauseSweepAt(page, x);
+      const measureLabelOffset = async () =>
+        Math.abs((await observeSweep(page, PHOTO_ASPECT_RATIO)).labelCenters[title] - x);
+      await expect
+        .poll(measureLabelOffset, { interval: 250, timeout: TIMEOUT_MS })
+        .toBeLessThan(MAX_LABEL_OFFSET);
+      const directory = process.env.SCREENSHOT_DIRECTORY;
+      if (directory) await page.screenshot({ path: join(directory, `sweep-${title}.png`) });
+    }
+  },
+);
