@@ -2,16 +2,18 @@ import type { Locator, Page } from 'playwright-core';
 import { signInPage } from '../../dev/logins/signInPage';
 import type { TestAccount } from '../../dev/logins/TestAccount';
 import type { BrowserApp } from '../../dev/web/startBrowserApp';
+import { getButton } from './bookListPage';
+import { openTab } from './scanScreen';
 
 export function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click();
+  return getButton(scope, name).click();
 }
 
 /** Signs a new device in, and opens its Libraries tab. */
 export async function openLibraries(app: BrowserApp, account: TestAccount): Promise<Page> {
   const page = await app.openDevice();
   await signInPage(page, account);
-  await page.getByRole('tab', { name: 'Libraries' }).click();
+  await openTab(page, 'Libraries');
   return page;
 }
 

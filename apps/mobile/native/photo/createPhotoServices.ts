@@ -1,9 +1,12 @@
 import { MAX_PHOTO_EDGE } from '@spinehound/types';
+import { Image } from 'react-native';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import type { Photo, PhotoServices, PickedPhoto } from '../../src/services/Services';
 
-async function loadAsset({ uri, width, height }: Asset): Promise<Photo> {
-  if (!uri || !width || !height) throw new Error('The picked asset has no uri or no size.');
+async function loadAsset({ uri }: Asset): Promise<Photo> {
+  if (!uri) throw new Error('The picked asset has no uri.');
+  // On Android the asset's own size is not upright for EXIF orientations 5 and 7.
+  const { width, height } = await Image.getSize(uri);
   // A blob's bytes stay in native memory, so the upload costs the JavaScript thread nothing.
   const blob = await (await fetch(uri)).blob();
   return { uri, width, height, blob };

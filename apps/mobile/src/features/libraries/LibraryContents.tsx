@@ -30,10 +30,11 @@ export function LibraryContents({
     () => groupBooksByShelf(shelves, ownedBooks),
     [shelves, ownedBooks],
   );
-  const [firstShelf] = shelves;
+  // New shelves go last, so that is the one being filled.
+  const lastShelf = shelves.at(-1);
   const addShelf = () => setSheet({ kind: 'newShelf', libraryId });
 
-  if (!firstShelf) {
+  if (!lastShelf) {
     return (
       <ScrollView contentContainerStyle={LIST_PROPS.contentContainerStyle}>
         <StatusPanel
@@ -53,7 +54,7 @@ export function LibraryContents({
         <Button
           icon={Plus}
           label={t('book.add')}
-          onPress={() => setSheet({ kind: 'addBook', shelf: firstShelf })}
+          onPress={() => setSheet({ kind: 'addBook', shelf: lastShelf })}
           style={styles.toolbarButton}
         />
         <Button

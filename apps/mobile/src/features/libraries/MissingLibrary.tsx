@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -10,6 +11,9 @@ import { LIST_PROPS } from './listProps';
 export function MissingLibrary({ onBack }: { onBack: () => void }) {
   const { t } = useTranslation('libraries', { keyPrefix: 'library.missing' });
   const { hasSynced } = useSyncStatus();
+  const isFocused = useIsFocused();
+  // After the user deletes the library, its screen stays mounted while it slides out.
+  if (!isFocused) return null;
   return (
     <ScrollView contentContainerStyle={LIST_PROPS.contentContainerStyle}>
       {hasSynced ? (

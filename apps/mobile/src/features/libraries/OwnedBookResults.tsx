@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { compareBooksByTitle } from '@spinehound/logic';
 import { space } from '@spinehound/tokens';
 import type { OwnedBook } from '@spinehound/types';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -29,6 +29,11 @@ export function OwnedBookResults({ query, setSheet }: { query: string; setSheet:
   const answer = isOwned ? t('search.owned', { count: results.length }) : t('search.notOwned');
   useAnnouncement(answer);
 
+  const listRef = useRef<FlashListRef<OwnedBook>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query]);
+
   function renderBook({ item: book }: { item: OwnedBook }) {
     const location = locations.get(book.shelfId);
     return (
@@ -42,8 +47,7 @@ export function OwnedBookResults({ query, setSheet }: { query: string; setSheet:
 
   return (
     <FlashList
-      // Each query starts at the top.
-      key={query}
+      ref={listRef}
       {...LIST_PROPS}
       data={results}
       renderItem={renderBook}

@@ -1,15 +1,10 @@
 import { radius, space } from '@spinehound/tokens';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { usePalette } from '../../theme/usePalette';
 import { SpineOverlay, type OverlaySpine } from '../scan/overlay/SpineOverlay';
+import { RetryCard } from './RetryCard';
 import type { MatchedPhoto } from './useMatchedPhotos';
 
 interface Props extends MatchedPhoto {
@@ -18,7 +13,6 @@ interface Props extends MatchedPhoto {
 }
 
 export function PhotoPage({ status, photo, reads, matches, failure, label, onRetry }: Props) {
-  const { t } = useTranslation('photoScan');
   const colors = usePalette();
   const spines = useMemo<OverlaySpine[]>(
     () =>
@@ -35,7 +29,9 @@ export function PhotoPage({ status, photo, reads, matches, failure, label, onRet
       {photo && (
         <>
           <Image
-            alt={label}
+            accessible
+            role="img"
+            aria-label={label}
             source={{ uri: photo.uri }}
             resizeMode="contain"
             style={StyleSheet.absoluteFill}
@@ -48,21 +44,12 @@ export function PhotoPage({ status, photo, reads, matches, failure, label, onRet
           <ActivityIndicator aria-hidden color={colors.accent} />
         </Panel>
       )}
-      {failure && (
-        <Panel padded role="alert" style={styles.failure}>
-          <Icon glyph={ImageOff} size={28} color="danger" />
-          <AppText color="muted" centered>
-            {t(`failures.${failure}`)}
-          </AppText>
-          <Button variant="secondary" icon={RotateCw} label={t('retry')} onPress={onRetry} />
-        </Panel>
-      )}
+      {failure && <RetryCard failure={failure} onRetry={onRetry} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.sm },
+  page: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
   spinner: { padding: space.md, borderRadius: radius.pill },
-  failure: { alignItems: 'center', maxWidth: '100%' },
 });

@@ -52,6 +52,7 @@ export const libraries = {
   },
   shelf: {
     add: 'Add shelf',
+    added: 'Added the shelf “{{name}}”',
     new: 'New shelf',
     newIn: 'New shelf in {{libraryName}}',
     nameLabel: 'Shelf name',

@@ -12,7 +12,7 @@ interface Props {
   submitLabel: string;
   initialName?: string;
   createChange: (name: string) => RowChange;
-  onSaved?: (entityId: string) => void;
+  onSaved?: (row: { id: string; name: string }) => void;
   onClose: () => void;
 }
 
@@ -36,7 +36,7 @@ export function NameSheet({
     const change = createChange(name);
     if (!(await saveChanges([change]))) return;
     onClose();
-    onSaved?.(change.entityId);
+    onSaved?.({ id: change.entityId, name });
   });
 
   return (

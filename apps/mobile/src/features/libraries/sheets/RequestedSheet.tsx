@@ -1,5 +1,6 @@
 import { getNextShelfPosition } from '@spinehound/logic';
 import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/toast/toastQueue';
 import { useShelves } from '../../../session/useRows';
 import { useSession } from '../../../session/useSession';
 import { ShareSheet } from '../../sharing/ShareSheet';
@@ -35,7 +36,7 @@ export function RequestedSheet({ request, setSheet, onLibraryCreated, onLibraryD
           title={t('library.new')}
           submitLabel={t('library.create')}
           createChange={(name) => ({ entity: 'library', entityId: createId(), fields: { name } })}
-          onSaved={onLibraryCreated}
+          onSaved={({ id }) => onLibraryCreated?.(id)}
           onClose={closeSheet}
         />
       );
@@ -52,6 +53,8 @@ export function RequestedSheet({ request, setSheet, onLibraryCreated, onLibraryD
             entityId: createId(),
             fields: { libraryId, name, position },
           })}
+          // In a long library the new shelf is out of view.
+          onSaved={({ name }) => showToast({ message: t('shelf.added', { name }) })}
           onClose={closeSheet}
         />
       );
