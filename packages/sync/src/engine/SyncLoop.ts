@@ -24,7 +24,7 @@ export class SyncLoop {
 
   constructor(
     private readonly engine: SyncEngine,
-    private readonly onStatusChange: () => void,
+    private readonly onProgress: () => void,
   ) {}
 
   start(): void {
@@ -37,7 +37,7 @@ export class SyncLoop {
     this.failureCount = 0;
     this.isCatchingUp = true;
     void this.runAttempt();
-    this.onStatusChange();
+    this.onProgress();
   }
 
   requestPush(): void {
@@ -86,8 +86,11 @@ export class SyncLoop {
     try {
       while (!signal.aborted) {
         await this.engine.waitForChanges(signal);
+        if (signal.aborted) return;
+        // Even an empty response can move the clock past an expiry.
+        this.onProgress();
         // Another tab may have closed before it pushed its edits.
-        if (!signal.aborted) this.requestPush();
+        this.requestPush();
       }
     } catch {
       // Idle connections are dropped routinely, so only a failure of the retry is reported.
@@ -110,6 +113,6 @@ export class SyncLoop {
   private reportOutcome(failure: SyncFailure | null): void {
     this.failure = failure;
     this.isCatchingUp = false;
-    this.onStatusChange();
+    this.onProgress();
   }
 }
