@@ -34,6 +34,16 @@ it('adds one book after another from the keyboard on a wide screen', async () =>
   await expectText(page, 'Searching 3 of 3');
 });
 
+it('moves keyboard focus through the rows in their visual order', async () => {
+  const page = await (await createReader([{ title: 'Dune' }])).openDevice(DESKTOP_VIEWPORT);
+  await getField(page, 'Title').pressSequentially('Emma\n');
+  await expectTitles(page, ['Emma', 'Dune']);
+
+  await getButton(page, 'Delete Emma').press('Tab');
+
+  expect(await page.locator(':focus').allInnerTexts()).toEqual([expect.stringContaining('Dune')]);
+});
+
 it('saves a book as paused at the limit, and says so', async () => {
   const books = ['Dune', 'Emma', 'Ubik'].map((title) => ({ title, active: true }));
   const page = await typeNewTitle(await createReader(books), 'Beloved');
@@ -109,4 +119,18 @@ it('keeps an edit of a book that another device deletes meanwhile', async () => 
   await getButton(page, 'Save').click();
 
   await expectTitles(page, ['Dune Messiah']);
+});
+
+it('reports a failed save and keeps the typed text', async () => {
+  const page = await typeNewTitle(await createReader(), 'Middlemarch');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Storage is full.', 'QuotaExceededError');
+    };
+  });
+
+  await getButton(page, 'Save and add another').click();
+
+  await expectText(page, "Couldn't save on this device.");
+  await expect.poll(() => getField(page, 'Title').inputValue()).toBe('Middlemarch');
 });

@@ -1,6 +1,11 @@
 import { normalizeTitle } from '@spinehound/logic';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { sortBooks } from '../../src/features/bookList/sortBooks';
+import {
+  createIncrementalSorter,
+  SORT_ORDERS,
+  sortBooks,
+} from '../../src/features/bookList/sortBooks';
 import { searchBooks } from '../../src/features/books/searchBooks';
 import { createImportRows } from '../../src/features/listImport/importRows';
 
@@ -35,6 +40,21 @@ describe('sortBooks', () => {
     ['author', ['Jane Eyre', 'The Hobbit', 'Beowulf?']],
   ])('sorts by %s', (sortOrder, expectedTitles) => {
     expect(sortBooks(books, sortOrder).map(({ title }) => title)).toEqual(expectedTitles);
+  });
+});
+
+describe('createIncrementalSorter', () => {
+  const rows = Array.from({ length: 30 }, (_, index) => ({ ...books[index % 3], id: `${index}` }));
+  const listVersions = fc.array(fc.shuffledSubarray(rows));
+
+  it.each(SORT_ORDERS)('equals a full sort by %s after any changes', (sortOrder) => {
+    fc.assert(
+      fc.property(listVersions, (versions) => {
+        const expectedLists = versions.map((version) => sortBooks(version, sortOrder));
+        expect(versions.map(createIncrementalSorter(sortOrder))).toEqual(expectedLists);
+      }),
+      { seed: 1 },
+    );
   });
 });
 

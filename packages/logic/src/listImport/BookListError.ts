@@ -3,7 +3,7 @@ export type RowProblemCode = 'unclosedQuote' | 'extraCells' | 'missingCells';
 export type BookListProblem =
   | { code: 'archive' | 'binary' | 'markup' | 'unsupportedEncoding' }
   | { code: 'empty' | 'noTitles' | 'emptyTitleColumn' }
-  | { code: 'tooLarge' | 'tooManyBooks'; limit: number }
+  | { code: 'tooLarge' | 'tooManyBooks' | 'tooManyLines'; limit: number }
   | { code: 'missingTitleColumn' | 'repeatedTitleColumn'; excerpt: string }
   | { code: RowProblemCode; lineNumber: number; excerpt: string };
 
@@ -35,6 +35,8 @@ function describeProblem(problem: BookListProblem): string {
       return `The input exceeds the limit of ${problem.limit} MB.`;
     case 'tooManyBooks':
       return `The input exceeds the limit of ${problem.limit} books.`;
+    case 'tooManyLines':
+      return `The input exceeds the limit of ${problem.limit} lines.`;
     case 'missingTitleColumn':
       return `The table has no "Title" column. Add a header row. First row: ${problem.excerpt}`;
     case 'repeatedTitleColumn':

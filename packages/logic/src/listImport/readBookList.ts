@@ -6,7 +6,7 @@ import {
   assertNotTable,
   assertPlainText,
 } from './inputChecks';
-import { assertImportSize } from './limits';
+import { assertImportSize, assertLineCount } from './limits';
 import { createHeadingEntry, markInvalidEntry, type ListEntry } from './listEntry';
 import { readLines } from './readLines';
 import { readTable } from './readTable';
@@ -47,6 +47,7 @@ export function readBookList(input: string): BookList {
   assertImportSize(input.length);
   assertPlainText(input);
   const text = input.replace(/\r\n?/g, '\n').replace(CODE_FENCE, '');
+  assertLineCount(text);
   const header = findTableHeader(text.split('\n', HEADER_SEARCH_LINE_COUNT));
   const { format, entries } = header ? readTableList(text, header) : readLineList(text);
   assertHasBooks(entries);

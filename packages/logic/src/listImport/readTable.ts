@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { normalizeText } from '../matching';
 import { BookListError, createExcerpt, type RowProblemCode } from './BookListError';
-import { assertBookCount } from './limits';
+import { assertBookCount, MAX_IMPORT_BOOKS } from './limits';
 import type { ListEntry } from './listEntry';
 import type { TableFormat, TableRow } from './tableFormats';
 import type { TableHeader } from './tableHeader';
@@ -22,7 +22,9 @@ function isQuoted({ header, format, body }: Table): boolean {
   const { delimiter, columnNames, authorColumn = '' } = header;
   if (delimiter !== '\t') return true;
   if (!body.includes('"')) return false;
-  if (format.name !== 'libraryThing') return Papa.parse(body, { delimiter }).errors.length === 0;
+  if (format.name !== 'libraryThing') {
+    return Papa.parse(body, { delimiter, preview: MAX_IMPORT_BOOKS }).errors.length === 0;
+  }
 
   // LibraryThing never quotes, but a spreadsheet that saves the file quotes "Surname, Given".
   const options = { delimiter, fastMode: true, preview: QUOTING_SAMPLE_ROW_COUNT };

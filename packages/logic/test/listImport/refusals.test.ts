@@ -20,6 +20,7 @@ it.each([
   ['a truncated export', 'missingCells', 'Title,Author,Exclusive Shelf\nDune,Frank Her'],
   ['two title columns', 'repeatedTitleColumn', 'Title,Author,Title\nDune,Frank Herbert,Mr'],
   ['more than 20 MB', 'tooLarge', new Uint8Array(20 * 1024 * 1024 + 1)],
+  ['millions of empty rows', 'tooManyLines', `Title${'\n'.repeat(2_000_000)}`],
   ['20,001 lines', 'tooManyBooks', 'Dune\n'.repeat(20_001)],
   ['20,001 rows', 'tooManyBooks', `Title\n${'Dune\n'.repeat(20_001)}`],
 ])('refuses %s as %s', (_description, code, input) => {

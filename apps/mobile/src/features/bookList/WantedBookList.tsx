@@ -4,6 +4,7 @@ import { space } from '@spinehound/tokens';
 import type { WantedBook } from '@spinehound/types';
 import { useCallback, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { OrderedListCell } from '../../components/OrderedListCell';
 import { useWindowClass } from '../../responsive/useWindowClass';
 import { useBookActions } from './useBookActions';
 import { WantedBookRow } from './WantedBookRow';
@@ -50,6 +51,7 @@ export function WantedBookList({ listRef, books, activeBookIds, header, emptySta
         data={books}
         renderItem={renderBook}
         keyExtractor={getBookId}
+        CellRendererComponent={OrderedListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FilterChip } from '../../components/FilterChip';
+import { OrderedListCell } from '../../components/OrderedListCell';
 import { ImportPreviewRow } from './ImportPreviewRow';
 import type { ImportRow } from './importRows';
 import { ImportSummary } from './ImportSummary';
@@ -52,6 +53,7 @@ export function ImportPreviewList({ rows, onToggle, onCorrect }: Props) {
       )}
       keyExtractor={(row) => String(row.index)}
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={OrderedListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <AppText color="muted" centered style={styles.emptyTab}>

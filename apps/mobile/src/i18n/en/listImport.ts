@@ -25,6 +25,7 @@ export const listImport = {
     emptyTitleColumn: 'Its “Title” column is empty. Put that heading above the titles.',
     tooLarge: "It's larger than {{limit}} MB. Split it into smaller lists.",
     tooManyBooks: 'It has more than {{limit, number}} books. Split it into smaller lists.',
+    tooManyLines: 'It has more than {{limit, number}} lines. Split it into smaller lists.',
     missingTitleColumn:
       'It has columns, but none is named “Title”. Add a first row that names them, such as Title and Author. It starts: {{excerpt}}',
     repeatedTitleColumn: 'More than one column is named “Title”. Rename the others: {{excerpt}}',

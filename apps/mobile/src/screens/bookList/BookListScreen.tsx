@@ -11,7 +11,7 @@ import { EmptyBookList } from '../../features/bookList/EmptyBookList';
 import { groupBooksByFilter } from '../../features/bookList/filterBooks';
 import { NoMatchingBooks } from '../../features/bookList/NoMatchingBooks';
 import { QuickAddForm } from '../../features/bookList/QuickAddForm';
-import { sortBooks } from '../../features/bookList/sortBooks';
+import { createIncrementalSorter } from '../../features/bookList/sortBooks';
 import { SortSheet } from '../../features/bookList/SortSheet';
 import { useListOptions } from '../../features/bookList/useListOptions';
 import { WantedBookList } from '../../features/bookList/WantedBookList';
@@ -30,7 +30,8 @@ export function BookListScreen({ navigation }: BooksScreenProps<'BookList'>) {
   const listRef = useRef<FlashListRef<WantedBook>>(null);
 
   const deferredQuery = useDeferredValue(query.trim());
-  const sortedBooks = useMemo(() => sortBooks(books, sortOrder), [books, sortOrder]);
+  const sortBooks = useMemo(() => createIncrementalSorter(sortOrder), [sortOrder]);
+  const sortedBooks = useMemo(() => sortBooks(books), [books, sortBooks]);
   const booksByFilter = useMemo(
     () => groupBooksByFilter(searchBooks(sortedBooks, deferredQuery), activeBookIds),
     [sortedBooks, deferredQuery, activeBookIds],
