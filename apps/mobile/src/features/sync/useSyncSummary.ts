@@ -18,8 +18,10 @@ const ICONS: Partial<Record<SyncPhase, Glyph>> = {
 
 function getSyncPhase(status: SyncStatus, isOnline: boolean): SyncPhase {
   if (!isOnline) return 'offline';
+  // After a reconnection, `failure` still describes the time offline.
+  if (status.isCatchingUp) return 'syncing';
   if (status.failure) return status.failure;
-  return status.isCatchingUp || status.pendingEditCount > 0 ? 'syncing' : 'synced';
+  return status.pendingEditCount > 0 ? 'syncing' : 'synced';
 }
 
 export function useSyncSummary() {
