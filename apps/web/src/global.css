@@ -45,3 +45,8 @@ body {
 [aria-hidden='true'] :is(main, nav) {
   visibility: hidden;
 }
+
+/* Makes focus and screen readers follow OrderedListCell's order. */
+:has(> [style*='reading-order']) {
+  reading-flow: source-order;
+}
