@@ -1,4 +1,4 @@
-import { space } from '@spinehound/tokens';
+import { size, space } from '@spinehound/tokens';
 import { tierSchema, type Tier } from '@spinehound/types';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -33,7 +33,13 @@ export function TierList({ onNavigate }: Props) {
     if (tier === currentTier) return <Tag color="accent" label={t('list.current')} />;
     if (tier === 'free') return null;
     if (catalog.state === 'loading') {
-      return <ActivityIndicator aria-label={t('list.loadingPrice')} color={colors.muted} />;
+      return (
+        <ActivityIndicator
+          aria-label={t('list.loadingPrice')}
+          color={colors.muted}
+          style={styles.spinner}
+        />
+      );
     }
     if (catalog.state !== 'ready') return null;
     if (tier === catalog.status.subscription?.renewalTier) return <Tag label={t('list.next')} />;
@@ -67,10 +73,10 @@ export function TierList({ onNavigate }: Props) {
       </Panel>
       {problem && <Notice tone="warning" message={t(`problems.${problem}`)} />}
       <CatalogNotice catalog={catalog} />
-      {catalog.state === 'ready' && (
+      {(catalog.state === 'loading' || catalog.state === 'ready') && (
         <PurchaseTerms
           platform={catalog.platform}
-          termsUrl={catalog.status.termsUrl}
+          termsUrl={catalog.state === 'ready' ? catalog.status.termsUrl : null}
           onNavigate={onNavigate}
         />
       )}
@@ -88,5 +94,7 @@ export function TierList({ onNavigate }: Props) {
 
 const styles = StyleSheet.create({
   list: { gap: space.md },
+  // As tall as the price button, so that no control moves under a finger when the prices load.
+  spinner: { height: size.control },
   price: { maxWidth: '55%', paddingHorizontal: space.md },
 });

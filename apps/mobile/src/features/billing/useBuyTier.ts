@@ -13,9 +13,9 @@ export function useBuyTier() {
   const { t } = useTranslation('billing');
   const { billing } = useServices();
   const session = useSession();
-  const { id: accountId } = useAccount();
+  const { id: accountId, tier: currentTier } = useAccount();
   const [requestedTier, setRequestedTier] = useState<PaidTier | null>(null);
-  const [problem, setProblem] = useState<PurchaseProblem | null>(null);
+  const [failure, setFailure] = useState<{ tier: PaidTier; problem: PurchaseProblem } | null>(null);
 
   function announcePurchase(tier: PaidTier, account: Account) {
     const tierName = t(`tiers.${tier}`);
@@ -25,24 +25,26 @@ export function useBuyTier() {
       const date = t('date', { date: new Date(account.tierExpiresAt) });
       showToast({ message: t('purchase.scheduled', { tier: tierName, date }) });
     } else {
-      setProblem('pending');
+      setFailure({ tier, problem: 'pending' });
     }
   }
 
   async function buyTier(tier: PaidTier) {
     if (!billing) return;
-    setProblem(null);
+    setFailure(null);
     setRequestedTier(tier);
     const result = await billing.buy(tier, accountId);
     if (result.status === 'purchased') {
       const verification = await verifyPurchase(session, result.purchase);
       if (verification.status === 'verified') announcePurchase(tier, verification.account);
-      else setProblem(verification.status);
+      else setFailure({ tier, problem: verification.status });
     } else if (result.status !== 'cancelled') {
-      setProblem(result.status);
+      setFailure({ tier, problem: result.status });
     }
     setRequestedTier(null);
   }
 
+  // The store's notification to the server can complete a purchase that failed on the device.
+  const problem = failure && failure.tier !== currentTier ? failure.problem : null;
   return { buyTier, requestedTier, problem };
 }

@@ -9,9 +9,8 @@ import { useRemoteValue } from './useRemoteValue';
 /** What this device can sell to the account now, or why it can sell nothing. */
 export type Catalog =
   | { state: 'ready'; offers: TierOffer[]; platform: StorePlatform; status: BillingStatus }
-  | { state: 'otherStore'; platform: StorePlatform }
+  | { state: 'loading' | 'otherStore'; platform: StorePlatform }
   | { state: 'loadFailed'; retryLoad: () => void }
-  | { state: 'loading' }
   | { state: 'phoneOnly' | 'offline' | 'notForSale' };
 
 export function useCatalog(): Catalog {
@@ -30,9 +29,9 @@ export function useCatalog(): Catalog {
   if (!billing) return { state: 'phoneOnly' };
   if (!isOnline) return { state: 'offline' };
   if (statusRequest.hasFailed || offersRequest.hasFailed) return { state: 'loadFailed', retryLoad };
-  if (!status || !offers) return { state: 'loading' };
 
   const { platform } = billing;
+  if (!status || !offers) return { state: 'loading', platform };
   // One store cannot replace the other's subscription, so the user would pay twice.
   if (status.subscription && status.subscription.platform !== platform) {
     return { state: 'otherStore', platform: status.subscription.platform };
