@@ -13,6 +13,7 @@ import { AdOffer } from '../ads/AdOffer';
 import { isBusyPhase, type BonusFlow } from '../ads/BonusFlow';
 import { TierList } from '../billing/TierList';
 import { BookSummary } from './BookSummary';
+import { canSwapBooks } from './canSwapBooks';
 import { saveActiveFlags } from './saveActiveFlags';
 import { SwapList } from './SwapList';
 
@@ -30,6 +31,7 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
   const { phase } = useStore(bonusFlow.state);
   const books = useWantedBooks();
   const book = useMemo(() => books.find(({ id }) => id === wantedBookId), [books, wantedBookId]);
+  const canSwap = useStore(session.state, canSwapBooks);
   const [isSwapping, setIsSwapping] = useState(false);
 
   const base = BASE_CAPACITY[tier];
@@ -62,7 +64,7 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
     );
   }
 
-  if (isSwapping && pendingBook) {
+  if (isSwapping && canSwap && pendingBook) {
     return (
       <Sheet
         title={t('swap.title')}
@@ -88,7 +90,7 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
       ) : (
         <AdOffer phase={phase} onWatch={() => void bonusFlow.watchAd(pendingBook?.id)} />
       )}
-      {pendingBook && !hasRoom && (
+      {pendingBook && !hasRoom && canSwap && (
         <Button
           variant="secondary"
           label={t('swap.open')}
