@@ -1,4 +1,9 @@
-import type { CameraFrame, CameraViewProps, RunningCamera } from '@spinehound/mobile/Services';
+import type {
+  CameraFrame,
+  CameraViewProps,
+  RunningCamera,
+  ThumbnailListener,
+} from '@spinehound/mobile/Services';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View, type ImageRequireSource } from 'react-native';
 import { Images, type Image as NativeImage } from 'react-native-nitro-image';
@@ -8,7 +13,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { convertPixelData } from '../../apps/mobile/native/scan/convertPixelData';
-import { getViewLeft, getViewWidth, SHELF_SIZE } from './shelfGeometry';
+import { sampleThumbnail } from '../../apps/mobile/native/scan/sampleThumbnail';
+import { CAMERA_FRAME_MS, getViewLeft, getViewWidth, SHELF_SIZE } from './shelfGeometry';
 
 declare function require(assetPath: string): ImageRequireSource;
 
@@ -32,10 +38,28 @@ async function captureFrame(): Promise<CameraFrame> {
   return { frame: convertPixelData(pixelData), rotationDegrees: 0 };
 }
 
+function subscribeToThumbnails(size: number, listener: ThumbnailListener): () => void {
+  pendingShelf ??= loadShelf();
+  const pendingPixels = pendingShelf.then((shelf) => new Uint8Array(shelf.toRawPixelData().buffer));
+  const layout = {
+    width: VIEW_WIDTH,
+    height: SHELF_SIZE.height,
+    bytesPerRow: 4 * SHELF_SIZE.width,
+  };
+  const timer = setInterval(() => {
+    const left = Math.round(getViewLeft(VIEW_WIDTH, Date.now()));
+    void pendingPixels.then((pixels) =>
+      listener(sampleThumbnail(pixels.subarray(4 * left), layout, size)),
+    );
+  }, CAMERA_FRAME_MS);
+  return () => clearInterval(timer);
+}
+
 const camera: RunningCamera = {
   hasTorch: false,
   maxZoom: 1,
   captureFrame,
+  subscribeToThumbnails,
   setTorch: () => Promise.resolve(),
   setZoom: () => Promise.resolve(),
 };

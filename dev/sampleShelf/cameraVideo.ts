@@ -4,10 +4,6 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { startBrowserApp, type BrowserApp } from '../web/startBrowserApp';
 
-export const NO_WEBGL_ARGUMENTS = ['--disable-3d-apis'];
-/** Chromium presents its software renderer as a GPU, so that the app draws with Skia. */
-export const EMULATED_GPU_ARGUMENTS = ['--use-angle=swiftshader', '--ignore-gpu-blocklist'];
-
 const VIDEO_SIZE = { width: 720, height: 1280 };
 
 /** One screen width in three seconds, at the 30 frames a second at which Chromium plays MJPEG. */
@@ -45,7 +41,7 @@ export async function renderSweepVideo(imagePath: string): Promise<Buffer[]> {
 /** Starts the app in a Chromium whose camera plays `frames` in a loop. */
 export async function startAppWithCamera(
   frames: Buffer[],
-  extraArguments = NO_WEBGL_ARGUMENTS,
+  extraArguments: string[] = [],
 ): Promise<BrowserApp> {
   const directory = await mkdtemp(join(tmpdir(), 'spinehound-camera-'));
   const videoPath = join(directory, 'camera.mjpeg');

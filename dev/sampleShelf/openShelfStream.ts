@@ -1,7 +1,5 @@
 import shelfUrl from './shelf.jpg';
-import { getViewLeft, getViewWidth, SHELF_SIZE } from './shelfGeometry';
-
-const FRAMES_PER_SECOND = 30;
+import { CAMERA_FRAME_MS, getViewLeft, getViewWidth, SHELF_SIZE } from './shelfGeometry';
 
 /** A video stream of a camera that sways in front of the sample shelf. */
 export async function openShelfStream(): Promise<MediaStream> {
@@ -16,6 +14,6 @@ export async function openShelfStream(): Promise<MediaStream> {
     const viewWidth = getViewWidth(innerWidth / innerHeight);
     if (canvas.width !== viewWidth) canvas.width = viewWidth;
     context?.drawImage(shelf, -Math.round(getViewLeft(viewWidth, Date.now())), 0);
-  }, 1000 / FRAMES_PER_SECOND);
+  }, CAMERA_FRAME_MS);
   return stream;
 }

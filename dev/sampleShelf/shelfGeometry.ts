@@ -1,8 +1,10 @@
 /** The size of shelf.jpg in pixels. */
 export const SHELF_SIZE = { width: 1920, height: 1440 };
 
+export const CAMERA_FRAME_MS = 1000 / 30;
+
 const SWAY_PIXELS = 150;
-const SWAY_PERIOD_MS = 14_000;
+const SWAY_PERIOD_MS = 24_000;
 
 /** The width of the part of the shelf that a camera with `aspectRatio` (width ÷ height) sees. */
 export function getViewWidth(aspectRatio: number): number {

@@ -17,7 +17,7 @@ import {
 let app: BrowserApp;
 
 beforeAll(async () => {
-  app = await startAppWithCamera(await renderStillVideo(SAMPLE_SHELF_PATH));
+  app = await startAppWithCamera(await renderStillVideo(SAMPLE_SHELF_PATH), ['--disable-3d-apis']);
 });
 afterEach(() => app.closeDevices());
 afterAll(() => app.close());

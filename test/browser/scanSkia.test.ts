@@ -1,19 +1,17 @@
 import { expect, onTestFinished, test } from 'vitest';
-import {
-  EMULATED_GPU_ARGUMENTS,
-  renderStillVideo,
-  startAppWithCamera,
-} from '../../dev/sampleShelf/cameraVideo';
+import { renderStillVideo, startAppWithCamera } from '../../dev/sampleShelf/cameraVideo';
+import { emulateGpu } from '../../dev/sampleShelf/emulateGpu';
 import { openDeviceWithBooks } from '../../dev/sampleShelf/openDeviceWithBooks';
 import { SAMPLE_SHELF_PATH } from '../../dev/sampleShelf/shelfPath';
 import { inspectScreen } from '../support/inspectScreen';
 import { findBoxedSpines, getMatchLabel, openTab } from '../support/scanScreen';
 
-test('with WebGL, Skia draws the box', async () => {
+test('with a GPU, Skia draws the box', async () => {
   const frames = await renderStillVideo(SAMPLE_SHELF_PATH);
-  const app = await startAppWithCamera(frames, EMULATED_GPU_ARGUMENTS);
+  const app = await startAppWithCamera(frames);
   onTestFinished(() => app.close());
   const { page } = await openDeviceWithBooks(app, [{ title: 'Dune' }]);
+  await emulateGpu(page);
 
   await openTab(page, 'Scan');
 

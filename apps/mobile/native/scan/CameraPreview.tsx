@@ -16,7 +16,7 @@ export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Pro
   const cameraRef = useRef<CameraRef>(null);
   const rotationDegrees = useRef(0);
   const [device, setDevice] = useState<CameraDevice>();
-  const { frameOutput, captureFrame } = useFrameCapture();
+  const { frameOutput, captureFrame, subscribeToThumbnails } = useFrameCapture();
 
   const reportError = useCallback(
     () => onStatusChange({ state: 'failed', failure: 'unavailable' }),
@@ -48,11 +48,12 @@ export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Pro
         frame: await captureFrame(),
         rotationDegrees: rotationDegrees.current,
       }),
+      subscribeToThumbnails,
       setTorch: (isOn) => controller.setTorchMode(isOn ? 'on' : 'off'),
       setZoom: (zoom) => controller.setZoom(zoom),
     };
     onStatusChange({ state: 'running', camera });
-  }, [captureFrame, onStatusChange]);
+  }, [captureFrame, subscribeToThumbnails, onStatusChange]);
 
   if (!device) return null;
   return (

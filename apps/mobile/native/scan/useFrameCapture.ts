@@ -9,6 +9,7 @@ import {
 } from 'react-native-vision-camera';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 import { convertPixelData } from './convertPixelData';
+import { useThumbnails } from './useThumbnails';
 
 interface PendingCapture {
   resolve: (pixelData: RawPixelData) => void;
@@ -18,6 +19,7 @@ interface PendingCapture {
 /** The camera thread copies a frame's pixels only when `captureFrame` has asked for one. */
 export function useFrameCapture() {
   const [isFrameRequested] = useState(() => createSynchronizable(false));
+  const { publishThumbnail, subscribeToThumbnails } = useThumbnails();
   const pendingCapture = useRef<PendingCapture>(null);
 
   const resolveCapture = useCallback((pixelData: RawPixelData) => {
@@ -31,6 +33,7 @@ export function useFrameCapture() {
     (frame: NativeFrame) => {
       'worklet';
       try {
+        publishThumbnail(frame);
         if (!isFrameRequested.getBlocking()) return;
         isFrameRequested.setBlocking(false);
         const image = HybridFrameConverter.convertFrameToImage(frame);
@@ -42,7 +45,7 @@ export function useFrameCapture() {
         frame.dispose();
       }
     },
-    [isFrameRequested, resolveCapture, rejectCapture],
+    [isFrameRequested, publishThumbnail, resolveCapture, rejectCapture],
   );
 
   const frameOutput = useFrameOutput({
@@ -63,5 +66,5 @@ export function useFrameCapture() {
     return convertPixelData(pixelData);
   }, [isFrameRequested]);
 
-  return { frameOutput, captureFrame };
+  return { frameOutput, captureFrame, subscribeToThumbnails };
 }

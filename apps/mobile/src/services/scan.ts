@@ -10,12 +10,17 @@ export interface CameraFrame {
   rotationDegrees: number;
 }
 
+/** `thumbnail` is the upright frame's brightness, stretched to a square, row by row. */
+export type ThumbnailListener = (thumbnail: Uint8Array) => void;
+
 export interface RunningCamera {
   hasTorch: boolean;
   /** 1 when the camera cannot zoom. */
   maxZoom: number;
   /** Resolves with the newest frame. */
   captureFrame(): Promise<CameraFrame>;
+  /** Calls `listener` for each new frame, until the returned function is called. */
+  subscribeToThumbnails(size: number, listener: ThumbnailListener): () => void;
   setTorch(isOn: boolean): Promise<void>;
   /** `zoom` is a factor from 1 to `maxZoom`. */
   setZoom(zoom: number): Promise<void>;

@@ -57,8 +57,20 @@ async function startCamera() {
 }
 
 function deliverFrame() {
-  const pixelData = { buffer: new ArrayBuffer(8), width: 1, height: 2, pixelFormat: 'BGRX' };
-  const frame = { toRawPixelData: jest.fn(() => pixelData), dispose: jest.fn() };
+  const pixelData = {
+    buffer: Uint8Array.of(0, 10, 0, 0, 0, 20, 0, 0).buffer,
+    width: 1,
+    height: 2,
+    pixelFormat: 'BGRX',
+  };
+  const frame = {
+    width: 1,
+    height: 2,
+    bytesPerRow: 4,
+    getPixelBuffer: () => pixelData.buffer,
+    toRawPixelData: jest.fn(() => pixelData),
+    dispose: jest.fn(),
+  };
   useFrameOutput.mock.lastCall[0].onFrame(frame);
   return frame;
 }
@@ -103,6 +115,13 @@ test('captureFrame resolves with the next frame and its channel order', async ()
   const pendingCapture = (await startCamera()).captureFrame();
   deliverFrame();
   expect((await pendingCapture).frame).toMatchObject({ width: 1, height: 2, channelOrder: 'BGRA' });
+});
+
+test('delivers a thumbnail of each frame', async () => {
+  const listener = jest.fn();
+  (await startCamera()).subscribeToThumbnails(2, listener);
+  deliverFrame();
+  expect(listener).toHaveBeenCalledWith(Uint8Array.of(10, 10, 20, 20));
 });
 
 test('disposes of a frame that was not requested without copying it', async () => {

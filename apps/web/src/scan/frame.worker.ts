@@ -8,7 +8,8 @@ const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true
 function convertToFrame(bitmap: ImageBitmap): Frame {
   if (!context) throw new Error('OffscreenCanvas has no 2d context.');
   const { width, height } = bitmap;
-  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+  // Resizing reallocates, so the canvas only grows.
+  if (canvas.width < width || canvas.height < height) Object.assign(canvas, { width, height });
   context.drawImage(bitmap, 0, 0);
   bitmap.close();
   const { buffer } = context.getImageData(0, 0, width, height).data;

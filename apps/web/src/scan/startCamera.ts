@@ -1,8 +1,5 @@
-import type { CameraFrame, RunningCamera } from '@spinehound/mobile/Services';
-import { transfer } from 'comlink';
-import type { FrameWorker } from './frame.worker';
-import frameWorkerUrl from './frame.worker?worker&url';
-import { startWorker } from './startWorker';
+import type { RunningCamera } from '@spinehound/mobile/Services';
+import { createFrameSource } from './createFrameSource';
 
 // From the MediaStream Image Capture specification, which TypeScript's DOM types omit.
 declare global {
@@ -32,23 +29,15 @@ export async function startCamera(options: CameraOptions): Promise<RunningCamera
   if (signal.aborted) track.stop();
   signal.throwIfAborted();
 
-  const worker = startWorker<FrameWorker>(frameWorkerUrl);
   track.addEventListener('ended', onDisconnect);
   signal.addEventListener('abort', () => {
     track.stop();
     video.srcObject = null;
-    worker.terminate();
   });
 
   video.srcObject = stream;
   await video.play();
   signal.throwIfAborted();
-
-  async function captureFrame(): Promise<CameraFrame> {
-    const bitmap = await createImageBitmap(video);
-    const frame = await worker.call((api) => api.convertToFrame(transfer(bitmap, [bitmap])));
-    return { frame, rotationDegrees: 0 };
-  }
 
   // Each call replaces the track's constraints, so the earlier ones are sent again.
   const constraints: MediaTrackConstraintSet = {};
@@ -61,7 +50,7 @@ export async function startCamera(options: CameraOptions): Promise<RunningCamera
   return {
     hasTorch: torch,
     maxZoom: zoom.max / zoomUnit,
-    captureFrame,
+    ...createFrameSource(video, signal),
     setTorch: (isOn) => updateConstraints({ torch: isOn }),
     setZoom: (factor) => updateConstraints({ zoom: factor * zoomUnit }),
   };

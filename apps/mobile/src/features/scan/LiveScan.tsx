@@ -44,7 +44,7 @@ export function LiveScan({ isActive, onOpenPhotoScan }: Props) {
     AccessibilityInfo.announceForAccessibility(descriptions.join('. '));
   }
 
-  const { result, downloadFraction, hasFailed, retry } = useLiveScan({
+  const { result, animatedShift, downloadFraction, hasFailed, retry } = useLiveScan({
     camera,
     titles: useCapacity().activeBooks,
     sessionId: session.id,
@@ -56,7 +56,14 @@ export function LiveScan({ isActive, onOpenPhotoScan }: Props) {
   return (
     <>
       <ZoomableCamera isActive={isActive && !hasFailed} cameraState={cameraState} />
-      {result && <SpineOverlay {...result} resizeMode="cover" topInset={headerBottom} />}
+      {result && (
+        <SpineOverlay
+          {...result}
+          animatedShift={animatedShift}
+          resizeMode="cover"
+          topInset={headerBottom}
+        />
+      )}
       <View style={[styles.layer, padding]}>
         <View
           style={styles.header}

@@ -4,6 +4,7 @@ import type { RunningCamera } from '../../services/scan';
 import { useServices } from '../../services/useServices';
 import { FrameCaptureError, runScanLoop, type FrameResult } from './runScanLoop';
 import { useScanner } from './useScanner';
+import { useSceneShift } from './useSceneShift';
 
 interface LiveScanOptions {
   /** Null while the camera is off. */
@@ -37,6 +38,7 @@ export function useLiveScan({
   }
 
   const { scanner, downloadFraction } = useScanner(hasCameraRun && !hasFailed, recordFailure);
+  const { animatedShift, getShift } = useSceneShift(scanner && camera);
   const handleError = useEffectEvent(recordFailure);
   const handleResult = useEffectEvent((frameResult: FrameResult) => {
     setResult(frameResult);
@@ -56,16 +58,20 @@ export function useLiveScan({
     if (!camera || !scanner) return;
     const controller = new AbortController();
     const { signal } = controller;
-    runScanLoop({ camera, scanner, signal, onResult: (next) => handleResult(next) }).catch(
-      (error: Error) => {
-        if (!signal.aborted) handleError(error);
-      },
-    );
+    runScanLoop({
+      camera,
+      scanner,
+      getShift,
+      signal,
+      onResult: (next) => handleResult(next),
+    }).catch((error: Error) => {
+      if (!signal.aborted) handleError(error);
+    });
     return () => {
       controller.abort();
       setResult(null);
     };
-  }, [camera, scanner, sessionId]);
+  }, [camera, scanner, getShift, sessionId]);
 
   // A reader that could not be downloaded loads by itself when the connection returns.
   useEffect(
@@ -76,5 +82,5 @@ export function useLiveScan({
     [network],
   );
 
-  return { result, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
+  return { result, animatedShift, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
 }

@@ -1,46 +1,32 @@
 import { expect, test } from 'vitest';
 import {
-  CORRECTION_DURATION_MS,
   locateBoxes,
-  MAX_PREDICTION_MS,
-  planMotion,
-  type BoxMotion,
+  needsAnimation,
+  planTransitions,
 } from '../../../src/features/scan/overlay/boxMotion';
 import { createBox } from './createBox';
 
-const STILL = { velocity: { x: 0, y: 0 }, ageMs: 200 };
-const PANNING = { velocity: { x: -100, y: 0 }, ageMs: 200 };
+const NO_OFFSET = { x: 0, y: 0 };
 
-function getLeftEdge(motion: BoxMotion, elapsedMs: number): number {
-  return locateBoxes(motion, elapsedMs)[0].corners[0].x;
-}
-
-test('a new box appears where its book has moved since the frame was captured', () => {
-  const motion = planMotion([], { boxes: [createBox(1, 200)], ...PANNING });
-  expect(getLeftEdge(motion, 0)).toBe(180);
+test('a new box appears at its measured position', () => {
+  const transitions = planTransitions([createBox(1, 150)], [createBox(2, 200)]);
+  expect(locateBoxes(transitions, 0, NO_OFFSET)).toEqual([createBox(2, 200)]);
 });
 
-test('a box keeps moving with the shelf between measurements', () => {
-  const motion = planMotion([], { boxes: [createBox(1, 200)], ...PANNING });
-  expect(getLeftEdge(motion, 100)).toBe(170);
+test.each([
+  [0, 150],
+  [0.5, 175],
+  [1, 200],
+])('at progress %d, a box moving from 150 to 200 is at %d', (progress, expectedX) => {
+  const transitions = planTransitions([createBox(1, 150)], [createBox(1, 200)]);
+  expect(locateBoxes(transitions, progress, NO_OFFSET)).toEqual([createBox(1, expectedX)]);
 });
 
-test('a box does not jump when a measurement arrives', () => {
-  const motion = planMotion([createBox(1, 150)], { boxes: [createBox(1, 200)], ...PANNING });
-  expect(getLeftEdge(motion, 0)).toBe(150);
+test('boxes move with the scene between measurements', () => {
+  const transitions = planTransitions([], [createBox(1, 200, 100)]);
+  expect(locateBoxes(transitions, 0, { x: -30, y: 5 })).toEqual([createBox(1, 170, 105)]);
 });
 
-test('a box converges on its measured position', () => {
-  const motion = planMotion([createBox(1, 150)], { boxes: [createBox(1, 200)], ...STILL });
-  expect(getLeftEdge(motion, CORRECTION_DURATION_MS)).toBe(200);
-});
-
-test('a box stops when measurements stop', () => {
-  const motion = planMotion([], { boxes: [createBox(1, 200)], ...PANNING });
-  expect(getLeftEdge(motion, 60_000)).toBe(getLeftEdge(motion, MAX_PREDICTION_MS));
-});
-
-test('a still picture starts no animation', () => {
-  const motion = planMotion([createBox(1, 200.3)], { boxes: [createBox(1, 200)], ...STILL });
-  expect(motion.durationMs).toBe(0);
+test('a still picture needs no animation', () => {
+  expect(needsAnimation(planTransitions([createBox(1, 200.3)], [createBox(1, 200)]))).toBe(false);
 });

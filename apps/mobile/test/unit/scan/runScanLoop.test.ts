@@ -16,6 +16,7 @@ function startLoop({ readDurationMs = 100, camera = CAMERA }) {
       push: (_frame, timestampMs) =>
         new Promise((resolve) => setTimeout(resolve, readDurationMs, { timestampMs })),
     },
+    getShift: () => ({ x: 0, y: 0 }),
     signal: controller.signal,
     onResult: ({ timestampMs }) => timestamps.push(timestampMs),
   });

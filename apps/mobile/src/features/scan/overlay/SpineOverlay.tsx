@@ -2,7 +2,8 @@ import { space } from '@spinehound/tokens';
 import type { Point } from '@spinehound/types';
 import type { TrackedSpine } from '@spinehound/vision';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { Boxes } from './Boxes';
 import { MatchLabels } from './MatchLabels';
 import { mapCorners, type BoxKind } from './previewBox';
@@ -14,7 +15,7 @@ import {
 } from './previewMapping';
 import { useAnimatedBoxes } from './useAnimatedBoxes';
 
-const ZERO_VELOCITY = { x: 0, y: 0 };
+const NO_SHIFT = { x: 0, y: 0 };
 
 export type OverlaySpine = Pick<TrackedSpine, 'id' | 'corners' | 'match'>;
 
@@ -24,10 +25,10 @@ interface Props {
   frameSize: Size;
   resizeMode: PreviewLayout['resizeMode'];
   rotationDegrees?: number;
-  /** In frame widths and heights per second. */
-  velocity?: Point;
-  /** How long ago the picture was captured. */
-  ageMs?: number;
+  /** How far a moving scene had shifted when it was read, in frame widths and heights. */
+  shiftAtCapture?: Point;
+  /** How far it has shifted by now. */
+  animatedShift?: SharedValue<Point>;
   /** The height of the controls at the top of the view, which labels stay below. */
   topInset?: number;
 }
@@ -43,23 +44,32 @@ export function SpineOverlay({
   frameSize,
   resizeMode,
   rotationDegrees = 0,
-  velocity = ZERO_VELOCITY,
-  ageMs = 0,
+  shiftAtCapture = NO_SHIFT,
+  animatedShift,
   topInset = 0,
 }: Props) {
   const [viewSize, setViewSize] = useState<Size>({ width: 0, height: 0 });
 
-  const measurement = useMemo(() => {
-    const layout = { frameSize, viewSize, rotationDegrees, resizeMode };
-    const isLaidOut = viewSize.width > 0;
-    const boxes = (isLaidOut ? spines : []).map((spine) => ({
+  const layout = useMemo(
+    () => ({ frameSize, viewSize, rotationDegrees, resizeMode }),
+    [frameSize, viewSize, rotationDegrees, resizeMode],
+  );
+
+  // These positions are fixed to the scene, so they change only when the reader corrects them.
+  const boxes = useMemo(() => {
+    if (layout.viewSize.width === 0) return [];
+    return spines.map((spine) => ({
       id: spine.id,
       kind: getBoxKind(spine),
-      corners: mapCorners(spine.corners, (corner) => mapPointToPreview(corner, layout)),
+      corners: mapCorners(spine.corners, ({ x, y }) =>
+        mapPointToPreview({ x: x - shiftAtCapture.x, y: y - shiftAtCapture.y }, layout),
+      ),
     }));
-    return { boxes, velocity: mapVectorToPreview(velocity, layout), ageMs };
-  }, [spines, frameSize, viewSize, rotationDegrees, resizeMode, velocity, ageMs]);
-  const animatedBoxes = useAnimatedBoxes(measurement);
+  }, [spines, shiftAtCapture, layout]);
+  const offset = useDerivedValue(() =>
+    mapVectorToPreview(animatedShift?.get() ?? NO_SHIFT, layout),
+  );
+  const animatedBoxes = useAnimatedBoxes(boxes, offset);
 
   const labelBounds = useMemo(
     () => ({
@@ -71,10 +81,14 @@ export function SpineOverlay({
     [viewSize, topInset],
   );
 
+  function updateViewSize({ nativeEvent }: LayoutChangeEvent) {
+    setViewSize({ width: nativeEvent.layout.width, height: nativeEvent.layout.height });
+  }
+
   return (
-    <View style={styles.overlay} onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}>
+    <View style={styles.overlay} onLayout={updateViewSize}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Boxes boxes={measurement.boxes} animatedBoxes={animatedBoxes} />
+        <Boxes boxes={boxes} animatedBoxes={animatedBoxes} />
       </View>
       <MatchLabels spines={spines} animatedBoxes={animatedBoxes} bounds={labelBounds} />
     </View>

@@ -1,66 +1,48 @@
 import type { Corners, Point } from '@spinehound/types';
 import { mapCorners, measureDistance, type PreviewBox } from './previewBox';
 
-/** A box closes the gap between its drawn and its measured position over this time. */
-export const CORRECTION_DURATION_MS = 160;
-/** A velocity says little about where a hand-held camera points later than this after the frame. */
-export const MAX_PREDICTION_MS = 900;
-/** Smaller movements, in points, are not animated, so a still picture costs no drawing. */
+/** Smaller corrections, in points, are not animated, so a still picture costs no drawing. */
 const MIN_ANIMATED_DISTANCE = 1;
 
-/** Where the reader saw the spines, `ageMs` ago. */
-export interface BoxMeasurement {
-  boxes: PreviewBox[];
-  /** Points per second. */
-  velocity: Point;
-  ageMs: number;
+/** A box on its way from `startCorners`, where it was drawn, to `corners`, where it was measured. */
+export interface BoxTransition extends PreviewBox {
+  startCorners: Corners;
 }
 
-/** The movement of the boxes from one measurement until the next. */
-export interface BoxMotion extends BoxMeasurement {
-  /** `errors` are the drawn corners less the predicted ones, when the motion starts. */
-  boxes: (PreviewBox & { errors: Corners })[];
-  durationMs: number;
-}
-
-const ORIGIN = { x: 0, y: 0 };
-
-export const NO_MOTION: BoxMotion = { boxes: [], velocity: ORIGIN, ageMs: 0, durationMs: 0 };
-
-function predictPosition(point: Point, velocity: Point, ageMs: number): Point {
+export function planTransitions(
+  drawnBoxes: PreviewBox[],
+  measuredBoxes: PreviewBox[],
+): BoxTransition[] {
   'worklet';
-  const seconds = Math.min(ageMs, MAX_PREDICTION_MS) / 1000;
-  return { x: point.x + velocity.x * seconds, y: point.y + velocity.y * seconds };
-}
-
-/** Plans a motion that starts at `drawnBoxes` and converges on the path that `measurement` predicts. */
-export function planMotion(drawnBoxes: PreviewBox[], measurement: BoxMeasurement): BoxMotion {
-  'worklet';
-  const { velocity, ageMs } = measurement;
   const drawnCornersById = new Map(drawnBoxes.map(({ id, corners }) => [id, corners]));
-  const boxes = measurement.boxes.map((box) => {
-    const errors = mapCorners(box.corners, (corner, index) => {
-      const predicted = predictPosition(corner, velocity, ageMs);
-      const drawn = drawnCornersById.get(box.id)?.[index] ?? predicted;
-      return { x: drawn.x - predicted.x, y: drawn.y - predicted.y };
-    });
-    return { ...box, errors };
-  });
-  const isStill = boxes
-    .flatMap(({ errors }) => [velocity, ...errors])
-    .every((vector) => measureDistance(ORIGIN, vector) < MIN_ANIMATED_DISTANCE);
-  return { boxes, velocity, ageMs, durationMs: isStill ? 0 : MAX_PREDICTION_MS };
+  return measuredBoxes.map((box) => ({
+    ...box,
+    startCorners: drawnCornersById.get(box.id) ?? box.corners,
+  }));
 }
 
-export function locateBoxes(motion: BoxMotion, elapsedMs: number): PreviewBox[] {
+export function needsAnimation(transitions: BoxTransition[]): boolean {
   'worklet';
-  const errorWeight = Math.max(0, 1 - elapsedMs / CORRECTION_DURATION_MS);
-  return motion.boxes.map(({ id, kind, corners, errors }) => ({
+  return transitions.some(({ startCorners, corners }) =>
+    corners.some(
+      (corner, index) => measureDistance(startCorners[index]!, corner) >= MIN_ANIMATED_DISTANCE,
+    ),
+  );
+}
+
+/** The boxes at `progress`, from 0 to 1, moved by `offset`. */
+export function locateBoxes(
+  transitions: BoxTransition[],
+  progress: number,
+  offset: Point,
+): PreviewBox[] {
+  'worklet';
+  return transitions.map(({ id, kind, startCorners, corners }) => ({
     id,
     kind,
-    corners: mapCorners(corners, (corner, index) => {
-      const { x, y } = predictPosition(corner, motion.velocity, motion.ageMs + elapsedMs);
-      return { x: x + errors[index].x * errorWeight, y: y + errors[index].y * errorWeight };
-    }),
+    corners: mapCorners(startCorners, ({ x, y }, index) => ({
+      x: x + (corners[index].x - x) * progress + offset.x,
+      y: y + (corners[index].y - y) * progress + offset.y,
+    })),
   }));
 }

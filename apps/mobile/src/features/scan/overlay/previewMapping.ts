@@ -16,6 +16,7 @@ export interface PreviewLayout {
 
 /** Maps a displacement in fractions of the frame to one in points of the view. */
 export function mapVectorToPreview(vector: Point, layout: PreviewLayout): Point {
+  'worklet';
   const { frameSize, viewSize, rotationDegrees, resizeMode } = layout;
   const radians = (rotationDegrees * Math.PI) / 180;
   const cos = Math.round(Math.cos(radians));

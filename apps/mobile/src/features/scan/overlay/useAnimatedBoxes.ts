@@ -1,39 +1,38 @@
+import type { Point } from '@spinehound/types';
 import { useEffect } from 'react';
 import {
-  Easing,
-  ReduceMotion,
   useDerivedValue,
   useSharedValue,
   withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import { locateBoxes, NO_MOTION, planMotion, type BoxMeasurement } from './boxMotion';
+import { locateBoxes, needsAnimation, planTransitions, type BoxTransition } from './boxMotion';
 import type { PreviewBox } from './previewBox';
+
+const TRANSITION_DURATION_MS = 160;
 
 export type AnimatedBoxes = DerivedValue<PreviewBox[]>;
 
-/** Turns four measurements a second into positions at display rate, on the UI thread. */
-export function useAnimatedBoxes(measurement: BoxMeasurement): AnimatedBoxes {
-  const motion = useSharedValue(NO_MOTION);
-  const elapsedMs = useSharedValue(0);
+/** On the UI thread, eases each box to its measured position and adds `offset` to it. */
+export function useAnimatedBoxes(
+  measuredBoxes: PreviewBox[],
+  offset: DerivedValue<Point>,
+): AnimatedBoxes {
+  const transitions = useSharedValue<BoxTransition[]>([]);
+  const progress = useSharedValue(0);
 
   useEffect(() => {
     scheduleOnUI(() => {
       'worklet';
-      const nextMotion = planMotion(locateBoxes(motion.get(), elapsedMs.get()), measurement);
-      motion.set(nextMotion);
-      elapsedMs.set(0);
-      elapsedMs.set(
-        withTiming(nextMotion.durationMs, {
-          duration: nextMotion.durationMs,
-          easing: Easing.linear,
-          // This is a clock: skipping to its end would put the boxes on the wrong books.
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
+      const drawnBoxes = locateBoxes(transitions.get(), progress.get(), { x: 0, y: 0 });
+      transitions.set(planTransitions(drawnBoxes, measuredBoxes));
+      progress.set(0);
+      if (needsAnimation(transitions.get())) {
+        progress.set(withTiming(1, { duration: TRANSITION_DURATION_MS }));
+      }
     });
-  }, [measurement, motion, elapsedMs]);
+  }, [measuredBoxes, transitions, progress]);
 
-  return useDerivedValue(() => locateBoxes(motion.get(), elapsedMs.get()));
+  return useDerivedValue(() => locateBoxes(transitions.get(), progress.get(), offset.get()));
 }
