@@ -209,7 +209,8 @@ describe('two devices that edit offline', () => {
 
     for (const page of [phone, laptop]) {
       await expectRows(page, ['Study', 'Ulysses', 'Attic']);
-      await page.getByRole('main').getByText('1 book · 2 shelves').waitFor();
+      await clickButton(page, 'Back');
+      await page.getByRole('button', { name: 'Home 1 book · 2 shelves' }).waitFor();
     }
   });
 });

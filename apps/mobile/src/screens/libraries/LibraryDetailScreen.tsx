@@ -10,7 +10,6 @@ import { MissingLibrary } from '../../features/libraries/MissingLibrary';
 import { RequestedSheet } from '../../features/libraries/sheets/RequestedSheet';
 import type { SheetRequest } from '../../features/libraries/sheets/SheetRequest';
 import { useLibraryCounts } from '../../features/libraries/useLibraryCounts';
-import { useLibraryFormatters } from '../../features/libraries/useLibraryFormatters';
 import type { LibrariesStackParams } from '../../navigation/LibrariesStack';
 import { useLibraries } from '../../session/useRows';
 
@@ -19,9 +18,8 @@ type Props = NativeStackScreenProps<LibrariesStackParams, 'LibraryDetail'>;
 export function LibraryDetailScreen({ navigation, route }: Props) {
   const { libraryId } = route.params;
   const { t } = useTranslation('libraries');
-  const { formatSummary } = useLibraryFormatters();
   const library = useLibraries().find(({ id }) => id === libraryId);
-  const counts = useLibraryCounts(libraryId);
+  const { bookCount } = useLibraryCounts(libraryId);
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
   const returnToLibraries = () => navigation.popTo('Libraries');
 
@@ -29,7 +27,7 @@ export function LibraryDetailScreen({ navigation, route }: Props) {
     <Screen
       layout="list"
       title={library?.name ?? t('library.title')}
-      subtitle={library && formatSummary(counts)}
+      subtitle={library && t('bookCount', { count: bookCount })}
       onBack={returnToLibraries}
       actions={
         library && (
