@@ -33,7 +33,10 @@ body {
   position: fixed;
   inset: 0;
   display: grid;
+  place-content: center;
   place-items: center;
+  padding: 20px;
+  font-family: Geist, sans-serif;
 }
 
 :where(:focus-visible) {
