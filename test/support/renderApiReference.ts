@@ -6,7 +6,7 @@ function formatSchema(schema): string {
   if (Array.isArray(schema.type)) {
     return schema.type.map((type) => formatSchema({ ...schema, type })).join(' | ');
   }
-  if (schema.type === 'array') return `[${formatSchema(schema.items)}]`;
+  if (schema.type === 'array') return `[${formatSchema(schema.items ?? schema.prefixItems[0])}]`;
   if (schema.type === 'object' && schema.properties) {
     const properties = Object.entries(schema.properties).map(
       ([name, value]) =>
