@@ -1,4 +1,13 @@
-const UNTRANSPILED_PACKAGES = ['@?react-native', '@react-navigation', '@shopify', '@iconify-icons', 'ensure-string', 'lucide-react-native', 'standard-navigation', 'uuid'];
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify',
+  '@iconify-icons',
+  'ensure-string',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
 
 function createProject(platform, testMatch) {
   return {

@@ -20,7 +20,8 @@
     <div id="root"></div>
     <div id="splash">
       <img src="/icons/icon.svg" alt="Loading Spinehound" width="72" height="72" />
-<noscript><p>Turn on JavaScript to use Spinehound.</p></noscript><p id="insecure-notice" hidden>Spinehound needs a secure address, starting with https://.</p>
+      <noscript><p>Turn on JavaScript to use Spinehound.</p></noscript>
+      <p id="insecure-notice" hidden>Spinehound needs a secure address, starting with https://.</p>
     </div>
     <script type="module" src="/src/main.tsx"></script>
   </body>

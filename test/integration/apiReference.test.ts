@@ -13,7 +13,10 @@ afterAll(() => server.close());
 it('describes every route in the OpenAPI document', () => {
   const undocumentedRoutes = server.app.routes
     .filter(({ method, path }) => method !== 'ALL' && !/^\/(openapi\.json|\.well-known)/.test(path))
-    .filter(({ method, path }) => !openApiDocument.paths[path.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()])
+    .filter(
+      ({ method, path }) =>
+        !openApiDocument.paths[path.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()],
+    )
     .map(({ method, path }) => `${method} ${path}`);
   expect(undocumentedRoutes).toEqual([]);
 });

@@ -19,7 +19,9 @@ it('sends an added book to the server', async () => {
   await pressControl('button', 'Add a book');
   await fillInput('Title', 'Emma');
   await pressControl('button', 'Save');
-  await waitFor(() => expect(api.listRows().map((row) => row.fields.title)).toEqual(['Dune', 'Emma']));
+  await waitFor(() =>
+    expect(api.listRows().map((row) => row.fields.title)).toEqual(['Dune', 'Emma']),
+  );
 });
 
 it('opens the stored list after a restart with no network', async () => {
@@ -41,7 +43,9 @@ it('exports the list through the share sheet', async () => {
   await renderSignedInApp([DUNE]);
   await pressControl('button', 'List options');
   await pressControl('button', /Export/);
-  await waitFor(() => expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ type: 'text/csv' })));
+  await waitFor(() =>
+    expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ type: 'text/csv' })),
+  );
 });
 
 it('links to the settings when camera permission is denied', async () => {
@@ -60,20 +64,38 @@ it('opens Photo Scan when camera permission is denied', async () => {
 });
 
 it('vibrates once for a book that stays matched', async () => {
-  const camera = { maxZoom: 1, captureFrame: async () => ({ frame: { width: 720, height: 1280 }, rotationDegrees: 0 }) };
+  const camera = {
+    maxZoom: 1,
+    captureFrame: async () => ({ frame: { width: 720, height: 1280 }, rotationDegrees: 0 }),
+  };
   function CameraView({ onStatusChange }) {
     useEffect(() => onStatusChange({ state: 'running', camera }), [onStatusChange]);
     return null;
   }
-  const corners = [{ x: 0, y: 0 }, { x: 0.1, y: 0 }, { x: 0.1, y: 1 }, { x: 0, y: 1 }];
+  const corners = [
+    { x: 0, y: 0 },
+    { x: 0.1, y: 0 },
+    { x: 0.1, y: 1 },
+    { x: 0, y: 1 },
+  ];
   const spine = { id: 1, corners, match: null };
   const scanner = {
-    setTitles: async ([{ id, title }]) => (spine.match = { wantedBookId: id, title, confidence: 1 }),
-    push: jest.fn(async (_, timestampMs) => ({ timestampMs, spines: [spine], velocity: { x: 0, y: 0 }, readCount: 1 })),
+    setTitles: async ([{ id, title }]) =>
+      (spine.match = { wantedBookId: id, title, confidence: 1 }),
+    push: jest.fn(async (_, timestampMs) => ({
+      timestampMs,
+      spines: [spine],
+      velocity: { x: 0, y: 0 },
+      readCount: 1,
+    })),
     reset: async () => {},
     dispose: async () => {},
   };
-  await renderSignedInApp([DUNE], { CameraView, loadScanner: async () => scanner, loadSkia: async () => false });
+  await renderSignedInApp([DUNE], {
+    CameraView,
+    loadScanner: async () => scanner,
+    loadSkia: async () => false,
+  });
 
   await pressControl('tab', 'Scan');
   await waitFor(() => expect(scanner.push.mock.calls.length).toBeGreaterThan(3));

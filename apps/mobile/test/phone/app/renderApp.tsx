@@ -23,14 +23,20 @@ export async function fillInput(label, text) {
 
 /** Renders the app with the phone's real adapters, over mocked native modules. */
 export function renderApp(serviceOverrides = {}) {
-  render(<App services={{ ...createPhoneServices('https://spinehound.example'), ...serviceOverrides }} />);
+  render(
+    <App
+      services={{ ...createPhoneServices('https://spinehound.example'), ...serviceOverrides }}
+    />,
+  );
 }
 
 /** Signs in to an account that holds `books`, and resolves on the synced Book List. */
 export async function renderSignedInApp(books = [], serviceOverrides = {}) {
   const api = new InMemoryApi();
   const updatedAt = new Date().toISOString();
-  api.applyEdits(books.map((fields) => ({ entity: 'wantedBook', entityId: randomUUID(), updatedAt, fields })));
+  api.applyEdits(
+    books.map((fields) => ({ entity: 'wantedBook', entityId: randomUUID(), updatedAt, fields })),
+  );
   axios.defaults.adapter = api.adapter;
 
   renderApp(serviceOverrides);
