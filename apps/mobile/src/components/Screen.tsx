@@ -2,6 +2,7 @@ import { size, space } from '@spinehound/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useScreenPadding } from './useScreenPadding';
 
@@ -40,7 +41,7 @@ export function Screen({
             {children}
           </ScrollView>
         )}
-        {footer && <View style={column}>{footer}</View>}
+        {footer && <ScreenFooter style={column}>{footer}</ScreenFooter>}
       </View>
     </KeyboardAvoidingView>
   );

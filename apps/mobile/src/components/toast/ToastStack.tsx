@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { ToastCard } from './ToastCard';
+import { useToastOffset } from './toastOffset';
 import { useToastQueue } from './toastQueue';
 
-const EDGE_OFFSETS = { top: space.md, bottom: 80 };
+const TAB_BAR_CLEARANCE = 76;
 
 const useMountedStacks = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -27,8 +28,10 @@ export function ToastStack({ edge }: { edge: 'top' | 'bottom' }) {
   const toasts = useToastQueue((state) => state.toasts);
   const isTopStack = useIsTopStack();
   const insets = useSafeAreaInsets();
+  const footerHeight = useToastOffset();
+  const margin = edge === 'top' ? space.md : TAB_BAR_CLEARANCE + footerHeight;
   return (
-    <View role="log" style={[styles.stack, { [edge]: insets[edge] + EDGE_OFFSETS[edge] }]}>
+    <View role="log" style={[styles.stack, { [edge]: insets[edge] + margin }]}>
       {isTopStack && toasts.map((toast) => <ToastCard key={toast.id} toast={toast} />)}
     </View>
   );
