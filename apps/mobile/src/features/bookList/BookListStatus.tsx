@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     marginTop: -space.md,
     paddingHorizontal: space.xl,
   },
-  count: { maxWidth: '60%' },
+  count: { flexShrink: 0, maxWidth: '60%' },
 });

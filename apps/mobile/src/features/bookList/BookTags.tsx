@@ -1,10 +1,8 @@
 import { findTitleIssue } from '@spinehound/logic';
-import { space } from '@spinehound/tokens';
 import type { WantedBook } from '@spinehound/types';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../components/Tag';
 import { BookCountdown } from '../capacity/BookCountdown';
 
@@ -18,7 +16,7 @@ export function BookTags({ book, isActive }: { book: WantedBook; isActive: boole
   const { t } = useTranslation('bookList');
   const foundDate = book.lastFoundAt && dateFormat.format(new Date(book.lastFoundAt));
   return (
-    <View style={styles.tags}>
+    <>
       {foundDate ? (
         <Tag color="match" icon={Check} label={t('row.found', { date: foundDate })} />
       ) : null}
@@ -26,10 +24,6 @@ export function BookTags({ book, isActive }: { book: WantedBook; isActive: boole
       {isActive && findTitleIssue(book.title) !== null && (
         <Tag color="warning" icon={TriangleAlert} label={t('row.unscannable')} />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xxs },
-});

@@ -7,12 +7,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { GeneratedCover } from '../../components/GeneratedCover';
 import { IconAction } from '../../components/IconAction';
 import { SwitchControl } from '../../components/SwitchControl';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { BookCaption } from '../books/BookCaption';
 import { BookTags } from './BookTags';
 import { SwipeToDelete } from './SwipeToDelete';
 import type { BookActions } from './useBookActions';
@@ -66,17 +66,9 @@ export const WantedBookRow = memo(function WantedBookRow({
           style={styles.summary}
         >
           <GeneratedCover title={title} />
-          <View style={styles.text}>
-            <AppText variant="strong" numberOfLines={2}>
-              {title}
-            </AppText>
-            {author ? (
-              <AppText variant="small" color="muted" numberOfLines={1}>
-                {author}
-              </AppText>
-            ) : null}
+          <BookCaption title={title} author={author}>
             <BookTags book={book} isActive={isActive} />
-          </View>
+          </BookCaption>
         </Touchable>
         <SwitchControl
           label={t('row.toggle', { title })}
@@ -117,7 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: space.xs + space.xxs,
     borderRadius: radius.cover,
   },
-  text: { flex: 1, gap: space.xxs },
   inlineActions: { flexDirection: 'row', marginStart: space.lg },
   menuAction: { marginEnd: -space.lg },
 }));

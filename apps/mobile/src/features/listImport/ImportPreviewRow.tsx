@@ -4,12 +4,12 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconAction } from '../../components/IconAction';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { BookCaption } from '../books/BookCaption';
 import type { ImportRow } from './importRows';
 
 interface Props {
@@ -46,22 +46,10 @@ export function ImportPreviewRow({ row, onToggle, onCorrect }: Props) {
         <View style={[styles.checkbox, row.isSelected && styles.checked]}>
           {row.isSelected && <Icon glyph={Check} size={16} color="onAccent" />}
         </View>
-        <View style={styles.text}>
-          <AppText variant="strong" color={row.isSelected ? 'text' : 'muted'} numberOfLines={2}>
-            {title}
-          </AppText>
-          {author ? (
-            <AppText variant="small" color="muted" numberOfLines={1}>
-              {author}
-            </AppText>
-          ) : null}
-          {(skipReason !== undefined || row.isActive) && (
-            <View style={styles.tags}>
-              {skipReason && <SkipReasonTag reason={skipReason} />}
-              {row.isActive && <Tag color="accent" label={t('preview.willSearch')} />}
-            </View>
-          )}
-        </View>
+        <BookCaption title={title} author={author} muted={!row.isSelected}>
+          {skipReason && <SkipReasonTag reason={skipReason} />}
+          {row.isActive && <Tag color="accent" label={t('preview.willSearch')} />}
+        </BookCaption>
       </Touchable>
       <IconAction
         label={t('preview.correct', { title })}
@@ -97,6 +85,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.small,
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
-  text: { flex: 1, gap: space.xxs },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xxs },
 }));
