@@ -1,7 +1,7 @@
-import { TitleMatcher } from '@spinehound/logic';
 import { Mutex } from 'async-mutex';
 import type { LiveScanner } from './api';
 import { prepareFrame } from './frame';
+import { Lexicon } from './lexicon/Lexicon';
 import { TimeBudget, type FrameBudget } from './live/FrameBudget';
 import { LiveScan } from './live/LiveScan';
 import { loadModels } from './models';
@@ -14,15 +14,15 @@ export async function createLiveScanner(
 ): Promise<LiveScanner> {
   const models = await loadModels(runtime);
   const mutex = new Mutex();
-  let matcher = new TitleMatcher([]);
+  let lexicon = new Lexicon([]);
   let scan = new LiveScan(models, budget);
   return {
     setTitles: (titles) =>
       mutex.runExclusive(() => {
-        matcher = new TitleMatcher(titles);
+        lexicon = new Lexicon(titles);
       }),
     push: (frame, timestampMs) =>
-      mutex.runExclusive(() => scan.readFrame(prepareFrame(frame), timestampMs, matcher)),
+      mutex.runExclusive(() => scan.readFrame(prepareFrame(frame), timestampMs, lexicon)),
     reset: () =>
       mutex.runExclusive(() => {
         scan = new LiveScan(models, budget);

@@ -34,6 +34,9 @@ export interface Extent {
   across: Interval;
 }
 
+/** The reference box whose `along` and `across` are the frame's x and y. */
+export const FRAME_AXES: OrientedBox = { x: 0, y: 0, length: 0, thickness: 0, angle: 0 };
+
 export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(maximum, value));
 }
@@ -64,18 +67,45 @@ export function getBoundingRegion({ x, y, length, thickness, angle }: OrientedBo
   return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
 }
 
+/** Returns the whole pixels of an image that `region` touches: at least one. */
+export function clipRegion(region: Region, { width, height }: Size): Region {
+  const left = clamp(Math.floor(region.left), 0, width - 1);
+  const top = clamp(Math.floor(region.top), 0, height - 1);
+  const right = clamp(Math.ceil(region.right), left + 1, width);
+  return { left, top, right, bottom: clamp(Math.ceil(region.bottom), top + 1, height) };
+}
+
+/** Returns the pixels between two shares of the frame's width (`axis` x) or height (`axis` y). */
+export function getBandRegion(frame: Size, axis: keyof Vector, { start, end }: Interval): Region {
+  const { width, height } = frame;
+  return clipRegion(
+    axis === 'x'
+      ? { left: start * width, top: 0, right: end * width, bottom: height }
+      : { left: 0, top: start * height, right: width, bottom: end * height },
+    frame,
+  );
+}
+
 /** Returns the extent of `box` on the axes of `reference`. */
 export function projectBox(box: OrientedBox, reference: OrientedBox): Extent {
   const cos = Math.cos(reference.angle);
   const sin = Math.sin(reference.angle);
-  const { left, top, right, bottom } = getBoundingRegion({
-    x: (box.x - reference.x) * cos + (box.y - reference.y) * sin,
-    y: (box.y - reference.y) * cos - (box.x - reference.x) * sin,
-    length: box.length,
-    thickness: box.thickness,
-    angle: box.angle - reference.angle,
-  });
-  return { along: { start: left, end: right }, across: { start: top, end: bottom } };
+  const along = (box.x - reference.x) * cos + (box.y - reference.y) * sin;
+  const across = (box.y - reference.y) * cos - (box.x - reference.x) * sin;
+  const parallel = Math.abs(Math.cos(box.angle - reference.angle));
+  const perpendicular = Math.sqrt(1 - parallel * parallel);
+  const alongRadius = (box.length * parallel + box.thickness * perpendicular) / 2;
+  const acrossRadius = (box.length * perpendicular + box.thickness * parallel) / 2;
+  return {
+    along: { start: along - alongRadius, end: along + alongRadius },
+    across: { start: across - acrossRadius, end: across + acrossRadius },
+  };
+}
+
+/** Returns how far `point` lies to the side of the axis of `reference`. */
+export function getOffsetAcross(point: Vector, reference: OrientedBox): number {
+  const { x, y, angle } = reference;
+  return (point.y - y) * Math.cos(angle) - (point.x - x) * Math.sin(angle);
 }
 
 /** The inverse of `projectBox`. */
@@ -88,19 +118,21 @@ export function createBox({ along, across }: Extent, reference: OrientedBox): Or
   };
 }
 
-/** Returns the smallest box with the direction of `reference` that holds all `boxes`. */
-export function encloseBoxes(boxes: OrientedBox[], reference: OrientedBox): OrientedBox {
-  const extents = boxes.map((box) => projectBox(box, reference));
-  const getUnion = (axis: keyof Extent) => ({
-    start: Math.min(...extents.map((extent) => extent[axis].start)),
-    end: Math.max(...extents.map((extent) => extent[axis].end)),
+export function getUnion(first: Extent, second: Extent): Extent {
+  const unite = (axis: keyof Extent) => ({
+    start: Math.min(first[axis].start, second[axis].start),
+    end: Math.max(first[axis].end, second[axis].end),
   });
-  return createBox({ along: getUnion('along'), across: getUnion('across') }, reference);
+  return { along: unite('along'), across: unite('across') };
 }
 
 /** Returns the same rectangle, described from a direction a quarter turn clockwise. */
 export function swapAxes(box: OrientedBox): OrientedBox {
   return { ...box, length: box.thickness, thickness: box.length, angle: box.angle + Math.PI / 2 };
+}
+
+export function getSize({ start, end }: Interval): number {
+  return end - start;
 }
 
 export function getMidpoint({ start, end }: Interval): number {
@@ -120,6 +152,13 @@ export function getArea(box: OrientedBox): number {
 export function getIntersectionArea(first: OrientedBox, second: OrientedBox): number {
   const longer = first.length > second.length ? first : second;
   const shorter = longer === first ? second : first;
+  // Most pairs are far apart, and this runs for all of them.
+  const offset = getOffsetAcross(shorter, longer);
+  const turn = shorter.angle - longer.angle;
+  const reach =
+    (longer.thickness + shorter.thickness + shorter.length * (turn < 0 ? -turn : turn)) / 2;
+  if (offset > reach || offset < -reach) return 0;
+
   const { along, across } = projectBox(shorter, longer);
   const acrossOverlap = getOverlap(across, longer.thickness);
   return acrossOverlap > 0 ? acrossOverlap * Math.max(0, getOverlap(along, longer.length)) : 0;

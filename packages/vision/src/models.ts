@@ -1,6 +1,7 @@
 import { buildDetectorInputGraph, buildTextRunsGraph } from './graphs/detectionGraphs';
 import { buildEdgeProfileGraph } from './graphs/edgeProfileGraph';
 import { buildCandidatesGraph, buildLineCropGraph } from './graphs/recognitionGraphs';
+import { buildShiftGraph } from './graphs/shiftGraph';
 import { buildThumbnailGraph } from './graphs/thumbnailGraph';
 import type { GraphBuilder } from './onnx/GraphBuilder';
 import { Model } from './onnx/Model';
@@ -36,6 +37,7 @@ export async function loadModels(runtime: VisionRuntime) {
       candidates: await load(buildCandidatesGraph()),
       edgeProfile: await load(buildEdgeProfileGraph()),
       thumbnail: await load(buildThumbnailGraph()),
+      shift: await load(buildShiftGraph()),
       dispose,
     };
   } catch (error) {

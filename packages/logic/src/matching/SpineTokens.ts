@@ -1,5 +1,6 @@
 import { getSimilarity, MIN_TOKEN_SIMILARITY } from './similarity';
 import { findOffsets, type SpineLine } from './spineLines';
+import { STOPWORDS } from './titlePatterns';
 
 interface Span {
   line: SpineLine;
@@ -43,7 +44,8 @@ export class SpineTokens {
           if (end - start > maxLength) break;
           if (end - start < minLength) continue;
           const similarity = getSimilarity(letters.slice(start, end), token, MIN_TOKEN_SIMILARITY);
-          if (similarity > bestSimilarity && this.isAvailable({ line, start, end })) {
+          if (similarity <= bestSimilarity || joinsStopword(line, startIndex, endIndex)) continue;
+          if (this.isAvailable({ line, start, end })) {
             bestSpan = { line, start, end };
             bestSimilarity = similarity;
           }
@@ -71,4 +73,15 @@ export class SpineTokens {
       (span) => span.line === line && span.start < end && start < span.end,
     );
   }
+}
+
+/** The space beside a stopword is not a stray one: "Bach: an" is no misspelling of "Bachman". */
+function joinsStopword(
+  { letters, boundaries }: SpineLine,
+  startIndex: number,
+  endIndex: number,
+): boolean {
+  const isStopword = (index: number) =>
+    STOPWORDS.has(letters.slice(boundaries[index], boundaries[index + 1]));
+  return endIndex > startIndex + 1 && (isStopword(startIndex) || isStopword(endIndex - 1));
 }

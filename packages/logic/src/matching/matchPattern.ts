@@ -1,6 +1,6 @@
 import { getSurnames } from './authorNames';
 import { getTokenWeight, splitTokens } from './normalizeTitle';
-import { isolateSurname, restoreSpaces } from './restoreSpaces';
+import { isolateName, restoreSpaces } from './restoreSpaces';
 import type { SpineLine } from './spineLines';
 import { SpineTokens } from './SpineTokens';
 import type { TitlePattern } from './titlePatterns';
@@ -11,11 +11,13 @@ const AUTHOR_BONUS = 0.1;
 const SHORT_TITLE = { tokenCount: 2, weight: 10 };
 /** A logo or an ornament is often read as one more letter. */
 const MAX_STRAY_LETTERS = 1;
+/** A spine with more letters than this many times the title's is expected to name the author. */
+const MAX_SPINE_TO_TITLE_RATIO = 2;
 
 export interface PatternMatch {
   confidence: number;
   doubtful: boolean;
-  /** How many of the spine's letters the title and its author explain. */
+  /** How many of the spine's letters the title and its author explain, less those it lacks. */
   explainedWeight: number;
 }
 
@@ -27,9 +29,12 @@ export function matchPattern(
 ): PatternMatch | null {
   const { significantTokens } = pattern;
   const surnames = getSurnames(author);
-  const phrases = [splitTokens(author), [pattern.article, ...pattern.tokens]];
+  const authorTokens = splitTokens(author);
+  const names = [authorTokens.join(''), ...surnames];
+  // Stopwords are often set too small to be read, so the title is also sought without them.
+  const phrases = [authorTokens, [pattern.article, ...pattern.tokens], significantTokens];
   const spine = new SpineTokens(
-    lines.map((line) => phrases.reduce(restoreSpaces, surnames.reduce(isolateSurname, line))),
+    lines.map((line) => phrases.reduce(restoreSpaces, names.reduce(isolateName, line))),
   );
 
   const similarities = consumeTokens(spine, significantTokens);
@@ -48,13 +53,16 @@ export function matchPattern(
 
   const weights = significantTokens.map(getTokenWeight);
   const isShort = weights.length <= SHORT_TITLE.tokenCount || sum(weights) <= SHORT_TITLE.weight;
+  // A publisher's name is a line of its own too, so the listed author's absence counts as doubt.
+  const spineLength = sum(lines.map(({ letters }) => letters.length));
+  const lacksAuthor = surnames.length > 0 && spineLength > MAX_SPINE_TO_TITLE_RATIO * sum(weights);
   return {
     confidence,
-    doubtful: !surname && (pattern.isMainTitle || (isShort && !isWholeLine)),
+    doubtful: !surname && (pattern.isMainTitle || (isShort && (!isWholeLine || lacksAuthor))),
     explainedWeight:
-      sum(weights.map((weight, index) => weight * (similarities[index] ?? 0))) +
+      sum(weights.map((weight, index) => weight * (similarities[index] || -1))) +
       foundStopwords.join('').length +
-      (surname?.length ?? 0),
+      getTokenWeight(surname ?? ''),
   };
 }
 

@@ -45,5 +45,5 @@ export function splitTokens(text: string): string[] {
 
 /** An ideograph carries about as much information as three Latin letters. */
 export function getTokenWeight(token: string): number {
-  return token.length === 1 && token >= '\u3400' ? 3 : token.length;
+  return token.length * (token >= '\u3400' ? 3 : 1);
 }

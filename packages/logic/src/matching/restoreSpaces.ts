@@ -6,14 +6,13 @@ const MIN_ALIGNMENT_SIMILARITY = 0.5;
 /** Shorter words occur inside other words by chance. */
 const MIN_EVIDENCE_LENGTH = 4;
 /** "King" must not be found in "Thinking". */
-const MIN_EMBEDDED_SURNAME_LENGTH = 5;
+const MIN_EMBEDDED_NAME_LENGTH = 5;
 
-interface Alignment {
-  offsets: number[];
-  /** Whether the tokens spell the rest of the spine's word exactly. */
-  isComplete: boolean;
-  /** The length of the tokens that were similar enough to count. */
-  evidenceLength: number;
+interface AlignedToken {
+  /** Where the token ends, in the direction of the alignment. */
+  offset: number;
+  length: number;
+  similarity: number;
 }
 
 /**
@@ -21,55 +20,72 @@ interface Alignment {
  * A token alone inside a longer word ("Dune" in "Dunedin") gets none.
  */
 export function restoreSpaces(line: SpineLine, tokens: string[]): SpineLine {
+  const isBoundary = (offset: number) => line.boundaries.includes(offset);
+  const completesWord = (origin: number, aligned: AlignedToken[]) => {
+    const last = aligned.find(({ offset, similarity }) => similarity < 1 || isBoundary(offset));
+    return isBoundary(origin) || last?.similarity === 1;
+  };
+
   const offsets: number[] = [];
   tokens.forEach((token, index) => {
     for (const start of findOffsets(line.letters, token)) {
       const end = start + token.length;
-      if (line.boundaries.includes(start) && line.boundaries.includes(end)) continue;
-      const before = alignTokens(line, start, tokens.slice(0, index).reverse(), -1);
-      const after = alignTokens(line, end, tokens.slice(index + 1), 1);
-      const evidenceLength = Math.min(token.length, before.evidenceLength + after.evidenceLength);
-      if ((before.isComplete && after.isComplete) || evidenceLength >= MIN_EVIDENCE_LENGTH) {
-        offsets.push(...before.offsets, ...after.offsets);
-      }
+      if (isBoundary(start) && isBoundary(end)) continue;
+      const before = alignTokens(line.letters, start, tokens.slice(0, index).reverse(), -1);
+      const after = alignTokens(line.letters, end, tokens.slice(index + 1), 1);
+      const neighbours = [...before, ...after];
+      const chain = [start, end, ...neighbours.map(({ offset }) => offset)].sort(
+        (left, right) => left - right,
+      );
+      // Only a phrase that has lost a space inside may also have lost those at its ends.
+      const isRunTogether =
+        !chain.slice(1, -1).every(isBoundary) &&
+        Math.min(token.length, getEvidenceLength(neighbours)) >= MIN_EVIDENCE_LENGTH;
+      if (isRunTogether) offsets.push(...chain);
+      else if (completesWord(start, before) && completesWord(end, after))
+        offsets.push(...chain.slice(1, -1));
     }
   });
   return addBoundaries(line, offsets);
 }
 
-/** Adds boundaries around `surname`, which initials and titles often run into ("JKROWLING"). */
-export function isolateSurname(line: SpineLine, surname: string): SpineLine {
-  if (surname.length < MIN_EMBEDDED_SURNAME_LENGTH) return line;
-  const starts = findOffsets(line.letters, surname);
-  return addBoundaries(line, [...starts, ...starts.map((start) => start + surname.length)]);
+/** Adds boundaries around a name, which initials and titles often run into ("JKROWLING"). */
+export function isolateName(line: SpineLine, name: string): SpineLine {
+  if (name.length < MIN_EMBEDDED_NAME_LENGTH) return line;
+  const starts = findOffsets(line.letters, name);
+  return addBoundaries(line, [...starts, ...starts.map((start) => start + name.length)]);
 }
 
-/** Follows `tokens` from `origin`, in `direction`, as far as the spine's next boundary. */
+/** Follows `tokens` through `letters`, from `origin` in `direction`, until one is not there. */
 function alignTokens(
-  { letters, boundaries }: SpineLine,
+  letters: string,
   origin: number,
   tokens: string[],
   direction: 1 | -1,
-): Alignment {
-  const offsets = [origin];
+): AlignedToken[] {
+  const aligned: AlignedToken[] = [];
   let offset = origin;
-  let isExact = true;
-  let evidenceLength = 0;
   for (const token of tokens) {
-    if (boundaries.includes(offset)) break;
-    let best = { similarity: 0, offset };
+    let best = { offset, length: token.length, similarity: 0 };
     for (const length of [token.length, token.length - 1, token.length + 1]) {
       const next = offset + direction * length;
       if (next < 0 || next > letters.length || best.similarity === 1) continue;
-      const candidate = letters.substring(offset, next);
-      const similarity = getSimilarity(candidate, token, MIN_ALIGNMENT_SIMILARITY);
-      if (similarity > best.similarity) best = { similarity, offset: next };
+      const similarity = getSimilarity(
+        letters.substring(offset, next),
+        token,
+        MIN_ALIGNMENT_SIMILARITY,
+      );
+      if (similarity > best.similarity) best = { offset: next, length, similarity };
     }
     if (best.similarity === 0) break;
-    if (best.similarity >= MIN_TOKEN_SIMILARITY) evidenceLength += token.length;
-    isExact &&= best.similarity === 1;
+    aligned.push(best);
     offset = best.offset;
-    offsets.push(offset);
   }
-  return { offsets, isComplete: isExact && boundaries.includes(offset), evidenceLength };
+  return aligned;
+}
+
+function getEvidenceLength(aligned: AlignedToken[]): number {
+  return aligned
+    .filter(({ similarity }) => similarity >= MIN_TOKEN_SIMILARITY)
+    .reduce((total, { length }) => total + length, 0);
 }

@@ -22,7 +22,7 @@ export interface TitlePattern {
 const REQUIRED_TOKEN_PERCENT = 80;
 const MIN_SINGLE_TOKEN_LENGTH = 4;
 const ARTICLES = new Set(['the', 'a', 'an']);
-const STOPWORDS = new Set([
+export const STOPWORDS = new Set([
   ...ARTICLES,
   ...'and or but as at by for from in into of on to with'.split(' '),
   // French, German, Italian and Spanish, except words that are significant in English ("die").

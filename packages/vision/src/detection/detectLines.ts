@@ -1,5 +1,14 @@
 import type { Frame } from '../frame';
-import { getPointAt, type OrientedBox, type Region, type Size, type Vector } from '../geometry';
+import {
+  clipRegion,
+  getBoundingRegion,
+  getPointAt,
+  isVertical,
+  type OrientedBox,
+  type Region,
+  type Size,
+  type Vector,
+} from '../geometry';
 import { getFrameInputs } from '../graphs/frameInputs';
 import type { Models } from '../models';
 import { getFloats, getIntegers } from '../onnx/Model';
@@ -19,6 +28,8 @@ const SIZE_STEP = 32;
 const MIN_SCORE = 0.5;
 /** In the detector's pixels. Anything smaller is noise. */
 const MIN_CORE = { length: 5, thickness: 2 };
+/** In frame pixels. Thinner text has too few pixels to be read. */
+const MIN_THICKNESS = 6;
 /** The detector marks a shrunken core of each line. These are DBNet's ratios for growing it back. */
 const UNCLIP_RATIOS = { length: 1.6, thickness: 1.25 };
 
@@ -53,7 +64,20 @@ export async function detectLines(
   return findTextComponents(getIntegers(runs, 'transitions'), getFloats(runs, 'sums'))
     .filter(({ box }) => box.length >= MIN_CORE.length && box.thickness >= MIN_CORE.thickness)
     .filter(({ score }) => score >= MIN_SCORE)
-    .map(({ box, score }) => ({ box: mapBox(unclipBox(box), toFrame), score }));
+    .map(({ box, score }) => ({ box: mapBox(unclipBox(box), toFrame), score }))
+    .filter(({ box }) => box.thickness >= MIN_THICKNESS && !touchesInnerBorder(box, region, frame))
+    .map(({ box, score }) => ({ box, score: isVertical(box) === isRotated ? score : score / 2 }));
+}
+
+/** A line that the region cuts, and the frame does not, is a fragment. */
+function touchesInnerBorder(box: OrientedBox, region: Region, frame: Size): boolean {
+  const bounds = clipRegion(getBoundingRegion(box), frame);
+  return (
+    bounds.left < region.left ||
+    bounds.top < region.top ||
+    bounds.right > region.right ||
+    bounds.bottom > region.bottom
+  );
 }
 
 function unclipBox(core: OrientedBox): OrientedBox {

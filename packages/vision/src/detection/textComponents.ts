@@ -1,5 +1,5 @@
 import { DisjointSets } from '../DisjointSets';
-import { createBox, type OrientedBox } from '../geometry';
+import { createBox, FRAME_AXES, type OrientedBox } from '../geometry';
 
 /** Consecutive text pixels of one row, from `start` to just before `end`. */
 interface Run {
@@ -79,8 +79,10 @@ function fitBox(runs: Run[]): Detection {
   const maxRadius = (MAX_THICKNESS_RATIO * area) / (along.end - along.start) / 2;
   across.start = Math.max(across.start, acrossSum / area - maxRadius);
   across.end = Math.min(across.end, acrossSum / area + maxRadius);
-  const axes = { x: 0, y: 0, length: 0, thickness: 0, angle };
-  return { box: createBox({ along, across }, axes), score: probabilitySum / area };
+  return {
+    box: createBox({ along, across }, { ...FRAME_AXES, angle }),
+    score: probabilitySum / area,
+  };
 }
 
 /** Returns the direction of the component's long axis, from its second moments. */

@@ -10,11 +10,16 @@ export const PROFILE_COLUMN_COUNT = SECTION_COUNT * SAMPLES_PER_SECTION;
 export const DIFFERENCE_SPAN = 2;
 /** The most rows by which an edge may rise or fall from the middle to the outer sections. */
 const MAX_DRIFT = 4;
+/** Breaks ties between slopes in favour of the grid's own direction. */
+const DRIFT_PENALTY = 0.005;
 /** The difference, in grey levels, at which an edge counts in full. */
 const FULL_CONTRAST = 10;
+/** The feet of a row of letters line up too, but their edge keeps breaking off. */
+const ROUGHNESS_PENALTY = 0.6;
 
 /**
- * A frame and a grid → the `strengths`, from 0 to 1, of a straight edge along each row of the grid.
+ * A frame and a grid → the `strengths`, from 0 to 1, of a straight edge along each row of the grid,
+ * and their `rises`: by how many rows each descends from the first column to the last.
  * Differences are clipped and keep their sign, so a faint continuous edge scores high and the
  * strokes of bold letters cancel out.
  */
@@ -27,12 +32,24 @@ export function buildEdgeProfileGraph(): GraphBuilder {
     clipped,
     [1, 3, -1, SECTION_COUNT, SAMPLES_PER_SECTION],
   ]);
-  const means = graph.apply('ReduceMean', [sections, [4]], { keepdims: 0 });
-  const strongestChannel = graph.apply('ReduceMax', [graph.apply('Abs', [means]), [1]]);
+  const average = (value: string) => graph.apply('ReduceMean', [value, [4]], { keepdims: 0 });
+  const contrast = graph.apply('Abs', [average(sections)]);
+  const roughness = average(graph.apply('Abs', [graph.differentiate(sections, 4)]));
+  const scores = graph.apply('Sub', [contrast, graph.apply('Mul', [roughness, ROUGHNESS_PENALTY])]);
+  const strongestChannel = graph.apply('ReduceMax', [graph.apply('Relu', [scores]), [1]]);
   const slopes = graph.apply('Conv', [strongestChannel, addSlopeKernels(graph)], {
     pads: [MAX_DRIFT, 0, MAX_DRIFT, 0],
   });
   graph.addOutput('strengths', 'float32', graph.apply('ReduceMax', [slopes, [1]]));
+  const drifts = graph.apply('Sub', [
+    graph.cast(graph.apply('ArgMax', [slopes], { axis: 1 }), 'float32'),
+    MAX_DRIFT,
+  ]);
+  graph.addOutput(
+    'rises',
+    'float32',
+    graph.apply('Mul', [drifts, (2 * SECTION_COUNT) / (SECTION_COUNT - 1)]),
+  );
   return graph;
 }
 
@@ -40,14 +57,12 @@ export function buildEdgeProfileGraph(): GraphBuilder {
 function sampleNearest(graph: GraphBuilder, pixels: string): string {
   const grid = graph.apply('Floor', [addSamplingGrid(graph)]);
   const shape = graph.cast(graph.apply('Shape', [pixels]), 'float32');
-  const select = (value: string, index: number) =>
-    graph.apply('Gather', [value, graph.addIntegers([index], [])]);
   const coordinates = graph.apply('Transpose', [grid], { perm: [3, 0, 1, 2] });
   const clip = (value: string, size: string) =>
     graph.apply('Clip', [value, 0, graph.apply('Sub', [size, 1])]);
-  const width = select(shape, 2);
-  const x = clip(select(coordinates, 0), width);
-  const y = clip(select(coordinates, 1), select(shape, 1));
+  const width = graph.select(shape, 2);
+  const x = clip(graph.select(coordinates, 0), width);
+  const y = clip(graph.select(coordinates, 1), graph.select(shape, 1));
   const indices = graph.cast(graph.apply('Add', [graph.apply('Mul', [y, width]), x]), 'int32');
   return graph.apply('Gather', [graph.apply('Reshape', [pixels, [-1, 4]]), indices]);
 }
@@ -59,7 +74,7 @@ function addSlopeKernels(graph: GraphBuilder): string {
     for (let row = -MAX_DRIFT; row <= MAX_DRIFT; row++) {
       for (let section = 0; section < SECTION_COUNT; section++) {
         const edgeRow = Math.round(drift * ((2 * section) / (SECTION_COUNT - 1) - 1));
-        weights.push(row === edgeRow ? 1 / SECTION_COUNT : 0);
+        weights.push(row === edgeRow ? (1 - DRIFT_PENALTY * Math.abs(drift)) / SECTION_COUNT : 0);
       }
     }
   }

@@ -8,27 +8,34 @@ export const COARSE_FACTOR = 4;
 const BACKGROUND_RADIUS = 3;
 
 /**
- * A frame → `fine` and `coarse` grey thumbnails, and `highlight`, the brightness of its brightest
- * area. The local mean is subtracted, so that a change of exposure does not look like motion.
+ * A frame → `fine` and `coarse` grey thumbnails, with its `highlight` and `sharpness`.
+ * The local mean is subtracted, so that a change of exposure does not look like motion.
  */
 export function buildThumbnailGraph(): GraphBuilder {
   const graph = new GraphBuilder();
-  const shrink = (image: string, factor: number) =>
+  const average = (image: string, stride: number, margin: number) =>
     graph.apply('AveragePool', [image], {
-      kernel_shape: [factor, factor],
-      strides: [factor, factor],
+      kernel_shape: [stride + 2 * margin, stride + 2 * margin],
+      strides: [stride, stride],
+      pads: [margin, margin, margin, margin],
     });
   const planes = toPlanes(graph, resizePixels(graph, addPixelsInput(graph)));
-  const fine = shrink(graph.apply('ReduceMean', [planes, [1]]), OVERSAMPLING);
-  const coarse = shrink(fine, COARSE_FACTOR);
-  const background = graph.apply('AveragePool', [coarse], {
-    kernel_shape: [2 * BACKGROUND_RADIUS + 1, 2 * BACKGROUND_RADIUS + 1],
-    pads: new Array<number>(4).fill(BACKGROUND_RADIUS),
-  });
+  const grey = graph.apply('ReduceMean', [planes, [1]]);
+  const fine = average(grey, OVERSAMPLING, 0);
+  // The windows overlap, or thin spines would look different at each sub-pixel shift.
+  const coarse = average(fine, COARSE_FACTOR, COARSE_FACTOR / 2);
+  const background = average(coarse, 1, BACKGROUND_RADIUS);
   const scales = graph.addFloats([1, 1, COARSE_FACTOR, COARSE_FACTOR]);
   const fineBackground = graph.apply('Resize', [background, '', scales], { mode: 'linear' });
   graph.addOutput('fine', 'float32', graph.apply('Sub', [fine, fineBackground]));
   graph.addOutput('coarse', 'float32', graph.apply('Sub', [coarse, background]));
   graph.addOutput('highlight', 'float32', graph.apply('ReduceMax', [background]));
+  const getGradientEnergy = (image: string) =>
+    graph.apply('ReduceSumSquare', [graph.differentiate(image, 2)]);
+  graph.addOutput(
+    'sharpness',
+    'float32',
+    graph.apply('Div', [getGradientEnergy(grey), getGradientEnergy(fine)]),
+  );
   return graph;
 }

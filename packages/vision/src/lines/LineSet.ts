@@ -3,11 +3,14 @@ import {
   getArea,
   getCorners,
   getIntersectionArea,
+  getOverlap,
+  isVertical,
   projectBox,
   type OrientedBox,
   type Size,
 } from '../geometry';
-import { getEvidence, isLegible, isWellRead, type TextLine } from './textLine';
+import { getGrams } from '../lexicon/Lexicon';
+import { getEvidence, isLegible, isWellRead, type LineReading, type TextLine } from './textLine';
 
 /** Two detections are one line if they overlap this much, and their ends agree. */
 const MIN_INTERSECTION_OVER_UNION = 0.6;
@@ -15,48 +18,83 @@ const MIN_INTERSECTION_OVER_UNION = 0.6;
 const MAX_END_OFFSET = 0.6;
 /** A line is a duplicate when better lines cover this share of it. */
 const MAX_COVERED_SHARE = 0.55;
-/** A line needs no reading when well-read lines leave less than this share of it. */
-const MIN_UNEXPLAINED_SHARE = 0.3;
+/** A line this confident explains its pixels, and is kept if it adds words to a line it overlaps. */
+const RELIABLE_CONFIDENCE = 0.9;
+/** Two crops of one line never read quite alike, so some novelty always remains. */
+const MIN_NOVELTY = 0.03;
+/** A box this much thicker than a line may hold two, of which the recognizer reads only one. */
+const TWO_LINE_THICKNESS_RATIO = 1.6;
+/** The weight that earlier lines keep, after each new one, in the choice of reading direction. */
+const DIRECTION_HISTORY_WEIGHT = 0.9;
+/** Ordinary capitals can be read one by one too, so a stacked reading must be clearly better. */
+const STACKED_EVIDENCE_WEIGHT = 0.8;
+/** The padding of a box, in thicknesses, which may cross the frame's border without harm. */
+const PADDING = { length: 0.5, thickness: 0.2 };
 
 /** The lines of one scene, pooled from detection passes that overlap and disagree. */
 export class LineSet {
   lines: TextLine[] = [];
+  /** Increases whenever lines or readings are added or removed. */
+  revision = 0;
+  private nextId = 1;
+  /** The evidence for upward text less that for downward text, with older readings fading. */
+  private upwardBalance = 0;
 
-  addDetections(detections: Detection[], frame: Size): void {
-    const knownLines = [...this.lines];
-    for (const { box, score } of detections) {
-      const isCut = crossesBorder(box, frame);
-      // What was read of a cut line says little about the whole line.
-      const known = knownLines.find((line) => line.isCut === isCut && isSameLine(line.box, box));
-      if (known) {
-        known.box = box;
-        known.detectionScore = Math.max(known.detectionScore, score);
-      } else {
-        this.lines.push({ box, detectionScore: score, readings: [], edges: null, isCut });
-      }
-    }
+  /** Whether the latest standing books mostly read upwards, as French and Spanish ones do. */
+  readsUpwards(): boolean {
+    return this.upwardBalance > 0;
   }
 
-  /** Whether other lines have already read the pixels of `line`. */
-  isExplained(line: TextLine): boolean {
-    const { box } = line;
-    let coveredArea = 0;
-    let start = Infinity;
-    let end = -Infinity;
-    for (const other of this.lines) {
-      if (other === line || other.isCut || !isWellRead(other)) continue;
-      const area = getIntersectionArea(box, other.box);
-      if (area < MAX_COVERED_SHARE * Math.min(getArea(box), getArea(other.box))) continue;
-      const { along } = projectBox(other.box, box);
-      coveredArea += area;
-      start = Math.min(start, along.start);
-      end = Math.max(end, along.end);
+  /** Returns the line of each detection. */
+  addDetections(detections: Detection[], frame: Size): TextLine[] {
+    this.revision++;
+    const knownLines = [...this.lines];
+    const reliableLines = knownLines.filter(isReliable);
+    return detections.map(({ box, score }) => {
+      const isCut = crossesBorder(box, frame);
+      // What was read of a cut line says little about the whole line.
+      const known = knownLines.find((line) => (isCut || !line.isCut) && isSameLine(line.box, box));
+      if (known) {
+        if (!isWellRead(known)) known.box = box;
+        known.detectionScore = Math.max(known.detectionScore, score);
+        return known;
+      }
+      const line: TextLine = {
+        id: this.nextId++,
+        box,
+        detectionScore: score,
+        readings: [],
+        edges: null,
+        stackedLetters: null,
+        isCut,
+        isInspected: false,
+        novelty: 1,
+        interest: 'normal',
+      };
+      for (const other of reliableLines) reduceNovelty(line, other);
+      this.lines.push(line);
+      return line;
+    });
+  }
+
+  addReading(line: TextLine, reading: LineReading): void {
+    this.revision++;
+    const wasReliable = isReliable(line);
+    const weight = reading.direction === 'stacked' ? STACKED_EVIDENCE_WEIGHT : 1;
+    line.readings.push({ ...reading, evidence: weight * reading.evidence });
+    line.readings.sort((left, right) => right.evidence - left.evidence);
+    if (wasReliable || !isReliable(line)) return;
+    if (isVertical(line.box)) {
+      const sign = reading.direction === 'backward' ? 1 : -1;
+      this.upwardBalance = this.upwardBalance * DIRECTION_HISTORY_WEIGHT + sign * reading.evidence;
     }
-    const uncoveredEnd = box.length / 2 - Math.min(-start, end);
-    return (
-      coveredArea > (1 - MIN_UNEXPLAINED_SHARE) * getArea(box) &&
-      uncoveredEnd < MAX_END_OFFSET * box.thickness
-    );
+    for (const other of this.lines) if (other !== line) reduceNovelty(other, line);
+  }
+
+  retainLines(shouldRetain: (line: TextLine) => boolean): void {
+    const retained = this.lines.filter(shouldRetain);
+    if (retained.length < this.lines.length) this.revision++;
+    this.lines = retained;
   }
 
   /** Returns the legible lines, keeping the best of those that read the same pixels. */
@@ -65,15 +103,41 @@ export class LineSet {
     const legibleLines = this.lines.filter((line) => isLegible(line.readings[0]));
     for (const line of legibleLines.sort((left, right) => getEvidence(right) - getEvidence(left))) {
       let coveredArea = 0;
-      for (const { box } of selected) coveredArea += getIntersectionArea(line.box, box);
-      if (coveredArea < MAX_COVERED_SHARE * getArea(line.box)) selected.push(line);
+      let coveringLetters = '';
+      for (const { box, readings } of selected) {
+        const area = getIntersectionArea(line.box, box);
+        coveredArea += area;
+        if (area > 0) coveringLetters += readings[0]?.letters;
+      }
+      const isCovered = coveredArea >= MAX_COVERED_SHARE * getArea(line.box);
+      if (!isCovered || addsWords(line, coveringLetters)) selected.push(line);
     }
     return selected;
   }
 }
 
+function isReliable(line: TextLine): boolean {
+  return !line.isCut && isWellRead(line, RELIABLE_CONFIDENCE);
+}
+
+function reduceNovelty(line: TextLine, reliable: TextLine): void {
+  const { box } = line;
+  const area = getIntersectionArea(box, reliable.box);
+  if (area < MAX_COVERED_SHARE * Math.min(getArea(box), getArea(reliable.box))) return;
+  if (reliable.box.thickness > TWO_LINE_THICKNESS_RATIO * box.thickness) return;
+  const coveredShare = getOverlap(projectBox(reliable.box, box).along, box.length) / box.length;
+  line.novelty = Math.max(MIN_NOVELTY, line.novelty - coveredShare);
+}
+
+function addsWords(line: TextLine, knownLetters: string): boolean {
+  if (!isReliable(line)) return false;
+  const grams = getGrams(line.readings[0]?.letters ?? '');
+  return grams.filter((gram) => knownLetters.includes(gram)).length < grams.length / 3;
+}
+
 function isSameLine(first: OrientedBox, second: OrientedBox): boolean {
   const intersection = getIntersectionArea(first, second);
+  if (intersection === 0) return false;
   const union = getArea(first) + getArea(second) - intersection;
   if (intersection < MIN_INTERSECTION_OVER_UNION * union) return false;
   const { along } = projectBox(second, first);
@@ -85,5 +149,10 @@ function isSameLine(first: OrientedBox, second: OrientedBox): boolean {
 }
 
 function crossesBorder(box: OrientedBox, { width, height }: Size): boolean {
-  return getCorners(box).some(({ x, y }) => x < 0 || y < 0 || x > width || y > height);
+  const letters = {
+    ...box,
+    length: box.length - PADDING.length * box.thickness,
+    thickness: box.thickness * (1 - PADDING.thickness),
+  };
+  return getCorners(letters).some(({ x, y }) => x < 0 || y < 0 || x > width || y > height);
 }

@@ -1,96 +1,58 @@
-import { clamp, isVertical } from '../geometry';
-import type { Crop } from '../recognition/recognizeLine';
-import { getEvidence, isLegible, isWellRead, type TextLine } from './textLine';
+import { isVertical } from '../geometry';
+import { CROP_STYLES } from './cropLine';
+import {
+  isLegible,
+  isWellRead,
+  type ReadingDirection,
+  type ReadingMethod,
+  type TextLine,
+} from './textLine';
 
-export interface ReadingPlan {
-  line: TextLine;
-  isFlipped: boolean;
-  styleIndex: number;
-  /** About 1 for a large unread line, and less for what is less likely to reveal a title. */
-  priority: number;
+export interface ReadingPlan extends ReadingMethod {
+  /** How much it is likely to add, relative to the line's first reading. */
+  expectedGain: number;
 }
 
-/**
- * Ways to crop a line, cheapest first. `height` is in pixels, `resolution` in pixels along the
- * line for each thickness of it, and the paddings are in thicknesses.
- */
-const CROP_STYLES = [
-  { height: 32, resolution: 36, endPadding: 0.15, sidePadding: 0 },
-  { height: 48, resolution: 52, endPadding: 0.4, sidePadding: 0.08 },
-  { height: 32, resolution: 44, endPadding: 1.2, sidePadding: -0.08 },
-] as const;
-/** Styles beyond this are spent only on spines that nearly match a wanted title. */
-const LAST_ROUTINE_STYLE = 1;
-/** The recognizer emits one time step for each 8 pixels. */
-const STEP_WIDTH = 8;
-const STEP_COUNT = { minimum: 4, maximum: 160 };
-/** Text that is upside down rarely reads with more confidence than this. */
-const UPRIGHT_CONFIDENCE = 0.85;
-/** Shorter lines, in thicknesses, are mostly logos and shelf marks. */
-const WORD_LENGTH = 3.5;
-/** The thickness of a typical title, as a share of the frame's long side. */
-const TITLE_THICKNESS = 0.03;
-const PRIORITY_FACTORS = { cut: 0.6, flip: 0.45, restyle: 0.25, nearMiss: 4 };
+/** Upside-down text usually reads below the first confidence, and hardly ever above the second. */
+const UPSIDE_DOWN_CONFIDENCE = { usual: 0.75, highest: 0.85 };
+/** Read sideways, stacked letters pass for others ("DUNE" for "OCZM") up to this confidence. */
+const SIDEWAYS_CONFIDENCE = 0.98;
+const EXPECTED_GAINS = {
+  stacked: 0.5,
+  flip: 0.45,
+  unlikelyFlip: 0.06,
+  restyle: 0.25,
+  confirm: 0.03,
+};
 
-/** Returns whether most of the standing books so far read upwards, as French and Spanish ones do. */
-export function readsUpwards(lines: TextLine[]): boolean {
-  let balance = 0;
-  for (const line of lines) {
-    if (isVertical(line.box) && isWellRead(line, UPRIGHT_CONFIDENCE)) {
-      balance += getEvidence(line) * (line.readings[0]?.isFlipped ? 1 : -1);
+/** Returns the next way to read `line`, if one is left. */
+export function planReading(line: TextLine, prefersUpwards: boolean): ReadingPlan | null {
+  const { box, readings } = line;
+  const preferred = prefersUpwards && isVertical(box) ? 'backward' : 'forward';
+  const best = readings[0];
+  if (!best) return { direction: preferred, styleIndex: 0, expectedGain: 1 };
+
+  const wasRead = (direction: ReadingDirection) =>
+    readings.some((reading) => reading.direction === direction);
+  const flipped = wasRead('forward') ? 'backward' : 'forward';
+  if (!wasRead(flipped) && !isWellRead(line, UPSIDE_DOWN_CONFIDENCE.highest)) {
+    // Books rarely lie upside down, so a flat line gets a better crop before it gets a flip.
+    if (isVertical(box) && !isWellRead(line, UPSIDE_DOWN_CONFIDENCE.usual)) {
+      return { direction: flipped, styleIndex: 0, expectedGain: EXPECTED_GAINS.flip };
+    }
+    if (readings.length > 1) {
+      return { direction: flipped, styleIndex: 0, expectedGain: EXPECTED_GAINS.unlikelyFlip };
     }
   }
-  return balance > 0;
-}
-
-/** Returns the next reading of `line` that is worth its cost, if any is. */
-export function planReading(
-  line: TextLine,
-  context: { longSide: number; prefersUpwards: boolean; isNearMiss: boolean },
-): ReadingPlan | null {
-  const { box, readings } = line;
-  const wordLikelihood = Math.min(1, box.length / box.thickness / WORD_LENGTH) ** 2;
-  const priority =
-    line.detectionScore *
-    wordLikelihood *
-    Math.sqrt(Math.min(1.5, box.thickness / context.longSide / TITLE_THICKNESS)) *
-    (line.isCut ? PRIORITY_FACTORS.cut : 1) *
-    (context.isNearMiss ? PRIORITY_FACTORS.nearMiss : 1);
-
-  const [best] = readings;
-  if (!best) {
-    return { line, isFlipped: context.prefersUpwards && isVertical(box), styleIndex: 0, priority };
+  if (line.stackedLetters && !wasRead('stacked') && !isWellRead(line, SIDEWAYS_CONFIDENCE)) {
+    return { direction: 'stacked', styleIndex: 0, expectedGain: EXPECTED_GAINS.stacked };
   }
-  const { isFlipped } = best;
-  const wasFlipped = readings.some((reading) => reading.isFlipped !== isFlipped);
-  if (!wasFlipped && !isWellRead(line, UPRIGHT_CONFIDENCE)) {
-    // Books lie upside down less often than they stand that way.
-    const factor = PRIORITY_FACTORS.flip ** (isVertical(box) ? 1 : 2);
-    return { line, isFlipped: !isFlipped, styleIndex: 0, priority: priority * factor };
-  }
-  const styleIndex = 1 + Math.max(...readings.map((reading) => reading.styleIndex));
-  const isWorthwhile = context.isNearMiss
-    ? styleIndex < CROP_STYLES.length
-    : styleIndex <= LAST_ROUTINE_STYLE && isLegible(best) && !isWellRead(line);
-  return isWorthwhile
-    ? { line, isFlipped, styleIndex, priority: (priority * PRIORITY_FACTORS.restyle) / styleIndex }
-    : null;
-}
 
-export function getCrop({ line: { box }, isFlipped, styleIndex }: ReadingPlan): Crop {
-  const style = CROP_STYLES[styleIndex] ?? CROP_STYLES[0];
-  const length = box.length + 2 * style.endPadding * box.thickness;
-  const stepCount = Math.round((style.resolution * length) / box.thickness / STEP_WIDTH);
+  const styleIndex = 1 + readings.reduce((last, reading) => Math.max(last, reading.styleIndex), 0);
+  if (styleIndex >= CROP_STYLES.length) return null;
   return {
-    box: {
-      ...box,
-      length,
-      thickness: box.thickness * (1 + 2 * style.sidePadding),
-      angle: isFlipped ? box.angle + Math.PI : box.angle,
-    },
-    size: {
-      width: clamp(stepCount, STEP_COUNT.minimum, STEP_COUNT.maximum) * STEP_WIDTH,
-      height: style.height,
-    },
+    direction: isLegible(best) ? best.direction : preferred,
+    styleIndex,
+    expectedGain: isWellRead(line) ? EXPECTED_GAINS.confirm : EXPECTED_GAINS.restyle ** styleIndex,
   };
 }

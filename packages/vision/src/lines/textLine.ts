@@ -2,27 +2,46 @@ import type { OrientedBox } from '../geometry';
 import type { Reading } from '../recognition/reading';
 import type { BookEdges } from '../spines/findBookEdges';
 
-export interface LineReading extends Reading {
-  /** Whether it was read against the direction of the line's box. */
-  isFlipped: boolean;
-  /** The index of the crop style that it was read with. */
+/** Along the line's box, against it, or letter over letter. */
+export type ReadingDirection = 'forward' | 'backward' | 'stacked';
+
+export interface ReadingMethod {
+  direction: ReadingDirection;
+  /** An index of `CROP_STYLES`. */
   styleIndex: number;
+}
+
+export type LineReading = Reading & ReadingMethod;
+
+/** Upright letters set one above the other. Lengths are shares of their line's length. */
+export interface StackedLetters {
+  /** Offsets from the line's centre. */
+  centres: number[];
+  height: number;
 }
 
 /** A detected line of text, and all that has been read from it. */
 export interface TextLine {
+  id: number;
   box: OrientedBox;
   detectionScore: number;
   /** Most evidence first. */
   readings: LineReading[];
   /** Measured once the line proves to be text. */
   edges: BookEdges | null;
+  stackedLetters: StackedLetters | null;
   /** Whether the frame's border cut the line when it was detected. */
   isCut: boolean;
+  /** Whether the detector has had a close look at it. */
+  isInspected: boolean;
+  /** The share of it that no other line has read well. */
+  novelty: number;
+  /** How its spine compares with the wanted titles. */
+  interest: 'normal' | 'nearMiss' | 'matched';
 }
 
 /** Below these, a reading is an ornament, a logo or text that is upside down. */
-const LEGIBLE = { confidence: 0.62, evidence: 0.5 };
+const LEGIBLE = { confidence: 0.55, evidence: 0.9 };
 /** From this confidence on, reading a line again rarely changes it. */
 const SETTLED_CONFIDENCE = 0.95;
 /** A sparser reading has skipped most of its line. In letters per line thickness. */

@@ -1,17 +1,13 @@
+import type { Task } from '../task';
+
 // Hermes, browsers and Node all have this global, but React Native's types omit it.
 declare const performance: { now(): number };
-
-/** One run of a network, whose cost is proportional to its input. */
-export interface Work {
-  kind: 'detection' | 'recognition';
-  pixelCount: number;
-}
 
 /** Decides how much work a live frame gets. */
 export interface FrameBudget {
   startFrame(): void;
-  canAfford(work: Work): boolean;
-  spend(work: Work, run: () => Promise<void>): Promise<void>;
+  canAfford(task: Task): boolean;
+  spend(task: Task): Promise<void>;
 }
 
 /** Leaves a part of the 250 ms between frames for capturing, grouping and matching. */
@@ -33,18 +29,18 @@ export class TimeBudget implements FrameBudget {
     this.deadline = this.getTimeMs() + FRAME_BUDGET_MS;
   }
 
-  canAfford(work: Work): boolean {
-    const { durationMs, pixelCount } = this.history[work.kind];
-    return this.getTimeMs() + (durationMs * work.pixelCount) / pixelCount <= this.deadline;
+  canAfford(task: Task): boolean {
+    const { durationMs, pixelCount } = this.history[task.kind];
+    return this.getTimeMs() + (durationMs * task.pixelCount) / pixelCount <= this.deadline;
   }
 
-  async spend(work: Work, run: () => Promise<void>): Promise<void> {
+  async spend(task: Task): Promise<void> {
     const startTime = this.getTimeMs();
-    await run();
-    const { durationMs, pixelCount } = this.history[work.kind];
-    this.history[work.kind] = {
+    await task.run();
+    const { durationMs, pixelCount } = this.history[task.kind];
+    this.history[task.kind] = {
       durationMs: durationMs * HISTORY_WEIGHT + this.getTimeMs() - startTime,
-      pixelCount: pixelCount * HISTORY_WEIGHT + work.pixelCount,
+      pixelCount: pixelCount * HISTORY_WEIGHT + task.pixelCount,
     };
   }
 }

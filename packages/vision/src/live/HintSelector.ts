@@ -2,11 +2,11 @@ import type { ScanHint } from '../api';
 import type { TextLine } from '../lines/textLine';
 import type { Thumbnail } from './thumbnail';
 
-export interface ViewConditions {
-  thumbnail: Pick<Thumbnail, 'frameSize' | 'highlight'>;
+interface ViewConditions {
+  thumbnail: Thumbnail;
   /** In frames' widths per second. Infinite when the scene could not be followed. */
   speed: number;
-  lines: Pick<TextLine, 'box'>[];
+  lines: TextLine[];
 }
 
 /** A camera at its longest exposure that still shows nothing brighter than this needs the torch. */
@@ -15,7 +15,8 @@ const MIN_HIGHLIGHT = 45;
 const MAX_SPEED = 0.9;
 /** As a share of the frame's long side. The live detector misses most thinner lines. */
 const MIN_LINE_THICKNESS = 0.012;
-const MIN_LINE_COUNT = 4;
+/** Even close up most lines are small print, so only a lack of large ones shows distance. */
+const MIN_LARGE_SHARE = 0.25;
 /** A hint appears or disappears after this many frames in a row, so that it does not flicker. */
 const STABLE_FRAME_COUNT = 3;
 
@@ -39,6 +40,5 @@ function findHint({ thumbnail, speed, lines }: ViewConditions): ScanHint | null 
   const { width, height } = thumbnail.frameSize;
   const minThickness = MIN_LINE_THICKNESS * Math.max(width, height);
   const largeCount = lines.filter(({ box }) => box.thickness >= minThickness).length;
-  // Even close up, most lines are small print, so only a lack of large ones shows distance.
-  return lines.length >= MIN_LINE_COUNT && largeCount < lines.length / 4 ? 'move-closer' : null;
+  return !thumbnail.isBlank && largeCount <= MIN_LARGE_SHARE * lines.length ? 'move-closer' : null;
 }

@@ -1,26 +1,28 @@
-import type { TitleMatcher } from '@spinehound/logic';
 import type { LiveResult } from '../api';
-import { getInputSize } from '../detection/detectLines';
 import type { Frame } from '../frame';
-import { getCrop } from '../lines/planReading';
+import type { Lexicon } from '../lexicon/Lexicon';
+import { isWellRead } from '../lines/textLine';
 import type { Models } from '../models';
 import { Scene } from '../Scene';
 import { toSpineRead } from '../spines/toSpineRead';
+import { getCost, type Task } from '../task';
 import { DetectionSchedule } from './DetectionSchedule';
 import { estimateMotion } from './estimateMotion';
-import { followLine } from './followLine';
-import type { FrameBudget, Work } from './FrameBudget';
+import { followScene } from './followScene';
+import type { FrameBudget } from './FrameBudget';
 import { HintSelector } from './HintSelector';
-import { getCentreShift, moveBox, NO_MOTION, type Motion } from './motion';
+import { getCentreShift, NO_MOTION, type Motion } from './motion';
 import { SpineTracker } from './SpineTracker';
 import { createThumbnail, type Thumbnail } from './thumbnail';
 
-interface Task extends Work {
-  priority: number;
-  run: () => Promise<void>;
-}
-
-const MIN_PRIORITY = 0.05;
+/** Once no task is above this, all is read, and a still picture costs only its thumbnail. */
+const MIN_PRIORITY = 0.06;
+/** Readings above this go before any detection pass while reading is owed its share of the time. */
+const PROMISING_PRIORITY = 0.4;
+/** When sharpness rises by this factor, what was read badly is read again. */
+const FOCUS_GAIN = 1.25;
+/** Noise and perspective change less of the view than this. */
+const MAX_CHANGED_SHARE = 0.03;
 
 /** The state of one scan, from the first frame until the camera stops. */
 export class LiveScan {
@@ -29,6 +31,9 @@ export class LiveScan {
   private readonly tracker = new SpineTracker();
   private readonly hints = new HintSelector();
   private previous: { thumbnail: Thumbnail; timestampMs: number } | undefined;
+  private lowestSharpness = Infinity;
+  /** Reading is owed as much work as the last detection pass took, so a slow device does both. */
+  private readingCredit = 0;
 
   constructor(
     private readonly models: Models,
@@ -37,21 +42,24 @@ export class LiveScan {
     this.scene = new Scene(models);
   }
 
-  async readFrame(frame: Frame, timestampMs: number, matcher: TitleMatcher): Promise<LiveResult> {
+  async readFrame(frame: Frame, timestampMs: number, lexicon: Lexicon): Promise<LiveResult> {
     this.budget.startFrame();
     const thumbnail = await createThumbnail(this.models, frame);
-    const motion = this.previous ? this.followScene(this.previous.thumbnail, thumbnail) : NO_MOTION;
-    const elapsedSeconds = (timestampMs - (this.previous?.timestampMs ?? timestampMs)) / 1000;
+    const motion = this.previous
+      ? await this.followCamera(this.previous.thumbnail, thumbnail)
+      : NO_MOTION;
+    const elapsedMs = timestampMs - (this.previous?.timestampMs ?? timestampMs);
     this.previous = { thumbnail, timestampMs };
 
     await this.spendBudget(frame);
-    const tracks = this.tracker.update(this.scene.assembleSpines(matcher), motion ?? NO_MOTION);
+    await this.scene.assembleSpines(frame, lexicon);
+    const tracks = this.tracker.update(this.scene.spines, motion ?? NO_MOTION);
 
     const shift = getCentreShift(motion ?? NO_MOTION, frame);
-    const frameRate = elapsedSeconds > 0 ? 1 / elapsedSeconds : 0;
+    const frameRate = elapsedMs > 0 ? 1000 / elapsedMs : 0;
     const velocity = { x: shift.x * frameRate, y: shift.y * frameRate };
     const { lines } = this.scene.lineSet;
-    // A blank wall cannot be followed either, however slowly the camera moves.
+    // A bare wall cannot be followed either, however slowly the camera moves.
     const speed = !motion && lines.length > 0 ? Infinity : Math.hypot(velocity.x, velocity.y);
     return {
       timestampMs,
@@ -66,45 +74,56 @@ export class LiveScan {
     };
   }
 
-  private followScene(earlier: Thumbnail, later: Thumbnail): Motion | null {
+  /** Returns null when the later frame shows another scene. */
+  private async followCamera(earlier: Thumbnail, later: Thumbnail): Promise<Motion | null> {
     const { lineSet } = this.scene;
-    const sceneMotion = estimateMotion(earlier, later);
-    lineSet.lines = lineSet.lines.filter((line) => {
-      const motion = sceneMotion && followLine(line.box, earlier.fine, later.fine, sceneMotion);
-      if (!motion) return false;
-      line.box = moveBox(line.box, motion);
-      for (const edge of line.edges?.edges ?? []) Object.assign(edge, moveBox(edge, motion));
-      return true;
-    });
-    if (sceneMotion) this.schedule.addMotion(sceneMotion);
-    else this.schedule.invalidate();
-    return sceneMotion;
+    const alignment = await estimateMotion(this.models, earlier, later);
+    if (!alignment) {
+      lineSet.retainLines(() => false);
+      this.searchAfresh();
+      return null;
+    }
+
+    followScene(this.scene, earlier.fine, later.fine, alignment.motion);
+    this.schedule.addMotion(alignment.motion);
+    this.lowestSharpness = Math.min(this.lowestSharpness, earlier.sharpness);
+    if (later.sharpness > FOCUS_GAIN * this.lowestSharpness) {
+      lineSet.retainLines((line) => line.interest === 'matched' || isWellRead(line));
+      this.searchAfresh();
+    } else if (alignment.changedShare > MAX_CHANGED_SHARE) {
+      this.schedule.addChange();
+    }
+    return alignment.motion;
   }
 
-  /** The most urgent task always runs, so that a slow device still makes progress. */
+  private searchAfresh(): void {
+    this.schedule.reset();
+    this.lowestSharpness = Infinity;
+  }
+
   private async spendBudget(frame: Frame): Promise<void> {
-    let task = this.findTasks(frame)[0];
-    while (task) {
-      await this.budget.spend(task, task.run);
-      task = this.findTasks(frame).find((candidate) => this.budget.canAfford(candidate));
-    }
-  }
+    let passes = this.schedule
+      .planDetections(frame)
+      .filter(({ priority }) => priority > MIN_PRIORITY)
+      .map(({ pass, priority, markDone }) =>
+        this.scene.createDetectionTask(frame, pass, priority, markDone),
+      );
+    const findTask = (isAllowed: (task: Task) => boolean) => {
+      const pass = passes.find(isAllowed);
+      const maxThreshold = this.readingCredit > 0 ? PROMISING_PRIORITY : Infinity;
+      const threshold = Math.min(pass?.priority ?? MIN_PRIORITY, maxThreshold);
+      return this.scene.findTask(frame, threshold, isAllowed) ?? pass;
+    };
 
-  private findTasks(frame: Frame): Task[] {
-    const tasks = this.schedule.planDetections(frame).map((plan): Task => {
-      const { width, height } = getInputSize(plan.pass);
-      const run = () => {
-        this.schedule.markDone(plan);
-        return this.scene.detect(frame, plan.pass);
-      };
-      return { kind: 'detection', pixelCount: width * height, priority: plan.priority, run };
-    });
-    const plan = this.scene.findNextReading(frame, MIN_PRIORITY);
-    if (plan) {
-      const { width, height } = getCrop(plan).size;
-      const run = () => this.scene.read(frame, plan);
-      tasks.push({ kind: 'recognition', pixelCount: width * height, priority: plan.priority, run });
+    // The most urgent task always runs, so that a slow device still makes progress.
+    let task = findTask(() => true);
+    while (task) {
+      await this.budget.spend(task);
+      this.readingCredit = passes.includes(task)
+        ? getCost(task)
+        : this.readingCredit - getCost(task);
+      passes = passes.filter((pass) => pass !== task);
+      task = findTask((candidate) => this.budget.canAfford(candidate));
     }
-    return tasks.sort((left, right) => right.priority - left.priority);
   }
 }

@@ -1,8 +1,9 @@
 import type { TitleMatch } from '@spinehound/logic';
 import { getArea, getIntersectionArea } from '../geometry';
-import type { Spine } from '../Scene';
 import type { SpineText } from '../spines/toSpineRead';
 import { moveBox, type Motion } from './motion';
+
+type Spine = SpineText & { match: TitleMatch | null };
 
 export interface Track extends SpineText {
   id: number;

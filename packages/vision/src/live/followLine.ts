@@ -2,7 +2,7 @@ import { getPointAt, type OrientedBox } from '../geometry';
 import { movePoint, type Motion } from './motion';
 import { sampleImage, type GreyImage } from './thumbnail';
 
-const SAMPLE_COUNT = 24;
+const SAMPLE_COUNT = 20;
 /** A line that is mostly out of view cannot be followed. */
 const MIN_VISIBLE_SAMPLE_COUNT = 6;
 /** In grey levels. Small print blurs to a flat band in a thumbnail, which must match itself. */
@@ -42,7 +42,9 @@ export function followLine(
       shiftX: sceneMotion.shiftX + columns * later.pixelSize.x,
       shiftY: sceneMotion.shiftY + rows * later.pixelSize.y,
     };
-    if (getMismatch(box, earlier, later, motion) <= MAX_MISMATCH) return motion;
+    const mismatch = getMismatch(box, earlier, later, motion);
+    if (mismatch <= MAX_MISMATCH) return motion;
+    if (mismatch === Infinity) break;
   }
   return null;
 }

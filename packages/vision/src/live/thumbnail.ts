@@ -18,9 +18,15 @@ export interface Thumbnail {
   coarse: GreyImage;
   /** The brightness of the frame's brightest area, from 0 to 255. */
   highlight: number;
+  /** The energy of fine detail relative to coarser detail. It compares views of one scene. */
+  sharpness: number;
+  /** Whether it shows nothing, like a bare wall or a covered lens. */
+  isBlank: boolean;
 }
 
 const COARSE_LONG_SIDE = 64;
+/** In grey levels. */
+const BLANK_CONTRAST = 6;
 
 export async function createThumbnail(models: Models, frame: Frame): Promise<Thumbnail> {
   const scale = COARSE_LONG_SIDE / Math.max(frame.width, frame.height);
@@ -43,6 +49,8 @@ export async function createThumbnail(models: Models, frame: Frame): Promise<Thu
     fine: getImage('fine', getSize(COARSE_FACTOR)),
     coarse: getImage('coarse', getSize(1)),
     highlight: getFloats(outputs, 'highlight')[0] ?? 0,
+    sharpness: getFloats(outputs, 'sharpness')[0] || 0,
+    isBlank: getFloats(outputs, 'coarse').every((value) => Math.abs(value) < BLANK_CONTRAST),
   };
 }
 

@@ -66,6 +66,11 @@ export class GraphBuilder {
     return this.apply('Cast', [value], { to: DATA_TYPE[dataType] });
   }
 
+  /** Takes one element of the first axis. */
+  select(value: string, index: number): string {
+    return this.apply('Gather', [value, this.addIntegers([index], [])]);
+  }
+
   /** Subtracts from each element the one `distance` before it on `axis`. */
   differentiate(value: string, axis: number, distance = 1): string {
     const later = this.apply('Slice', [value, [distance], [Number.MAX_SAFE_INTEGER], [axis]]);

@@ -1,10 +1,8 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-common';
 import type { NetworkName, VisionRuntime } from '../runtime';
 import type { GraphBuilder } from './GraphBuilder';
-import { optimizeNetwork } from './optimizeNetwork';
+import { NETWORK_VERSION, optimizeNetwork } from './optimizeNetwork';
 
-/** Phones cache the optimized networks, so increase this when they or their weights change. */
-const NETWORK_VERSION = 1;
 const NETWORK_THREAD_COUNT = 2;
 const ERROR_SEVERITY = 3;
 
@@ -32,6 +30,8 @@ export class Model {
         logSeverityLevel: ERROR_SEVERITY,
         // The runtime would keep a memory plan for each input size.
         enableMemPattern: false,
+        // Otherwise each network's idle threads spin, which drains the battery and slows the other.
+        extra: { session: { force_spinning_stop: '1' } },
       },
     );
     return new Model(runtime, session);

@@ -1,6 +1,9 @@
 import { NetworkEditor } from './NetworkEditor';
 import { createNode, type GraphNode } from './schema';
 
+/** Phones cache the optimized networks, so increase this when they or their weights change. */
+export const NETWORK_VERSION = 1;
+
 /**
  * Rewrites a PP-OCR network to compute the same result faster. Its export follows each convolution
  * with up to eight element-wise operators, which ONNX Runtime does not fuse.

@@ -4,12 +4,18 @@ import { CANDIDATE_COUNT } from '../graphs/recognitionGraphs';
 export interface Candidate {
   /** Empty for CTC's blank. */
   character: string;
+  /** The character as the matcher sees it: empty unless it is a letter or a digit. */
+  letter: string;
   probability: number;
 }
 
 /** The recognizer's result for one crop. */
 export interface Reading {
   text: string;
+  /** The normalized letters and digits of `text`. */
+  letters: string;
+  /** The letters of all candidates. */
+  plausibleLetters: Set<string>;
   /** The mean probability of the letters and digits. */
   confidence: number;
   /** About how many letters were read with certainty. Ranks rival readings of the same pixels. */
@@ -24,6 +30,8 @@ export interface Reading {
 const MIN_PROBABILITY = 0.001;
 /** The model under-reports spaces, and the matcher repairs a stray one more easily than a lost one. */
 const MIN_SPACE_PROBABILITY = 0.15;
+/** Discounts doubtful letters steeply, so that a long garbled reading loses to a short clear one. */
+const EVIDENCE_EXPONENT = 4;
 
 const normalizedCharacters = new Map<string, string>();
 
@@ -43,17 +51,21 @@ export function decodeReading(
   characters: string[],
 ): Reading {
   const steps: Candidate[][] = [];
+  const plausibleLetters = new Set<string>();
   for (let offset = 0; offset < classes.length; offset += CANDIDATE_COUNT) {
     const candidates: Candidate[] = [];
     for (let index = offset; index < offset + CANDIDATE_COUNT; index++) {
       const probability = scores[index]!;
       if (index > offset && probability < MIN_PROBABILITY) break;
-      candidates.push({ character: characters[classes[index]!] ?? '', probability });
+      const character = characters[classes[index]!] ?? '';
+      const letter = normalizeCharacter(character);
+      candidates.push({ character, letter, probability });
+      plausibleLetters.add(letter);
     }
     steps.push(candidates);
   }
   const path = steps.map(chooseCharacter);
-  return { text: collapsePath(path), ...scorePath(path, steps), steps, path };
+  return { text: collapsePath(path), ...scorePath(path, steps), plausibleLetters, steps, path };
 }
 
 /** CTC decoding: drops repeats, then blanks. */
@@ -69,8 +81,11 @@ function chooseCharacter(candidates: Candidate[]): string {
   return likeliest === '' && isSpace ? ' ' : likeliest;
 }
 
-function scorePath(path: string[], steps: Candidate[][]): Pick<Reading, 'confidence' | 'evidence'> {
-  let letterCount = 0;
+function scorePath(
+  path: string[],
+  steps: Candidate[][],
+): Pick<Reading, 'letters' | 'confidence' | 'evidence'> {
+  let letters = '';
   let probabilitySum = 0;
   let evidence = 0;
   steps.forEach((candidates, index) => {
@@ -79,11 +94,11 @@ function scorePath(path: string[], steps: Candidate[][]): Pick<Reading, 'confide
     // Doubt between "o" and "O" is no doubt about the letter.
     let probability = 0;
     for (const candidate of candidates) {
-      if (normalizeCharacter(candidate.character) === letter) probability += candidate.probability;
+      if (candidate.letter === letter) probability += candidate.probability;
     }
-    letterCount++;
+    letters += letter;
     probabilitySum += probability;
-    evidence += getTokenWeight(letter) * (2 * probability * probability - 1);
+    evidence += getTokenWeight(letter) * probability ** EVIDENCE_EXPONENT;
   });
-  return { confidence: letterCount && probabilitySum / letterCount, evidence };
+  return { letters, confidence: letters.length && probabilitySum / letters.length, evidence };
 }

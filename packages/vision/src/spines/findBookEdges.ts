@@ -1,15 +1,7 @@
 import type { Frame } from '../frame';
-import { getPointAt, isVertical, swapAxes, type OrientedBox } from '../geometry';
-import { DIFFERENCE_SPAN, PROFILE_COLUMN_COUNT } from '../graphs/edgeProfileGraph';
-import { getFrameInputs } from '../graphs/frameInputs';
-import { getGridInputs } from '../graphs/samplingGrid';
+import { isVertical, swapAxes, type OrientedBox } from '../geometry';
 import type { Models } from '../models';
-import { getFloats } from '../onnx/Model';
-
-/** A straight edge, as a box with no thickness. */
-export interface Edge extends OrientedBox {
-  strength: number;
-}
+import { findEdges, type Edge } from './findEdges';
 
 /** The long edges around one line, among which are the sides of its book. */
 export interface BookEdges {
@@ -24,8 +16,6 @@ const LENGTHWISE_AREA = { width: 7, minLength: 10, overhang: 4 };
 const CROSSWISE_AREA = { width: 2.6, length: 3 };
 /** No spine is wider than this many thicknesses of a line across it. */
 const MAX_CROSSWISE_LENGTH = 12;
-const MAX_ROW_COUNT = 128;
-const MIN_EDGE_STRENGTH = 0.55;
 
 export async function findBookEdges(
   models: Models,
@@ -51,25 +41,6 @@ export async function findBookEdges(
   });
   const isCrosswise = getEnclosure(crosswise, box, 'x') > getEnclosure(lengthwise, box, 'y');
   return { isCrosswise, edges: isCrosswise ? crosswise : lengthwise };
-}
-
-/** Finds the straight edges that run the length of `area`. */
-async function findEdges(models: Models, frame: Frame, area: OrientedBox): Promise<Edge[]> {
-  const rowCount = Math.min(MAX_ROW_COUNT, Math.ceil(area.thickness) + DIFFERENCE_SPAN);
-  const outputs = await models.edgeProfile.run({
-    ...getFrameInputs(frame),
-    ...getGridInputs(area, { width: PROFILE_COLUMN_COUNT, height: rowCount }),
-  });
-  const strengths = getFloats(outputs, 'strengths');
-  const edges: Edge[] = [];
-  for (let row = 1; row < strengths.length - 1; row++) {
-    const strength = strengths[row]!;
-    if (strength < MIN_EDGE_STRENGTH) continue;
-    if (strength <= strengths[row - 1]! || strength < strengths[row + 1]!) continue;
-    const across = ((row + (DIFFERENCE_SPAN + 1) / 2) / rowCount - 0.5) * area.thickness;
-    edges.push({ ...area, ...getPointAt(area, 0, across), thickness: 0, strength });
-  }
-  return edges;
 }
 
 /** Adds the strengths of the best edge on either side of `box`. */

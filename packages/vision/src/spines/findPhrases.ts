@@ -21,7 +21,7 @@ export function findPhrases(lines: TextLine[]): TextLine[][] {
 }
 
 function getReadingBox({ box, readings }: TextLine): OrientedBox {
-  return readings[0]?.isFlipped ? { ...box, angle: box.angle + Math.PI } : box;
+  return readings[0]?.direction === 'backward' ? { ...box, angle: box.angle + Math.PI } : box;
 }
 
 function compareReadingOrder(first: TextLine, second: TextLine): number {

@@ -1,0 +1,133 @@
+import { getTokenWeight } from '@spinehound/logic';
+import { createBox, getArea, getIntersectionArea, type OrientedBox } from '../geometry';
+import type { LineReading, TextLine } from '../lines/textLine';
+import { collapsePath, normalizeCharacter, type Reading } from '../recognition/reading';
+import type { LexiconEntry } from './Lexicon';
+import { spotToken, type Spot } from './spotToken';
+
+interface Placement extends Spot {
+  token: string;
+  line: TextLine;
+  reading: LineReading;
+  /** The steps beside the token at which the model found a space plausible. */
+  spaceSteps: number[];
+  /** Ranks the places of one token: its cost, plus penalties. */
+  rank: number;
+}
+
+interface WordEnd {
+  step: number;
+  cost: number;
+}
+
+/**
+ * The cost that a title may spend on overruling the model's first choices. Each letter makes a
+ * chance resemblance less likely, so long titles, and titles with their author, may spend more.
+ */
+const COST_ALLOWANCE = { perLetter: 0.8, freeLetterCount: 5 };
+const MIN_SPACE_PROBABILITY = 0.01;
+const RANK_PENALTIES = { insideWord: 2, otherReading: 0.5 };
+
+/**
+ * Settles the letters that the model found doubtful in favour of a wanted title. Returns the new
+ * text of each line that holds a part of the title. The matcher still has to accept the result.
+ */
+export function settleTitle(
+  { tokens, surnames }: LexiconEntry,
+  lines: TextLine[],
+): Map<TextLine, string> {
+  const placements: Placement[] = [];
+  // Long tokens go first, because short ones also fit inside them.
+  for (const token of [...tokens, ...surnames].sort((left, right) => right.length - left.length)) {
+    const placement = findPlacements(token, lines, placements).find(
+      (candidate) => !placements.some((other) => sharePixels(candidate, other)),
+    );
+    if (placement) placements.push(placement);
+  }
+
+  placements.sort((left, right) => getSurplus(right) - getSurplus(left));
+  let allowance = -COST_ALLOWANCE.perLetter * COST_ALLOWANCE.freeLetterCount;
+  const affordable = placements.filter((placement) => {
+    allowance += getSurplus(placement);
+    return allowance >= 0 || placement.cost === 0;
+  });
+  return rewriteLines(affordable);
+}
+
+function getSurplus({ token, cost }: Placement): number {
+  return COST_ALLOWANCE.perLetter * getTokenWeight(token) - cost;
+}
+
+function findPlacements(token: string, lines: TextLine[], earlier: Placement[]): Placement[] {
+  const placements = lines.flatMap((line) =>
+    line.readings.flatMap((reading) =>
+      spotToken(reading, token).map((spot) => {
+        const wordEnds = [
+          ...findWordEnd(reading, spot.start, -1),
+          ...findWordEnd(reading, spot.start + spot.path.length - 1, 1),
+        ];
+        const spaceSteps = wordEnds.map(({ step }) => step);
+        const cost = wordEnds.reduce((total, wordEnd) => total + wordEnd.cost, spot.cost);
+        const rank =
+          cost +
+          RANK_PENALTIES.insideWord * (2 - spaceSteps.length) +
+          (earlier.some((other) => other.reading === reading) ? 0 : RANK_PENALTIES.otherReading);
+        return { ...spot, cost, token, line, reading, spaceSteps, rank };
+      }),
+    ),
+  );
+  return placements.sort((left, right) => left.rank - right.rank);
+}
+
+/** Returns the step at which a word can end before the next letter: one step, or none. */
+function findWordEnd({ path, steps }: Reading, lastStep: number, direction: 1 | -1): WordEnd[] {
+  let best = { step: lastStep, probability: 0 };
+  for (let step = lastStep + direction; ; step += direction) {
+    const character = path[step];
+    if (character && character === path[step - direction]) continue;
+    if (character && normalizeCharacter(character)) break;
+    // A space, punctuation or the end of the line.
+    if (character !== '') return [{ step, cost: 0 }];
+    const probability =
+      steps[step]?.find((candidate) => candidate.character === ' ')?.probability ?? 0;
+    if (probability > best.probability) best = { step, probability };
+  }
+  return best.probability >= MIN_SPACE_PROBABILITY
+    ? [{ step: best.step, cost: -Math.log(best.probability) }]
+    : [];
+}
+
+function sharePixels(first: Placement, second: Placement): boolean {
+  if (first.reading === second.reading) {
+    return (
+      first.start < second.start + second.path.length &&
+      second.start < first.start + first.path.length
+    );
+  }
+  const [firstBox, secondBox] = [getBox(first), getBox(second)];
+  return (
+    getIntersectionArea(firstBox, secondBox) > 0.7 * Math.min(getArea(firstBox), getArea(secondBox))
+  );
+}
+
+function getBox({ line: { box }, reading, start, path }: Placement): OrientedBox {
+  const offsets = [start, start + path.length].map(
+    (step) =>
+      (step / reading.path.length - 0.5) * box.length * (reading.direction === 'backward' ? -1 : 1),
+  );
+  const along = { start: Math.min(...offsets), end: Math.max(...offsets) };
+  return createBox({ along, across: { start: -box.thickness / 2, end: box.thickness / 2 } }, box);
+}
+
+function rewriteLines(placements: Placement[]): Map<TextLine, string> {
+  const paths = new Map<Reading, string[]>();
+  for (const { reading, start, path, spaceSteps } of placements) {
+    const fullPath = paths.get(reading) ?? [...reading.path];
+    fullPath.splice(start, path.length, ...path);
+    for (const step of spaceSteps) if (fullPath[step] === '') fullPath[step] = ' ';
+    paths.set(reading, fullPath);
+  }
+  const getText = (line: TextLine) =>
+    collapsePath(line.readings.flatMap((reading) => [...(paths.get(reading) ?? []), ' ']));
+  return new Map(placements.map(({ line }) => [line, getText(line)]));
+}
