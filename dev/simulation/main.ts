@@ -6,6 +6,7 @@ const { values } = parseArgs({
   options: {
     histories: { type: 'string', default: '5000' },
     seed: { type: 'string', default: '1' },
+    shrink: { type: 'boolean', default: false },
   },
 });
 const positiveInteger = z.coerce.number().int().positive();
@@ -13,5 +14,9 @@ const { histories, seed } = z
   .object({ histories: positiveInteger, seed: positiveInteger })
   .parse(values);
 
-const stepCount = await simulateHistories({ numRuns: histories, seed });
+const stepCount = await simulateHistories({
+  numRuns: histories,
+  seed,
+  endOnFailure: !values.shrink,
+});
 console.log(`${histories} histories of seed ${seed}, ${stepCount} steps in all, converged.`);

@@ -4,7 +4,7 @@ import { historyArbitrary, type Step } from './history';
 import { Simulation } from './Simulation';
 import { startSimulationServer } from './startSimulationServer';
 
-/** Resolves to the number of steps run. Rejects with a shrunk history if an invariant fails. */
+/** Resolves to the number of steps run. Rejects with the history if an invariant fails. */
 export async function simulateHistories(parameters: fc.Parameters<[Step[]]>): Promise<number> {
   const server = await startSimulationServer();
   let stepCount = 0;

@@ -58,7 +58,7 @@ export class SyncEngine {
 
     const edits = replica.edits.listItems().slice(0, MAX_EDITS_PER_BATCH);
     const request = this.api.sendEdits(edits, cursor, signal);
-    const { rejected } = await this.recoverOnEpochChange(cursor, request);
+    const { rejected } = await this.recoverOnEpochChange(request);
     if (rejected.length > 0) await replica.update(() => planRejections(replica, rejected));
 
     // The edits stay pending until this pull has delivered their result, or the view would revert.
@@ -80,10 +80,7 @@ export class SyncEngine {
     const { replica } = this;
     const since = replica.metadata.cursor;
     const request = this.api.fetchPage(since, waitSeconds, signal);
-    const { cursor, more, changes, accountVersion } = await this.recoverOnEpochChange(
-      since,
-      request,
-    );
+    const { cursor, more, changes, accountVersion } = await this.recoverOnEpochChange(request);
 
     // The account comes first, or a book that a new bonus activated would seem to exceed capacity.
     if (accountVersion !== replica.metadata.accountVersion) await this.refreshAccount(signal);
@@ -98,18 +95,17 @@ export class SyncEngine {
   }
 
   /** On a changed epoch, prepares the replica for the next attempt. The error still propagates. */
-  private async recoverOnEpochChange<Response>(
-    cursor: string | null,
-    request: Promise<Response>,
-  ): Promise<Response> {
+  private async recoverOnEpochChange<Response>(request: Promise<Response>): Promise<Response> {
+    const { replica, createUuid } = this;
+    const { epochChangeCount } = replica.metadata;
     try {
       return await request;
     } catch (error) {
       if (getApiErrorCode(error) === EPOCH_CHANGED_CODE) {
-        const { replica, createUuid } = this;
-        await replica.update(() =>
-          replica.metadata.cursor === cursor ? planEpochRecovery(replica, createUuid) : undefined,
-        );
+        await replica.update(() => {
+          const hasRecovered = replica.metadata.epochChangeCount !== epochChangeCount;
+          return hasRecovered ? undefined : planEpochRecovery(replica, createUuid);
+        });
       }
       throw error;
     }
