@@ -7,6 +7,11 @@ import { useSaveChanges } from '../books/useSaveChanges';
 import { useActivateBook } from '../capacity/useActivateBook';
 import { createBookChange } from './createBookChange';
 
+export interface AddedBook {
+  title: string;
+  active: boolean;
+}
+
 export function useAddBookForm(initialTitle = '') {
   const { t } = useTranslation('bookList');
   const session = useSession();
@@ -14,28 +19,30 @@ export function useAddBookForm(initialTitle = '') {
   const activateBook = useActivateBook();
   const form = useBookForm({ title: initialTitle, author: null });
 
-  /** Saves the book as active if there is room, else as paused. Resolves to whether it was saved. */
-  async function addBook(values: BookValues): Promise<boolean> {
+  /** Saves the book as active if there is room, else as paused. Resolves to null on failure. */
+  async function addBook(values: BookValues): Promise<AddedBook | null> {
     const bookId = session.createId();
     const { capacity, activeBookIds } = session.state.getState().capacity;
     const active = activeBookIds.size < capacity;
     const createdAt = new Date(session.clock.now()).toISOString();
     const isSaved = await saveChanges([createBookChange(bookId, { ...values, active, createdAt })]);
-    if (isSaved && !active) {
+    if (!isSaved) return null;
+    if (!active) {
       showToast({
         message: t('toasts.addedPaused', { capacity }),
         action: { label: t('toasts.searchIt'), onPress: () => activateBook(bookId) },
       });
     }
-    return isSaved;
+    return { title: values.title, active };
   }
 
   /** Clears the fields before the save finishes, so that no keystroke of the next title is lost. */
-  async function submitAndClear(): Promise<BookValues | null> {
+  async function submitAndClear(): Promise<AddedBook | null> {
     const values = form.validateValues();
     if (!values) return null;
     form.clearFields();
-    if (await addBook(values)) return values;
+    const addedBook = await addBook(values);
+    if (addedBook) return addedBook;
     form.setTitle(values.title);
     form.setAuthor(values.author ?? '');
     return null;

@@ -1,6 +1,7 @@
 import type { RowChange } from '@spinehound/types';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { showToast } from '../../components/toast/toastQueue';
 import { useSession } from '../../session/useSession';
 
@@ -14,6 +15,8 @@ export function useSaveChanges(): (changes: RowChange[]) => Promise<boolean> {
         await session.saveChanges(changes);
         return true;
       } catch {
+        // An open keyboard would cover the toast.
+        Keyboard.dismiss();
         showToast({ tone: 'danger', message: t('toasts.saveFailed') });
         return false;
       }

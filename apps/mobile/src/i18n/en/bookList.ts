@@ -67,6 +67,7 @@ export const bookList = {
     add: 'Add book',
     saveAndAddAnother: 'Save and add another',
     added: 'Added “{{title}}”',
+    addedPaused: 'Added “{{title}}” as paused',
     errors: {
       titleMissing: 'Enter the title.',
       titleTooLong: 'Shorten the title to {{maxLength}} characters or fewer.',

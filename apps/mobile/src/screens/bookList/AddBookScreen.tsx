@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useAddBookForm } from '../../features/bookList/useAddBookForm';
+import { useAddBookForm, type AddedBook } from '../../features/bookList/useAddBookForm';
 import { WantedBookWarnings } from '../../features/bookList/WantedBookWarnings';
 import { BookFields } from '../../features/books/BookFields';
 import { useLeaveGuard } from '../../features/books/useLeaveGuard';
@@ -15,7 +15,7 @@ export function AddBookScreen({ navigation, route }: BooksScreenProps<'AddBook'>
   const { form, addBook, submitAndClear } = useAddBookForm(route.params?.title);
   const { discardSheet, leaveWithoutConfirmation } = useLeaveGuard(form.isDirty);
   const [isSaving, setIsSaving] = useState(false);
-  const [lastAddedTitle, setLastAddedTitle] = useState<string>();
+  const [addedBook, setAddedBook] = useState<AddedBook | null>(null);
 
   async function saveAndLeave(): Promise<void> {
     const values = form.validateValues();
@@ -26,8 +26,7 @@ export function AddBookScreen({ navigation, route }: BooksScreenProps<'AddBook'>
   }
 
   async function saveAndStay(): Promise<void> {
-    const addedBook = await submitAndClear();
-    setLastAddedTitle(addedBook?.title);
+    setAddedBook(await submitAndClear());
   }
 
   return (
@@ -35,8 +34,14 @@ export function AddBookScreen({ navigation, route }: BooksScreenProps<'AddBook'>
       <BookFields form={form} autoFocus onSubmit={() => void saveAndLeave()} />
       {/* The saved book would count as its own duplicate while the screen closes. */}
       {!isSaving && <WantedBookWarnings title={form.title} />}
-      {lastAddedTitle !== undefined && !form.isDirty && (
-        <Notice tone="accent" icon={Check} message={t('form.added', { title: lastAddedTitle })} />
+      {addedBook && !form.isDirty && (
+        <Notice
+          tone="accent"
+          icon={Check}
+          message={t(addedBook.active ? 'form.added' : 'form.addedPaused', {
+            title: addedBook.title,
+          })}
+        />
       )}
       <Button label={t('common:save')} loading={isSaving} onPress={() => void saveAndLeave()} />
       <Button
