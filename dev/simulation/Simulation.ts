@@ -156,6 +156,8 @@ export class Simulation {
     for (const app of this.apps) app.killAfterWrites(Infinity);
     await this.completeAllRequests();
     for (const { session } of this.apps) {
+      // During the history, no tab is told of the other's writes.
+      await session.refreshFromStorage();
       // The first attempt fails if the device has yet to learn of a restore.
       await this.runReliably(session.flush().catch(session.flush));
     }
