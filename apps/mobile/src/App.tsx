@@ -22,7 +22,7 @@ export function App({ services }: { services: Services }) {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
               <AppContent />
-              <ToastStack edge="bottom" />
+              <ToastStack />
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

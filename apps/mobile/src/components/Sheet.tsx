@@ -71,7 +71,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastStack edge="top" />
+      <ToastStack isOverSheet />
     </Modal>
   );
 }

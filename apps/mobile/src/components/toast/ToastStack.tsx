@@ -3,6 +3,7 @@ import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useIsKeyboardVisible } from '../../responsive/useIsKeyboardVisible';
 import { ToastCard } from './ToastCard';
 import { useToastOffset } from './toastOffset';
 import { useToastQueue } from './toastQueue';
@@ -23,12 +24,13 @@ function useIsTopStack(): boolean {
   return useMountedStacks(({ ids }) => ids.at(-1) === stackId);
 }
 
-/** Toasts sit above the tab bar, within thumb reach, or at the top while a sheet is there. */
-export function ToastStack({ edge }: { edge: 'top' | 'bottom' }) {
+/** Toasts sit above the tab bar, within thumb reach, unless a sheet or keyboard is there. */
+export function ToastStack({ isOverSheet }: { isOverSheet?: boolean }) {
   const toasts = useToastQueue((state) => state.toasts);
   const isTopStack = useIsTopStack();
   const insets = useSafeAreaInsets();
   const footerHeight = useToastOffset();
+  const edge = useIsKeyboardVisible() || isOverSheet ? 'top' : 'bottom';
   const margin = edge === 'top' ? space.md : TAB_BAR_CLEARANCE + footerHeight;
   return (
     <View role="log" style={[styles.stack, { [edge]: insets[edge] + margin }]}>
