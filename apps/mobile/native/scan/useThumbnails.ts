@@ -18,7 +18,9 @@ export function useThumbnails() {
       'worklet';
       const size = requestedSize.getBlocking();
       if (size === 0) return;
-      const thumbnail = sampleThumbnail(new Uint8Array(frame.getPixelBuffer()), frame, size);
+      // On Android the frame's own buffer needs minSdk 26. On iOS an RGB frame has no planes.
+      const buffer = (frame.getPlanes()[0] ?? frame).getPixelBuffer();
+      const thumbnail = sampleThumbnail(new Uint8Array(buffer), frame, size);
       scheduleOnRN(notifyListener, thumbnail.buffer);
     },
     [requestedSize, notifyListener],

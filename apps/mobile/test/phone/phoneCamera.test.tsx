@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import {
   Camera,
   useCameraPermission,
@@ -34,7 +35,7 @@ async function renderCamera({ permission = 'authorized', device = {}, isActive =
   const requestPermission = jest.fn(async () => false);
   const onStatusChange = jest.fn();
   VisionCamera.createDeviceFactory.mockResolvedValue({ getDefaultCamera: () => device });
-  render(<></>);
+  render(<View />);
 
   async function update(state) {
     useCameraPermission.mockReturnValue({
@@ -42,7 +43,11 @@ async function renderCamera({ permission = 'authorized', device = {}, isActive =
       canRequestPermission: state.permission === 'not-determined',
       requestPermission,
     });
-    screen.rerender(<PhoneCameraView isActive={state.isActive} onStatusChange={onStatusChange} />);
+    screen.rerender(
+      <View>
+        <PhoneCameraView isActive={state.isActive} onStatusChange={onStatusChange} />
+      </View>,
+    );
     await act(async () => {});
   }
 
@@ -67,6 +72,7 @@ function deliverFrame() {
     width: 1,
     height: 2,
     bytesPerRow: 4,
+    getPlanes: () => [],
     getPixelBuffer: () => pixelData.buffer,
     toRawPixelData: jest.fn(() => pixelData),
     dispose: jest.fn(),

@@ -7,6 +7,6 @@ export const { floatingSurface } = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.medium,
     borderColor: applyOpacity(palettes.dark.text, 0.14),
-    backgroundColor: applyOpacity(palettes.dark.background, 0.86),
+    backgroundColor: applyOpacity(palettes.dark.background, 0.95),
   },
 });

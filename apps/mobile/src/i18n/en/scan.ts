@@ -29,7 +29,7 @@ export const scan = {
   noActiveBooks: {
     title: 'No books are being searched',
     empty: 'Add the books you want, and they light up green here.',
-    paused_one: 'Your book is paused. Switch it on to search for it.',
+    paused_one: 'Your book is paused. Switch it on, and it lights up green here.',
     paused_other: 'Your {{count, number}} books are paused. Switch on the ones to search for.',
   },
   camera: {

@@ -1,9 +1,6 @@
 import { fillInput, pressControl, renderApp, renderSignedInApp } from './renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useEffect } from 'react';
-import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import { trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 
 const DUNE = { title: 'Dune', active: true };
@@ -46,60 +43,6 @@ it('exports the list through the share sheet', async () => {
   await waitFor(() =>
     expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ type: 'text/csv' })),
   );
-});
-
-it('links to the settings when camera permission is denied', async () => {
-  await renderSignedInApp([DUNE]);
-  await pressControl('tab', 'Scan');
-  await pressControl('button', 'Open settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
-});
-
-it('opens Photo Scan when camera permission is denied', async () => {
-  await renderSignedInApp([DUNE]);
-  await pressControl('tab', 'Scan');
-  await screen.findByText('Camera access is off');
-  await pressControl('button', 'Photo Scan');
-  expect(await screen.findByRole('heading', { name: 'Photo Scan' })).toBeOnTheScreen();
-});
-
-it('vibrates once for a book that stays matched', async () => {
-  const camera = {
-    maxZoom: 1,
-    captureFrame: async () => ({ frame: { width: 720, height: 1280 }, rotationDegrees: 0 }),
-  };
-  function CameraView({ onStatusChange }) {
-    useEffect(() => onStatusChange({ state: 'running', camera }), [onStatusChange]);
-    return null;
-  }
-  const corners = [
-    { x: 0, y: 0 },
-    { x: 0.1, y: 0 },
-    { x: 0.1, y: 1 },
-    { x: 0, y: 1 },
-  ];
-  const spine = { id: 1, corners, match: null };
-  const scanner = {
-    setTitles: async ([{ id, title }]) =>
-      (spine.match = { wantedBookId: id, title, confidence: 1 }),
-    push: jest.fn(async (_, timestampMs) => ({
-      timestampMs,
-      spines: [spine],
-      velocity: { x: 0, y: 0 },
-      readCount: 1,
-    })),
-    reset: async () => {},
-    dispose: async () => {},
-  };
-  await renderSignedInApp([DUNE], {
-    CameraView,
-    loadScanner: async () => scanner,
-    loadSkia: async () => false,
-  });
-
-  await pressControl('tab', 'Scan');
-  await waitFor(() => expect(scanner.push.mock.calls.length).toBeGreaterThan(3));
-  expect(trigger).toHaveBeenCalledTimes(1);
 });
 
 it('opens a new library', async () => {

@@ -1,4 +1,4 @@
-import { lazy, Suspense, use } from 'react';
+import { lazy, Suspense, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { ScanServices } from '../../../services/scan';
 import { useServices } from '../../../services/useServices';
@@ -14,18 +14,20 @@ function loadSkiaOnce({ loadSkia }: ScanServices): Promise<boolean> {
   return skiaAvailability;
 }
 
-function PreferredBoxes(props: BoxesProps) {
-  const isSkiaAvailable = use(loadSkiaOnce(useServices()));
-  return isSkiaAvailable ? <SkiaBoxes {...props} /> : <SvgBoxes {...props} />;
-}
-
 /** Draws with Skia, and with SVG while Skia loads or where it cannot run. */
 export function Boxes(props: BoxesProps) {
+  const services = useServices();
+  const [isSkiaReady, setIsSkiaReady] = useState(false);
+  useEffect(() => {
+    void loadSkiaOnce(services).then(setIsSkiaReady);
+  }, [services]);
+
   const svgBoxes = <SvgBoxes {...props} />;
+  if (!isSkiaReady) return svgBoxes;
   return (
     <ErrorBoundary fallback={svgBoxes}>
       <Suspense fallback={svgBoxes}>
-        <PreferredBoxes {...props} />
+        <SkiaBoxes {...props} />
       </Suspense>
     </ErrorBoundary>
   );
