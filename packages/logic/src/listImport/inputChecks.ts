@@ -2,7 +2,7 @@ import { MAX_TITLE_LENGTH } from '@spinehound/types';
 import Papa from 'papaparse';
 import { BookListError, createExcerpt } from './BookListError';
 import type { ListEntry } from './listEntry';
-import { removeListMarkers } from './readLines';
+import { removeListMarkers } from './listMarkers';
 import { splitTitleAndAuthor } from './splitTitleAndAuthor';
 import { DELIMITERS } from './tableHeader';
 
@@ -13,8 +13,8 @@ const MARKUP_START = /^\s*(?:<[!?]|<(?:html|svg|table|meta)\b|\{\s*["\\}]|\[\s*[
 const CONTROL_CHARACTERS = /(?![\t\n\r])\p{Cc}/gu;
 const MAX_CONTROL_CHARACTER_FRACTION = 0.05;
 
-/** A word of a non-Latin code page, or a two-byte UTF-8 letter, decoded as Windows-1252. */
-const MISDECODED_TEXT = /[\xA1-\xFF]{5}|[ÃÐ][\xA1-\xBF]/;
+/** A word of a non-Latin code page, or a UTF-8 letter, quote or dash, decoded as Windows-1252. */
+const MISDECODED_TEXT = /[\xA1-\xFF]{5}|[ÃÐ][\xA1-\xBF]|â€/;
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const MIN_ENTRY_SAMPLE_SIZE = 5;
 
@@ -36,6 +36,12 @@ export function assertPlainText(text: string): void {
 
 function isTypedLine(line: string): boolean {
   return removeListMarkers(line) !== line || splitTitleAndAuthor(line) !== null;
+}
+
+/** Tells a typed list under the heading "Titles" from a table of one column. */
+export function isTypedList(lines: string[]): boolean {
+  const textLines = lines.map((line) => line.trim()).filter((line) => /[\p{L}\d]/u.test(line));
+  return textLines.filter(isTypedLine).length * 2 >= textLines.length;
 }
 
 function isTable(sample: string, delimiter: string): boolean {

@@ -5,6 +5,7 @@ import {
   assertLinesAreTitles,
   assertNotTable,
   assertPlainText,
+  isTypedList,
 } from './inputChecks';
 import { assertImportSize, assertLineCount } from './limits';
 import { createHeadingEntry, markInvalidEntry, type ListEntry } from './listEntry';
@@ -39,6 +40,15 @@ function readLineList(text: string): BookList {
   return { format: 'lines', entries };
 }
 
+function readTableOrLines(text: string): BookList {
+  const firstLines = text.split('\n', HEADER_SEARCH_LINE_COUNT);
+  const header = findTableHeader(firstLines);
+  if (!header) return readLineList(text);
+  const isHeading =
+    header.columnNames.length === 1 && isTypedList(firstLines.slice(header.lineIndex + 1));
+  return isHeading ? readLineList(text) : readTableList(text, header);
+}
+
 /**
  * Reads a table or a typed list. Rows that are not wanted books are returned with a `skipReason`.
  * @throws {BookListError} when `input` is no book list, is ambiguous or exceeds a limit.
@@ -48,8 +58,7 @@ export function readBookList(input: string): BookList {
   assertPlainText(input);
   const text = input.replace(/\r\n?/g, '\n').replace(CODE_FENCE, '');
   assertLineCount(text);
-  const header = findTableHeader(text.split('\n', HEADER_SEARCH_LINE_COUNT));
-  const { format, entries } = header ? readTableList(text, header) : readLineList(text);
+  const { format, entries } = readTableOrLines(text);
   assertHasBooks(entries);
   return { format, entries: entries.map(markInvalidEntry) };
 }

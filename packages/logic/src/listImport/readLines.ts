@@ -1,32 +1,36 @@
+import { normalizeText } from '../matching';
 import { assertBookCount } from './limits';
 import { createEntry, createHeadingEntry, MAX_ENTRY_LENGTH, type ListEntry } from './listEntry';
+import { normalizeItemNumbers, removeListMarkers } from './listMarkers';
 import { splitTitleAndAuthor } from './splitTitleAndAuthor';
 
-/** A non-blank line, and the underline below it if it has one. */
-const LINE = /(\S.*)(\n[ \t]*[-=_~]{3,}[ \t]*$)?/gm;
-const HORIZONTAL_RULE = /^[-=_~*•\s]+$/;
+const UNDERLINE = /^[-=_~—─]{3,}$/;
+const BLANK_LINE_OR_RULE = /^[-=_~—─*•\s]*$/;
 const MARKDOWN_HEADING = /^#{1,6}\s+/;
-const BULLET = /^(?:[-*+–—>]\s|[•◦▪▫‣⁃·●○■])\s*/;
-const ITEM_NUMBER = /^(?:[(#]?\d{1,5}[.)](?:\s+|$)|\d{1,3}[.)](?=\p{Lu}))/u;
-const CHECKBOX = /^(?:\[[ xX]?\]|[☐☑☒□✓✔✅⬜]\uFE0F?)\s*/u;
+/** The normalized first lines that name a list without being marked as headings. */
+const LIST_NAME =
+  /^(?:my )?(?:(?:books )?(?:(?:i )?want )?to (?:read|buy|find|get)|(?:reading|book|wish) ?list|tbr|books|titles?|title (?:by )?author)(?: list)?(?: \d{4})?$/;
 const MARKDOWN_LINK = /\[([^[\]]+)\]\(https?:[^()\s]*\)/g;
-const EMPHASIS_OR_QUOTES = /^[*_"“]{1,3}([^*_"“”]+)[*_"”]{1,3}$/;
-
-export function removeListMarkers(line: string): string {
-  return line.replace(BULLET, '').replace(ITEM_NUMBER, '').replace(CHECKBOX, '');
-}
+const TRAILING_LINK_OR_RECOMMENDATION = /(?:,|\s[-–—])?\s\(?(?:https?:\/\/|recommended by\s).*/;
+const EMPHASIS_OR_QUOTES = /^(?:[*_~"“]{1,3}([^*_~"“”]+)[*_~"”]{1,3}|['‘](.+)['’])$/;
 
 function removeEmphasis(text: string): string {
-  return text.replace(EMPHASIS_OR_QUOTES, '$1');
+  return text.replace(EMPHASIS_OR_QUOTES, '$1$2');
 }
 
-function readLine(line: string, isUnderlined: boolean): ListEntry {
-  const itemText = removeListMarkers(line);
-  const isListItem = itemText !== line;
-  if (!isListItem && (isUnderlined || MARKDOWN_HEADING.test(line) || line.endsWith(':'))) {
-    return createHeadingEntry(line.replace(MARKDOWN_HEADING, ''));
-  }
-  const text = removeEmphasis(itemText.replace(MARKDOWN_LINK, '$1'));
+function isHeading(line: string, isFirstLine: boolean, nextLine = ''): boolean {
+  if (isFirstLine && LIST_NAME.test(normalizeText(line))) return true;
+  const isListItem = removeListMarkers(line) !== line;
+  if (isListItem) return false;
+  return UNDERLINE.test(nextLine) || MARKDOWN_HEADING.test(line) || line.endsWith(':');
+}
+
+function readBookLine(line: string): ListEntry {
+  const text = removeEmphasis(
+    removeListMarkers(line)
+      .replace(MARKDOWN_LINK, '$1')
+      .replace(TRAILING_LINK_OR_RECOMMENDATION, ''),
+  );
   const parts = splitTitleAndAuthor(text);
   if (!parts) return createEntry(text);
   const entry = createEntry(removeEmphasis(parts.title), removeEmphasis(parts.author));
@@ -35,11 +39,15 @@ function readLine(line: string, isUnderlined: boolean): ListEntry {
 
 /** Reads a typed or pasted list that has one book per line. */
 export function readLines(text: string): ListEntry[] {
+  const lines = normalizeItemNumbers(
+    text.split('\n').map((line) => line.trim().slice(0, MAX_ENTRY_LENGTH)),
+  );
   const entries: ListEntry[] = [];
-  for (const [, rawLine = '', underline] of text.matchAll(LINE)) {
-    const line = rawLine.slice(0, MAX_ENTRY_LENGTH).trimEnd();
-    if (HORIZONTAL_RULE.test(line)) continue;
-    const entry = readLine(line, underline !== undefined);
+  for (const [index, line] of lines.entries()) {
+    if (BLANK_LINE_OR_RULE.test(line)) continue;
+    const entry = isHeading(line, entries.length === 0, lines[index + 1])
+      ? createHeadingEntry(line.replace(MARKDOWN_HEADING, ''))
+      : readBookLine(line);
     if (entry.title !== '') entries.push(entry);
     assertBookCount(entries.length);
   }

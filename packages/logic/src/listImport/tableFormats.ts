@@ -38,6 +38,11 @@ function applyStatus(entry: ListEntry, statusCell: string, acceptedStatuses: str
   return { ...entry, skipReason: status ? { code: 'otherStatus', status } : { code: 'noStatus' } };
 }
 
+/** Babelio writes a letter outside Windows-1252 as "&#268,", with a comma for the semicolon. */
+function decodeCharacterReferences(text: string): string {
+  return text.replace(/&#(\d{2,5})[,;]/g, (_reference, code) => String.fromCodePoint(Number(code)));
+}
+
 const EXPORT_FORMATS: TableFormat[] = [
   {
     name: 'goodreads',
@@ -72,8 +77,13 @@ const EXPORT_FORMATS: TableFormat[] = [
   {
     name: 'babelio',
     requiredColumns: ['titre', 'statut'],
-    readRow: ({ title, author, getRequiredCell }) =>
-      applyStatus(createEntry(title, author), getRequiredCell('statut'), ['a lire', 'pense bete']),
+    readRow({ title, author, getRequiredCell }) {
+      const entry = createEntry(
+        decodeCharacterReferences(title),
+        decodeCharacterReferences(author),
+      );
+      return applyStatus(entry, getRequiredCell('statut'), ['a lire', 'pense bete']);
+    },
   },
   {
     name: 'spinehound',

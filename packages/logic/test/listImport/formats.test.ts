@@ -87,6 +87,11 @@ it('reads a Babelio file in Windows-1252', () => {
   ]);
 });
 
+it("decodes Babelio's character references", () => {
+  const csv = '"Titre";"Auteur";"Statut"\n"Krakatit";"&#268,apek Karel";"A lire"';
+  expect(readWantedBooks(csv)).toEqual([['Krakatit', 'Čapek Karel']]);
+});
+
 it('reads every row of Libib, whatever its status', () => {
   const csv = 'item_type,title,creators,status\nbook,Dune,Frank Herbert,Completed';
   expect(readWantedBooks(csv)).toEqual([['Dune', 'Frank Herbert']]);

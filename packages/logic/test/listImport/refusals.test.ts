@@ -15,6 +15,7 @@ it.each([
   ['JSON', 'markup', '[{"title": "Dune"}]'],
   ['a list of ISBNs', 'noTitles', '9780441013593\n'.repeat(5)],
   ['Windows-1251 text', 'unsupportedEncoding', WINDOWS_1251_TITLE],
+  ['misdecoded UTF-8 quotes', 'unsupportedEncoding', Buffer.from('Enderâ€™s Game')],
   ['a table without a header', 'missingTitleColumn', 'Dune,Frank Herbert\nEmma,Jane Austen'],
   ['an empty title column', 'emptyTitleColumn', 'Title,Author\n,Frank Herbert'],
   ['a truncated export', 'missingCells', 'Title,Author,Exclusive Shelf\nDune,Frank Her'],

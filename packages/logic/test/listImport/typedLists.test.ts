@@ -19,6 +19,23 @@ it.each([
   '**Dune** by Frank Herbert',
   '“Dune” by Frank Herbert',
   '[Dune](https://example.com/dune) by Frank Herbert',
+  'Dune—Frank Herbert',
+  'Dune--Frank Herbert',
+  '-Dune by Frank Herbert',
+  '*Dune by Frank Herbert',
+  'b) Dune by Frank Herbert',
+  '2.) Dune by Frank Herbert',
+  'o\tDune by Frank Herbert',
+  '\uF0B7\tDune by Frank Herbert',
+  '📚 Dune by Frank Herbert',
+  '‘Dune’ by Frank Herbert',
+  'Dune, written by Frank Herbert',
+  'Dune -- Frank Herbert -- first edition',
+  'Dune - Frank Herbert - 1965',
+  'Dune by Frank Herbert - hardback only',
+  'Dune by Frank Herbert (recommended by Sam)',
+  'Dune by Frank Herbert, illustrated by Sam Weber',
+  'Dune by Frank Herbert https://example.com/dune',
 ])('splits %j', (line) => {
   expect(readWantedBooks(line)).toEqual([['Dune', 'Frank Herbert']]);
 });
@@ -26,7 +43,13 @@ it.each([
 it.each([
   'Stand by Me',
   'Bird by Bird',
+  'Bird by Bird: Some Instructions on Writing and Life',
+  'Bound by Honor (Born in Blood, #1)',
+  'Counting by 7s',
+  'Live by Night',
   'The House by the Sea',
+  "'Salem's Lot",
+  '2001: A Space Odyssey',
   'Slaughterhouse-Five',
   '1984',
   '20,000 Leagues Under the Sea',
@@ -42,6 +65,35 @@ it.each(['Death by Water by Kenzaburō Ōe', 'Death by Water - Kenzaburō Ōe'])
   'splits %j at the last separator',
   (line) => {
     expect(readWantedBooks(line)).toEqual([['Death by Water', 'Kenzaburō Ōe']]);
+  },
+);
+
+it.each([
+  ['I Am Ozzy', 'Ozzy Osbourne'],
+  ['Winnie-the-Pooh', 'A. A. Milne'],
+  ['The Art of Happiness', 'The Dalai Lama'],
+  ['The Odyssey', 'Homer (translated by Emily Wilson)'],
+])('splits "%s by %s"', (title, author) => {
+  expect(readWantedBooks(`${title} by ${author}`)).toEqual([[title, author]]);
+});
+
+it.each(['1 Dune\n2 Emma', '1 - Dune\n2 - Emma', '#1: Dune\n#2: Emma', '01\tDune\n02\tEmma'])(
+  'removes the item numbers of %j',
+  (text) => {
+    expect(readWantedBooks(text).map(([title]) => title)).toEqual(['Dune', 'Emma']);
+  },
+);
+
+it('keeps leading numbers that do not count up from 1', () => {
+  const titles = ['1 Dead in Attic', '12 Rules for Life', '13 Reasons Why'];
+  expect(readWantedBooks(titles.join('\n')).map(([title]) => title)).toEqual(titles);
+});
+
+it.each(['Books to buy', 'My TBR list 2027 📚', 'Title -- Author', 'Titles:', 'Titles\n------'])(
+  'skips the first line %j',
+  (heading) => {
+    const text = `${heading}\n- Dune by Frank Herbert`;
+    expect(readWantedBooks(text)).toEqual([['Dune', 'Frank Herbert']]);
   },
 );
 
