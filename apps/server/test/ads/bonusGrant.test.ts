@@ -99,6 +99,11 @@ describe('a finished ad', () => {
     expect(await getActiveTitles(viewer)).toHaveLength(11);
   });
 
+  it('grants a bonus when the reward name contains "&"', async () => {
+    await sendCallback(await viewer.createCallback('Middlemarch', { reward_item: 'Read & find' }));
+    expect(await getBonusCount(viewer)).toBe(1);
+  });
+
   it('keeps the ticket out of the log', async () => {
     const ticket = await viewer.requestTicket();
     await sendCallback(signer.signCallback({ custom_data: ticket }));
@@ -185,9 +190,9 @@ describe('no bonus is granted for', () => {
 
   it('an "&" swapped for "%26"', async () => {
     const query = await viewer.createCallback('Middlemarch', { user_id: 'reader' });
-    const { reason } = await sendCallback(query.replace('&user_id=', '%26user_id='));
+    const result = await sendCallback(query.replace('&user_id=', '%26user_id='));
 
-    expect(reason).toBe('ambiguous_parameters');
+    expect(result).toEqual({ status: 200, reason: 'ambiguous_parameters' });
     expect(await getBonusCount(viewer)).toBe(0);
   });
 
@@ -202,6 +207,13 @@ describe('no bonus is granted for', () => {
     const { reason } = await sendCallback(query.replace('%26ad_unit%3D', '&ad_unit='));
 
     expect(reason).toBe('ambiguous_parameters');
+    expect(await getBonusCount(viewer)).toBe(0);
+  });
+
+  it('a second transaction id inside the user id', async () => {
+    const query = await viewer.createCallback('Middlemarch', { user_id: '1&transaction_id=2' });
+
+    expect(await sendCallback(query)).toEqual({ status: 200, reason: 'ambiguous_parameters' });
     expect(await getBonusCount(viewer)).toBe(0);
   });
 

@@ -4,6 +4,10 @@ import { verifySignature } from './verifySignature';
 
 /** Sent, validly signed, by the console's "Verify URL" button, which any AdMob customer can use. */
 const CONSOLE_AD_UNIT = '1234567890';
+/** An "&" that no name follows belongs to a value, as in the reward name "Read & find". */
+const PARAMETER_SEPARATOR = /&(?=\w+=)/;
+/** `signature` and `key_id`. */
+const UNSIGNED_PARAMETER_COUNT = 2;
 
 type CallbackRefusal =
   | 'invalid_signature'
@@ -15,15 +19,19 @@ type CallbackRefusal =
 type CallbackResult =
   { reward: Reward; refusal?: undefined } | { reward?: undefined; refusal: CallbackRefusal };
 
-/** Splits `signedText` without decoding it again. Returns undefined when a name is repeated. */
-function splitParameters(signedText: string): Map<string, string> | undefined {
+/**
+ * Splits `signedText` without decoding it again. "&" and "%26" have the same signature, so this
+ * returns undefined when a name is repeated or `rawQuery` has a different number of parameters.
+ */
+function splitParameters(signedText: string, rawQuery: string): Map<string, string> | undefined {
   const parameters = new Map<string, string>();
-  for (const pair of signedText.split('&')) {
+  for (const pair of signedText.split(PARAMETER_SEPARATOR)) {
     const [name = '', ...valueParts] = pair.split('=');
     if (parameters.has(name)) return undefined;
     parameters.set(name, valueParts.join('='));
   }
-  return parameters;
+  const rawParameterCount = rawQuery.split('&').length - UNSIGNED_PARAMETER_COUNT;
+  return parameters.size === rawParameterCount ? parameters : undefined;
 }
 
 /** Checks that `rawQuery` is AdMob's report of a finished ad on one of `adUnitIds`. */
@@ -35,9 +43,8 @@ export async function readCallback(
   const signedText = await verifySignature(rawQuery, keyCache);
   if (signedText === undefined) return { refusal: 'invalid_signature' };
 
-  // "&" and "%26" have the same signature, so a value that holds one can pose as more parameters.
-  const parameters = splitParameters(signedText);
-  if (!parameters || rawQuery.includes('%26')) return { refusal: 'ambiguous_parameters' };
+  const parameters = splitParameters(signedText, rawQuery);
+  if (!parameters) return { refusal: 'ambiguous_parameters' };
 
   // One key signs for all publishers: only the ad unit shows that the ad was ours.
   const adUnit = parameters.get('ad_unit');
