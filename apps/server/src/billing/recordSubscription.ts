@@ -27,6 +27,16 @@ async function findUserId(transaction: Transaction, accountId: string | undefine
   return user?.id;
 }
 
+async function findPredecessorOwnerId(transaction: Transaction, subscription: StoreSubscription) {
+  const storeId = subscription.predecessorStoreId;
+  if (!storeId) return undefined;
+  const [predecessor] = await transaction
+    .select({ userId: subscriptions.userId })
+    .from(subscriptions)
+    .where(matchSubscription({ ...subscription, storeId }));
+  return predecessor?.userId;
+}
+
 async function writeSubscription(
   transaction: Transaction,
   values: typeof subscriptions.$inferInsert,
@@ -54,8 +64,11 @@ function saveState(db: Database, subscription: StoreSubscription, claimantId: st
     // Ending the old token before its successor is recorded would pause a paying user's books.
     if (stored && subscription.hasSuccessor) return stored;
 
-    const namedUserId = await findUserId(transaction, subscription.accountId);
-    const userId = namedUserId ?? stored?.userId ?? claimantId;
+    const userId =
+      (await findUserId(transaction, subscription.accountId)) ??
+      stored?.userId ??
+      (await findPredecessorOwnerId(transaction, subscription)) ??
+      (subscription.entitlement ? claimantId : undefined);
     if (!userId) return undefined;
     const entitlement = subscription.entitlement ?? NO_ENTITLEMENT;
     return writeSubscription(
@@ -82,8 +95,8 @@ async function markSuperseded(db: Database, storeId: string, successor: Subscrip
 
 /**
  * Stores `subscription`, updates its owner's tier and returns the stored row, if any. The owner is
- * the account that the purchase names. If no such account exists, as after account deletion or for
- * a code redeemed in the store, the owner is the first `claimantId` to present the receipt.
+ * the account that the purchase names, or else the previous owner. With neither, as after account
+ * deletion or for a code redeemed in the store, an active subscription goes to `claimantId`.
  */
 export async function recordSubscription(
   db: Database,

@@ -37,6 +37,12 @@ describe.each(PLATFORMS)('notifications on %s', (platform) => {
     expect(await getTier(account)).toBe('t10');
   });
 
+  test('apply a tier change that names no account', async ({ account, buyTier }) => {
+    await buyTier(platform, 't10');
+    await buyTier(platform, 't25', { accountId: undefined });
+    expect(await getTier(account)).toBe('t25');
+  });
+
   test('keep a cancelled tier until its expiry', async ({ store, account, buyTier }) => {
     await store.cancelRenewal(await buyTier(platform, 't10'));
     expect(await account.getAccount()).toMatchObject({ tier: 't10', tierAutoRenews: false });

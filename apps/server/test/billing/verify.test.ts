@@ -106,6 +106,32 @@ describe.each(PLATFORMS)('POST /billing/verify on %s', (platform) => {
     expect(tiers.toSorted()).toEqual(['free', 't10']);
   });
 
+  test('keeps the owner when a tier change names no account', async ({
+    account,
+    otherAccount,
+    buyTier,
+    verifyPurchase,
+  }) => {
+    await verifyPurchase(await buyTier(platform, 't10'));
+    const upgrade = await buyTier(platform, 't25', { accountId: undefined });
+    const response = await verifyPurchase(upgrade, otherAccount);
+    expect(await readError(response)).toEqual(OWNED_SUBSCRIPTION);
+    expect(await getTier(account)).toBe('t25');
+  });
+
+  test('records no owner for an inactive purchase that names no account', async ({
+    account,
+    otherAccount,
+    buyTier,
+    verifyPurchase,
+  }) => {
+    const subscription = await buyTier(platform, 't10', { accountId: undefined, status: 'onHold' });
+    await verifyPurchase(subscription, otherAccount);
+    subscription.status = 'active';
+    await verifyPurchase(subscription);
+    expect(await getTier(account)).toBe('t10');
+  });
+
   test("restores a deleted account's subscription to a new account", async ({
     account,
     otherAccount,
