@@ -98,6 +98,28 @@ it('names, in one toast, the books that were paused while the app was closed', a
     .toBe('Your limit is now 3 books. Paused “Middlemarch” and “Persuasion”.');
 });
 
+it('names no limit in the toast when the capacity has risen again', async () => {
+  await page.goto('about:blank');
+  await app.server.clock.advance(BONUS_DURATION_MS);
+  await viewer.earnBonus();
+  await page.goto('/books');
+
+  await waitForText(page, 'Paused “Middlemarch” when a bonus or plan ended.');
+});
+
+it('does not name the books that were paused before the sign-in', async () => {
+  await app.server.clock.advance(BONUS_DURATION_MS);
+  await viewer.earnBonus('Persuasion');
+  const newDevice = await app.openDevice();
+  await signInPage(newDevice, viewer.account);
+  await newDevice.getByRole('button', { name: 'Sync status: Synced' }).waitFor();
+  await app.server.clock.advance(BONUS_DURATION_MS);
+
+  const expectedToast = 'Your limit is now 3 books. Paused “Persuasion”.';
+  const toastLog = newDevice.getByRole('log').filter({ hasText: expectedToast });
+  expect(await toastLog.innerText()).toBe(expectedToast);
+});
+
 it('does not repeat the toast after a restart', async () => {
   await app.server.clock.advance(BONUS_DURATION_MS);
   await waitForText(page, EXPIRY_TOAST);

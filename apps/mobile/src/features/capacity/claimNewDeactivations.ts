@@ -22,18 +22,14 @@ async function claimShard(
   const deactivations = allDeactivations.filter(({ book }) => book.id.startsWith(shard));
   const value = JSON.stringify(deactivations.map(({ key }) => key));
 
-  const storedValue = await storage.readValue(storageKey);
+  const storedValue = (await storage.readValue(storageKey)) ?? '[]';
   if (value !== storedValue) await storage.writeValue(storageKey, value);
-  if (storedValue === null) return [];
 
   const announcedKeys = new Set(keyListSchema.parse(JSON.parse(storedValue)));
   return deactivations.filter(({ key }) => !announcedKeys.has(key));
 }
 
-/**
- * Records `deactivations` as announced on this device and returns those that were not. The first
- * call after a sign-in returns none, since they predate the device's session.
- */
+/** Records `deactivations` as announced on this device and returns those that were not. */
 export function claimNewDeactivations(
   storage: ValueStorage,
   deactivations: readonly Deactivation[],

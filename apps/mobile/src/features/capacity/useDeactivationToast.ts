@@ -1,5 +1,5 @@
 import type { Session } from '@spinehound/sync';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { showToast } from '../../components/toast/toastQueue';
@@ -10,11 +10,16 @@ import { claimNewDeactivations } from './claimNewDeactivations';
 import { formatTitleList } from './formatTitleList';
 
 async function announceDeactivations(session: Session): Promise<void> {
-  const { deactivations, capacity } = session.state.getState().capacity;
+  const { deactivations, capacity, activeBookIds } = session.state.getState().capacity;
   const newDeactivations = await claimNewDeactivations(session, deactivations);
   if (newDeactivations.length === 0) return;
   const titles = formatTitleList(newDeactivations.map(({ book }) => book.title).sort());
-  showToast({ tone: 'warning', message: i18n.t('capacity:toasts.paused', { capacity, titles }) });
+  // While the app was closed, the capacity may have risen again, and is then not the cause.
+  const message =
+    activeBookIds.size < capacity
+      ? i18n.t('capacity:toasts.pausedEarlier', { titles })
+      : i18n.t('capacity:toasts.paused', { capacity, titles });
+  showToast({ tone: 'warning', message });
 }
 
 /** Shows one toast on this device for the books that a fall in capacity has paused. */
@@ -27,10 +32,14 @@ export function useDeactivationToast(): void {
     session.state,
     ({ syncStatus }) => syncStatus.hasSynced && !syncStatus.isCatchingUp,
   );
+  const isNewSignIn = useRef(!session.state.getState().syncStatus.hasSynced);
 
   useEffect(() => {
     // A toast would expire unseen in the background. Returning toggles `isCaughtUp`.
     if (!isCaughtUp || AppState.currentState === 'background') return;
-    announceDeactivations(session).catch(reportError);
+    // Books that were paused before the sign-in are recorded without a toast.
+    if (isNewSignIn.current) claimNewDeactivations(session, deactivations).catch(reportError);
+    else announceDeactivations(session).catch(reportError);
+    isNewSignIn.current = false;
   }, [session, reportError, deactivations, isCaughtUp]);
 }

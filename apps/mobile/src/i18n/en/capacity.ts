@@ -64,6 +64,7 @@ export const capacity = {
     unconfirmed: "We couldn't confirm that ad. Your book is still saved.",
     saveFailed: "Couldn't save that change. Try again.",
     paused: 'Your limit is now {{capacity, number}} books. Paused {{titles}}.',
+    pausedEarlier: 'Paused {{titles}} when a bonus or plan ended.',
   },
   titleList: {
     title: '“{{title}}”',
