@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { dismissAllToasts, useToastQueue } from '../../src/components/toast/toastQueue';
+import { showToast, useToastQueue } from '../../src/components/toast/toastQueue';
 import {
   BonusFlow,
   CONFIRMATION_TIMEOUT_MS,
@@ -105,9 +105,14 @@ describe('LimitSheetController', () => {
   let controller;
 
   beforeEach(() => {
-    dismissAllToasts();
     controller = new LimitSheetController(flow);
     controller.openSheet('book');
+  });
+
+  it('dismisses earlier toasts when the sheet opens', () => {
+    showToast({ message: 'Saved as paused.' });
+    controller.openSheet('book');
+    expect(getToastMessages()).toEqual([]);
   });
 
   it('shows no ad when the sheet closes while it loads', async () => {

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { showToast } from '../../components/toast/toastQueue';
+import { dismissAllToasts, showToast } from '../../components/toast/toastQueue';
 import { i18n } from '../../i18n/i18n';
 import type { BonusFlow } from '../ads/BonusFlow';
 
@@ -23,6 +23,8 @@ export class LimitSheetController {
   readonly openSheet = (wantedBookId?: string): void => {
     const isSameBook = wantedBookId === this.state.getState().wantedBookId;
     if (!isSameBook || !this.isAwaitingBonus()) this.bonusFlow.reset();
+    // The sheet fills the screen, so an earlier toast would cover its title and close button.
+    dismissAllToasts();
     this.state.setState({ isOpen: true, wantedBookId });
   };
 
