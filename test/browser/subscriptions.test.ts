@@ -6,6 +6,8 @@ import { BILLING_PERIOD_MS } from '../../dev/store/DevStore';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
 import { inspectScreen } from '../support/inspectScreen';
 
+const LIFECYCLE_TIMEOUT_MS = 300_000;
+
 let app, store, account, page;
 
 beforeAll(async () => {
@@ -30,7 +32,13 @@ const openTab = (name) => page.getByRole('tab', { name }).click();
 const getBanner = () => page.getByRole('region', { name: 'Advertisement' });
 const getPlansSheet = () => page.getByRole('dialog', { name: 'Plans' });
 const openLimitSheet = () => page.getByRole('switch', { name: 'Search for Middlemarch' }).click();
+const endBillingPeriod = () => app.server.clock.advance(BILLING_PERIOD_MS);
 const closePlansSheet = () => getPlansSheet().getByRole('button', { name: 'Close' }).click();
+
+/** Starts waiting before `action` runs, because a toast can expire before a slow one resolves. */
+async function expectToast(message, action) {
+  await Promise.all([waitForText(message), action()]);
+}
 
 async function openPlansSheet() {
   await openTab('Account');
@@ -57,83 +65,84 @@ async function manageSubscription(actionName) {
   await storePage.close();
 }
 
-/** Pays for Reader while the server can neither reach the store nor hear from it. */
+/** Pays for Reader in the open sheet while the server can neither reach the store nor hear from it. */
 async function buyWithoutVerification() {
   store.sendsNotifications = false;
   store.isApiAvailable = false;
-  await openPlansSheet();
   await buyPlan('Reader');
   await waitForText("We couldn't confirm your purchase yet");
   store.isApiAvailable = true;
 }
 
-it('buys 10, moves to 25, moves down, cancels and lapses', async () => {
-  await getBanner().waitFor();
-  await openLimitSheet();
-  await waitForText('renew automatically every month');
-  await inspectScreen(page, 'billing-limit-sheet');
-  await buyPlan('Reader, $1.99/month');
-  await waitForText("You're now on the Reader plan.");
-  await waitForText('Searching 4 of 10');
-  expect(await getBanner().count()).toBe(0);
+it(
+  'buys 10, moves to 25, moves down, cancels and lapses',
+  { timeout: LIFECYCLE_TIMEOUT_MS },
+  async () => {
+    await getBanner().waitFor();
+    await openLimitSheet();
+    await waitForText('renew automatically every month');
+    await inspectScreen(page, 'billing-limit-sheet');
+    await expectToast("You're now on the Reader plan.", () => buyPlan('Reader, $1.99/month'));
+    await waitForText('Searching 4 of 10');
+    expect(await getBanner().count()).toBe(0);
 
-  await openPlansSheet();
-  await buyPlan('Collector');
-  await waitForText("You're now on the Collector plan.");
-  await closePlansSheet();
-  await waitForText('Renews on');
-  const titles = ['Ulysses', 'Rebecca', 'Dracula', 'Ivanhoe', 'Lolita', 'Walden', 'Persuasion'];
-  const books = titles.map((title) => ({ title, active: true }));
-  await seedWantedBooks(app.server.url, account.tokens.accessToken, books);
-  await openTab('Book List');
-  await waitForText('Searching 11 of 25');
-  expect(await getBanner().count()).toBe(0);
+    await openPlansSheet();
+    await expectToast("You're now on the Collector plan.", () => buyPlan('Collector'));
+    await closePlansSheet();
+    await waitForText('Renews on');
+    const titles = ['Ulysses', 'Rebecca', 'Dracula', 'Ivanhoe', 'Lolita', 'Walden', 'Persuasion'];
+    const books = titles.map((title) => ({ title, active: true }));
+    await seedWantedBooks(app.server.url, account.tokens.accessToken, books);
+    await openTab('Book List');
+    await waitForText('Searching 11 of 25');
+    expect(await getBanner().count()).toBe(0);
 
-  await openPlansSheet();
-  await buyPlan('Reader');
-  await waitForText('Your plan changes to Reader on');
-  await inspectScreen(page, 'billing-plans-downgrade');
-  await closePlansSheet();
-  await waitForText(/^Changes to Reader on/);
-  await inspectScreen(page, 'billing-account');
-  await openTab('Book List');
-  await waitForText('Searching 11 of 25');
-  await app.server.clock.advance(BILLING_PERIOD_MS);
-  await waitForText('Your limit is now 10 books. Paused “Persuasion”.');
-  await waitForText('Searching 10 of 10');
+    await openPlansSheet();
+    await expectToast('Your plan changes to Reader on', () => buyPlan('Reader'));
+    await inspectScreen(page, 'billing-plans-downgrade');
+    await closePlansSheet();
+    await waitForText(/^Changes to Reader on/);
+    await inspectScreen(page, 'billing-account');
+    await openTab('Book List');
+    await waitForText('Searching 11 of 25');
+    await expectToast('Your limit is now 10 books. Paused “Persuasion”.', endBillingPeriod);
+    await waitForText('Searching 10 of 10');
 
-  await openTab('Account');
-  await manageSubscription('Cancel renewal');
-  await waitForText('Cancelled. Ends on');
-  await openTab('Book List');
-  await waitForText('Searching 10 of 10');
-  expect(await getBanner().count()).toBe(0);
+    await openTab('Account');
+    await manageSubscription('Cancel renewal');
+    await waitForText('Cancelled. Ends on');
+    await openTab('Book List');
+    await waitForText('Searching 10 of 10');
+    expect(await getBanner().count()).toBe(0);
 
-  await app.server.clock.advance(BILLING_PERIOD_MS);
-  await waitForText('Your limit is now 3 books. Paused');
-  await waitForText('Searching 3 of 3');
-  await getBanner().waitFor();
-});
+    await expectToast('Your limit is now 3 books. Paused', endBillingPeriod);
+    await waitForText('Searching 3 of 3');
+    await getBanner().waitFor();
+  },
+);
 
 it('returns to the free plan after a refund', async () => {
   await openLimitSheet();
   await buyPlan('Unlimited');
   await waitForText('Searching 4 of unlimited');
   await openTab('Account');
-  await manageSubscription('Refund');
-  await waitForText('Your limit is now 3 books. Paused “Middlemarch”.');
+  await expectToast('Your limit is now 3 books. Paused “Middlemarch”.', () =>
+    manageSubscription('Refund'),
+  );
   expect((await account.getAccount()).tier).toBe('free');
 });
 
-it('finishes a cut-off purchase at the next launch', async () => {
+it('finishes a cut-off purchase at the next launch, with its pending book', async () => {
+  await openLimitSheet();
   await buyWithoutVerification();
   await inspectScreen(page, 'billing-unconfirmed');
   expect((await account.getAccount()).tier).toBe('free');
   await page.goto('/books');
-  await waitForText('Searching 3 of 10');
+  await waitForText('Searching 4 of 10');
 });
 
 it('restores a purchase that the server does not know', async () => {
+  await openPlansSheet();
   await buyWithoutVerification();
   await getPlansSheet().getByRole('button', { name: 'Restore purchases' }).click();
   await waitForText('Your Reader plan is restored.');

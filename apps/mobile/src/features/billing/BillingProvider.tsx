@@ -1,27 +1,25 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import type { StorePurchase } from '../../services/billing';
+import { useStore } from 'zustand';
 import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../../session/useIsOnline';
 import { useSession } from '../../session/useSession';
-import { verifyPurchase } from './verifyPurchase';
+import { applyPendingActivation } from './pendingActivation';
+import { watchPurchases } from './watchPurchases';
 
-/** Silently verifies the store's purchases at launch, on reconnection and as they arrive. */
+/** Completes purchases that were cut off or approved late, and activates their pending book. */
 export function BillingProvider({ children }: PropsWithChildren) {
-  const { billing } = useServices();
+  const { billing, reportError } = useServices();
   const session = useSession();
   const isOnline = useIsOnline();
+  const tier = useStore(session.state, ({ capacity }) => capacity.tier);
 
   useEffect(() => {
-    if (!billing || !isOnline) return;
-    const handlePurchase = (purchase: StorePurchase) => void verifyPurchase(session, purchase);
-    const removeListener = billing.addPurchaseListener(handlePurchase);
-    billing.getPurchases().then(
-      (purchases) => purchases.forEach(handlePurchase),
-      // A device without a store account is no error until the user asks for a plan.
-      () => undefined,
-    );
-    return removeListener;
+    if (billing && isOnline) return watchPurchases(session, billing);
   }, [billing, session, isOnline]);
+
+  useEffect(() => {
+    if (tier !== 'free') applyPendingActivation(session).catch(reportError);
+  }, [session, reportError, tier]);
 
   return children;
 }

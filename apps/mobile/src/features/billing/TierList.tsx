@@ -17,16 +17,18 @@ import { useCatalog } from './useCatalog';
 import { useRestorePurchases } from './useRestorePurchases';
 
 interface Props {
+  /** The book that an upgrade activates. */
+  pendingBookId?: string;
   /** Called before another screen opens, so that the enclosing sheet can close. */
   onNavigate: () => void;
 }
 
-export function TierList({ onNavigate }: Props) {
+export function TierList({ pendingBookId, onNavigate }: Props) {
   const { t } = useTranslation('billing');
   const colors = usePalette();
   const currentTier = useCapacity().tier;
   const catalog = useCatalog();
-  const { buyTier, requestedTier, problem } = useBuyTier();
+  const { buyTier, requestedTier, problem } = useBuyTier(pendingBookId);
   const { restorePurchases, isRestoring, canRestore } = useRestorePurchases();
 
   function renderTrailing(tier: Tier) {
@@ -61,6 +63,8 @@ export function TierList({ onNavigate }: Props) {
 
   return (
     <View style={styles.list}>
+      {/* Above the list, whose end is off screen in the Limit sheet on a small phone. */}
+      {problem && <Notice tone="warning" message={t(`problems.${problem}`)} />}
       <Panel>
         {tierSchema.options.map((tier) => (
           <PanelRow
@@ -71,7 +75,6 @@ export function TierList({ onNavigate }: Props) {
           />
         ))}
       </Panel>
-      {problem && <Notice tone="warning" message={t(`problems.${problem}`)} />}
       <CatalogNotice catalog={catalog} />
       {(catalog.state === 'loading' || catalog.state === 'ready') && (
         <PurchaseTerms

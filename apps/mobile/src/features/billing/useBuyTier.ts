@@ -5,13 +5,15 @@ import { showToast } from '../../components/toast/toastQueue';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../../session/useAccount';
 import { useSession } from '../../session/useSession';
+import { savePendingActivation } from './pendingActivation';
 import { verifyPurchase, type VerificationProblem } from './verifyPurchase';
 
 type PurchaseProblem = VerificationProblem | 'pending' | 'alreadyOwned' | 'failed';
 
-export function useBuyTier() {
+/** An upgrade activates the book with `pendingBookId`, however late it completes. */
+export function useBuyTier(pendingBookId: string | undefined) {
   const { t } = useTranslation('billing');
-  const { billing } = useServices();
+  const { billing, reportError } = useServices();
   const session = useSession();
   const { id: accountId, tier: currentTier } = useAccount();
   const [requestedTier, setRequestedTier] = useState<PaidTier | null>(null);
@@ -33,12 +35,18 @@ export function useBuyTier() {
     if (!billing) return;
     setFailure(null);
     setRequestedTier(tier);
+    const isUpgrade = compareTiers(tier, currentTier) > 0;
+    const activation = isUpgrade && pendingBookId ? { wantedBookId: pendingBookId, tier } : null;
+    await savePendingActivation(session, activation).catch(reportError);
+
     const result = await billing.buy(tier, accountId);
     if (result.status === 'purchased') {
       const verification = await verifyPurchase(session, result.purchase);
       if (verification.status === 'verified') announcePurchase(tier, verification.account);
       else setFailure({ tier, problem: verification.status });
-    } else if (result.status !== 'cancelled') {
+    } else if (result.status === 'cancelled') {
+      await savePendingActivation(session, null).catch(reportError);
+    } else {
       setFailure({ tier, problem: result.status });
     }
     setRequestedTier(null);

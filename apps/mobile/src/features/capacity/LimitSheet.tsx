@@ -43,6 +43,7 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
     onClose();
   }
 
+  // Covers every cause of a higher tier, including Restore and a purchase on another device.
   const [initialBase] = useState(base);
   const onUpgrade = useEffectEvent(() => void activatePendingBook());
   useEffect(() => {
@@ -99,7 +100,7 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
         />
       )}
       <Section title={t('billing:list.title')}>
-        <TierList onNavigate={onClose} />
+        <TierList pendingBookId={pendingBook?.id} onNavigate={onClose} />
       </Section>
     </Sheet>
   );
