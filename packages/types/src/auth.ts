@@ -8,7 +8,16 @@ export const EMAIL_CODE_LIFETIME_MINUTES = 15;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TOKEN_LENGTH = 200;
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+// zod's default pattern refuses valid addresses such as "r&d@example.com". HTML's pattern accepts
+// a domain without a dot, which is a typing error here.
+const emailFormatSchema = z.email({ pattern: z.regexes.html5Email, abort: true }).regex(/@.+\./);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(emailFormatSchema);
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const emailCodeSchema = z.string().trim().length(EMAIL_CODE_LENGTH).regex(/^\d+$/);

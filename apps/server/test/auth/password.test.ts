@@ -50,8 +50,14 @@ describe('POST /auth/signup', () => {
     expect(responses.map(({ status }) => status)).toEqual(Array(20).fill(200));
   });
 
+  it.each(['r&d@example.com', 'reader@example.xn--p1ai'])('accepts %s', async (email) => {
+    const response = await auth.signUp({ ...generateCredentials(), email });
+    expect(response.status).toBe(200);
+  });
+
   it.each([
     ['a malformed address', { email: 'reader' }],
+    ['a domain without a dot', { email: 'reader@example' }],
     ['two addresses', { email: 'a@example.com,b@example.com' }],
     ['a line break in the address', { email: 'a@example.com\r\nBcc: b@example.com' }],
     ['a NUL in the address', { email: 'a\0@example.com' }],
