@@ -100,13 +100,14 @@ it('exports a list that another account imports unchanged', async () => {
     { title: 'Dune', author: 'Frank Herbert', active: true },
     { title: '=1+1, "quoted"', lastFoundAt: '2026-03-14T12:00:00Z' },
     { title: '三体', author: '刘慈欣' },
+    { title: 'Dune' },
   ]);
   const exportedFile = await downloadExport(await reader.openDevice(DESKTOP_VIEWPORT));
 
   const page = await openImportScreen();
   await chooseFile(page, exportedFile);
-  await getButton(page, 'Add 3 books').click();
+  await getButton(page, 'Add 4 books').click();
 
-  await expectTitles(page, ['三体', '=1+1, "quoted"', 'Dune']);
+  await expectTitles(page, ['Dune', '三体', '=1+1, "quoted"', 'Dune']);
   expect(await downloadExport(page)).toEqual(exportedFile);
 });

@@ -41,7 +41,7 @@ function isTypedLine(line: string): boolean {
 /** Tells a typed list under the heading "Titles" from a table of one column. */
 export function isTypedList(lines: string[]): boolean {
   const textLines = lines.map((line) => line.trim()).filter((line) => /[\p{L}\d]/u.test(line));
-  return textLines.filter(isTypedLine).length * 2 >= textLines.length;
+  return textLines.filter(isTypedLine).length > textLines.length / 2;
 }
 
 function isTable(sample: string, delimiter: string): boolean {

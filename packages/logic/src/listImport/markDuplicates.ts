@@ -9,6 +9,7 @@ export function markDuplicates(
   entries: readonly ListEntry[],
   wantedBooks: readonly WantedBook[],
   inventory: Inventory,
+  { allowRepeats = false } = {},
 ): ListEntry[] {
   const locateOwnedBook = createOwnedBookLocator(inventory);
   const importedBooks = new BookSet();
@@ -24,7 +25,7 @@ export function markDuplicates(
     const location = locateOwnedBook(book);
     if (location) return skipEntry({ code: 'alreadyOwned', ...location });
 
-    importedBooks.add(titleKey, entry.author);
+    if (!allowRepeats) importedBooks.add(titleKey, entry.author);
     return entry;
   }
 

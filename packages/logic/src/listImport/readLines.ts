@@ -8,8 +8,14 @@ const UNDERLINE = /^[-=_~—─]{3,}$/;
 const BLANK_LINE_OR_RULE = /^[-=_~—─*•\s]*$/;
 const MARKDOWN_HEADING = /^#{1,6}\s+/;
 /** The normalized first lines that name a list without being marked as headings. */
-const LIST_NAME =
-  /^(?:my )?(?:(?:books )?(?:(?:i )?want )?to (?:read|buy|find|get)|(?:reading|book|wish) ?list|tbr|books|titles?|title (?:by )?author)(?: list)?(?: \d{4})?$/;
+const LIST_NAME_PATTERNS = [
+  '(books )?((i )?want )?to (read|buy|find|get)',
+  '(reading|book|wish) ?list',
+  '(book )?titles?( (by )?author)?',
+  'books',
+  'tbr',
+];
+const LIST_NAME = new RegExp(`^(my )?(${LIST_NAME_PATTERNS.join('|')})( list)?( \\d{4})?$`);
 const MARKDOWN_LINK = /\[([^[\]]+)\]\(https?:[^()\s]*\)/g;
 const TRAILING_LINK_OR_RECOMMENDATION = /(?:,|\s[-–—])?\s\(?(?:https?:\/\/|recommended by\s).*/;
 const EMPHASIS_OR_QUOTES = /^(?:[*_~"“]{1,3}([^*_~"“”]+)[*_~"”]{1,3}|['‘](.+)['’])$/;

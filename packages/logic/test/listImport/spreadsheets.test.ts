@@ -41,6 +41,13 @@ it('keeps the commas in a table of one column', () => {
   ]);
 });
 
+it('does not split the titles in a table of one column', () => {
+  expect(readWantedBooks('Title\nSurprised by Joy\nEmma')).toEqual([
+    ['Surprised by Joy', null],
+    ['Emma', null],
+  ]);
+});
+
 it('reports the lines above the header', () => {
   expect(readSkippedRows(`My wish list,\n${CLEAN_CSV}`)).toEqual([
     ['My wish list', { code: 'heading' }],

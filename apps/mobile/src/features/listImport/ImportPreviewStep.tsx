@@ -26,7 +26,7 @@ export function ImportPreviewStep({ bookList, onImported, onBack }: Props) {
   const [correctedRow, setCorrectedRow] = useState<ImportRow | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
-  const draft = useImportDraft(bookList.entries, isSaving);
+  const draft = useImportDraft(bookList, isSaving);
   const selectedRows = draft.rows.filter((row) => row.isSelected);
 
   function toggleRow(row: ImportRow): void {

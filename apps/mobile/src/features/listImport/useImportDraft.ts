@@ -1,4 +1,4 @@
-import { markDuplicates, type BookValues, type ListEntry } from '@spinehound/logic';
+import { markDuplicates, type BookList, type BookValues } from '@spinehound/logic';
 import { useMemo, useState } from 'react';
 import { useCapacity } from '../../session/useCapacity';
 import { useWantedBooks } from '../../session/useRows';
@@ -17,15 +17,17 @@ function useExistingBooks(isFrozen: boolean) {
 }
 
 /** The rows of the preview, with the user's selections and corrections applied. */
-export function useImportDraft(originalEntries: ListEntry[], isSaving: boolean) {
+export function useImportDraft({ entries: originalEntries, format }: BookList, isSaving: boolean) {
   const { wantedBooks, freeCapacity } = useExistingBooks(isSaving);
   const inventory = useInventory();
   const [entries, setEntries] = useState(originalEntries);
   const [selectionOverrides, setSelectionOverrides] = useState(new Map<number, boolean>());
 
+  // A list can hold a title twice, and its export must import back unchanged.
+  const allowRepeats = format === 'spinehound';
   const markedEntries = useMemo(
-    () => markDuplicates(entries, wantedBooks, inventory),
-    [entries, wantedBooks, inventory],
+    () => markDuplicates(entries, wantedBooks, inventory, { allowRepeats }),
+    [entries, wantedBooks, inventory, allowRepeats],
   );
   const rows = useMemo(
     () => createImportRows(markedEntries, selectionOverrides, freeCapacity),
