@@ -13,7 +13,7 @@ export const privacy = {
     books: {
       title: 'Your books',
       paragraphs: [
-        'Your Book List, libraries and shelves are stored on our server and on each device where you sign in, with the times that you added, changed or found each book.',
+        'Your Book List, libraries and shelves are stored on our server and on each device where you sign in, with the times that you added, changed or found each book. Choosing Sign out erases the copy on that device.',
         'An item that you delete is hidden but stays stored until you delete your account, so that Undo works and your other devices learn of it.',
       ],
     },
@@ -47,7 +47,7 @@ export const privacy = {
       title: 'Crash reports',
       paragraphs: [
         "If the app fails, it may send Bugsnag a report: the kind of error, where in our code it happened, the app's version, and technical details of your device or browser. The phone app also reports that it was opened, under an id for your device that is not tied to your account.",
-        'Reports hold no e-mail address, sign-in tokens, book titles or share links.',
+        'Reports hold no e-mail address, sign-in tokens, book titles or share links. Your device sends them directly, so Bugsnag sees your network address.',
       ],
     },
     deletion: {
