@@ -44,6 +44,19 @@ it('moves keyboard focus through the rows in their visual order', async () => {
   expect(await page.locator(':focus').allInnerTexts()).toEqual([expect.stringContaining('Dune')]);
 });
 
+it('deletes one book on a double click', async () => {
+  const reader = await createReader([{ title: 'Dune' }, { title: 'Emma' }]);
+  const page = await reader.openDevice(DESKTOP_VIEWPORT);
+  await page.clock.setFixedTime(Date.now());
+
+  await getButton(page, 'Delete Emma').click();
+  await getButton(page, 'Delete Dune').click();
+
+  await getToggle(page, 'Dune').click();
+  await expectText(page, 'Searching 1 of 3');
+  await expectTitles(page, ['Dune']);
+});
+
 it('saves a book as paused at the limit, and says so', async () => {
   const books = ['Dune', 'Emma', 'Ubik'].map((title) => ({ title, active: true }));
   const page = await typeNewTitle(await createReader(books), 'Beloved');
@@ -53,6 +66,16 @@ it('saves a book as paused at the limit, and says so', async () => {
   await expectText(page, "Saved as paused: you're already searching 3 books.");
   expect(await getToggle(page, 'Beloved').isChecked()).toBe(false);
   await inspectScreen(page, 'book-saved-paused');
+});
+
+it('returns to the list on Save when the last book is already added', async () => {
+  const page = await typeNewTitle(await createReader(), 'Dune');
+  await getButton(page, 'Save and add another').click();
+  await expectText(page, 'Added “Dune”');
+
+  await getButton(page, 'Save').click();
+
+  await expect.poll(() => page.url()).toMatch(/\/books$/);
 });
 
 it('shows each validation error beside its field', async () => {

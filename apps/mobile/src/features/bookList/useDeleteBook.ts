@@ -1,16 +1,19 @@
 import type { WantedBook } from '@spinehound/types';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast/toastQueue';
 import { useSession } from '../../session/useSession';
 import { useSaveChanges } from '../books/useSaveChanges';
 import { createBookChange } from './createBookChange';
 
+const DOUBLE_PRESS_INTERVAL_MS = 400;
+
 /** The returned function deletes a book, offers Undo, and resolves to whether it was deleted. */
 export function useDeleteBook(): (book: WantedBook) => Promise<boolean> {
   const { t } = useTranslation(['bookList', 'common']);
   const session = useSession();
   const saveChanges = useSaveChanges();
+  const lastDeletionTimeMs = useRef(0);
 
   return useCallback(
     async ({ id, title, active }) => {
@@ -24,6 +27,11 @@ export function useDeleteBook(): (book: WantedBook) => Promise<boolean> {
           showToast({ message: t('toasts.restoredPaused', { title }) });
         }
       }
+
+      // The second press of a double press hits the row that has replaced the deleted one.
+      const nowMs = Date.now();
+      if (Math.abs(nowMs - lastDeletionTimeMs.current) < DOUBLE_PRESS_INTERVAL_MS) return false;
+      lastDeletionTimeMs.current = nowMs;
 
       const isDeleted = await saveChanges([createBookChange(id, { deleted: true })]);
       if (isDeleted) {

@@ -1,7 +1,6 @@
 import type { RowChange } from '@spinehound/types';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { showToast } from '../../components/toast/toastQueue';
 import { useSession } from '../../session/useSession';
 
@@ -15,8 +14,6 @@ export function useSaveChanges(): (changes: RowChange[]) => Promise<boolean> {
         await session.saveChanges(changes);
         return true;
       } catch {
-        // An open keyboard would cover the toast.
-        Keyboard.dismiss();
         showToast({ tone: 'danger', message: t('toasts.saveFailed') });
         return false;
       }

@@ -18,6 +18,7 @@ export function AddBookScreen({ navigation, route }: BooksScreenProps<'AddBook'>
   const [addedBook, setAddedBook] = useState<AddedBook | null>(null);
 
   async function saveAndLeave(): Promise<void> {
+    if (addedBook && !form.isDirty) return leaveWithoutConfirmation();
     const values = form.validateValues();
     if (!values || isSaving) return;
     setIsSaving(true);
