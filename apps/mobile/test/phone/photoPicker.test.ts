@@ -5,8 +5,8 @@ import { createPhotoServices } from '../../native/photo/createPhotoServices';
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 
 const { pickPhotos } = createPhotoServices();
-
-afterEach(() => jest.restoreAllMocks());
+const getSize = jest.spyOn(Image, 'getSize');
+const fetchFile = jest.spyOn(globalThis, 'fetch');
 
 it('asks the picker for downscaled photos', async () => {
   launchImageLibrary.mockResolvedValue({ assets: [] });
@@ -30,8 +30,8 @@ it('loads a photo with its upright size, not the size that the picker reports', 
   const uri = 'file:///cache/shelf.jpg';
   const blob = { type: 'image/jpeg' };
   launchImageLibrary.mockResolvedValue({ assets: [{ uri, width: 2048, height: 1536 }] });
-  jest.spyOn(Image, 'getSize').mockResolvedValue({ width: 1536, height: 2048 });
-  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ blob: async () => blob });
+  getSize.mockResolvedValue({ width: 1536, height: 2048 });
+  fetchFile.mockResolvedValue({ blob: async () => blob });
 
   const [photo] = await pickPhotos(10);
   expect(await photo.load()).toEqual({ uri, width: 1536, height: 2048, blob });
