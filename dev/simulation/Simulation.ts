@@ -155,9 +155,9 @@ export class Simulation {
   private async assertConvergence(): Promise<void> {
     for (const app of this.apps) app.killAfterWrites(Infinity);
     await this.completeAllRequests();
-    for (const { session } of this.apps) {
+    for (const { manager, session } of this.apps) {
       // During the history, no tab is told of the other's writes.
-      await session.refreshFromStorage();
+      await manager.loadStoredSession();
       // The first attempt fails if the device has yet to learn of a restore.
       await this.runReliably(session.flush().catch(session.flush));
     }
