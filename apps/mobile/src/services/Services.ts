@@ -30,6 +30,8 @@ export interface Services
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   hideSplashScreen: () => void;
+  /** Asks before a reload or close, until the returned function is called. Absent on the phone. */
+  guardPageUnload?: () => () => void;
   /** Does nothing when crash reporting is off or unreachable. */
   reportError: (error: Error) => void;
 }
