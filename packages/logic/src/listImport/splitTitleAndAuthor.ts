@@ -1,7 +1,7 @@
 const EXPLICIT_SEPARATOR = /\t+|\s--\s/;
 const AMBIGUOUS_SEPARATOR = /\s(?:([Bb][Yy])|[-–—])(?=\s)/g;
 /** A line with a subtitle or a series is a catalogue's title, in which such a dash is punctuation. */
-const UNSPACED_DASH = /^([^:]*\S)(?:--|—)(\p{Lu}[^:#]*)$/u;
+const UNSPACED_DASH = /^([^:]*\S)(?:--|—)(\p{Lu}[^:#]{1,60})$/u;
 const CREDIT = '(?:written|edited|translated|illustrated|narrated)';
 /** Such as " - 1965", " - signed copy" or ", translated by Emily Wilson". */
 const TRAILING_NOTE = new RegExp(`(?:\\s[-–—]\\s[a-z\\d$£€]|,?\\s${CREDIT} by\\s).*`);
