@@ -114,6 +114,19 @@ it("asks before the browser's Back discards typed text", async () => {
   await page.waitForURL('**/books');
 });
 
+it('asks before a reload discards typed text', async () => {
+  const page = await typeNewTitle(await createReader(), 'Middlemarch');
+  const dialogTypes = [];
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+
+  await page.reload();
+
+  expect(dialogTypes).toEqual(['beforeunload']);
+});
+
 it("keeps another device's change to the field that was not edited", async () => {
   const reader = await createReader([{ title: 'Dune' }]);
   const [entityId] = reader.bookIds;

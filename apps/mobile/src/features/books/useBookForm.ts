@@ -1,6 +1,7 @@
 import { cleanBookText, findBookErrors, type BookValues } from '@spinehound/logic';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { useUnloadGuard } from './useUnloadGuard';
 
 const EMPTY_VALUES: BookValues = { title: '', author: null };
 
@@ -23,6 +24,8 @@ export function useBookForm(book: BookValues = EMPTY_VALUES) {
   const changedValues: Partial<BookValues> = {};
   if (title.trim() !== initialValues.title) changedValues.title = values.title;
   if (author.trim() !== (initialValues.author ?? '')) changedValues.author = values.author;
+  const isDirty = Object.keys(changedValues).length > 0;
+  useUnloadGuard(isDirty);
 
   /** Returns the cleaned values, or null after showing and focusing the first error. */
   function validateValues(): BookValues | null {
@@ -51,7 +54,7 @@ export function useBookForm(book: BookValues = EMPTY_VALUES) {
     titleInputRef,
     authorInputRef,
     changedValues,
-    isDirty: Object.keys(changedValues).length > 0,
+    isDirty,
     validateValues,
     clearFields,
   };

@@ -1,6 +1,7 @@
 import type { BookList } from '@spinehound/logic';
 import { useState } from 'react';
 import { useLeaveGuard } from '../../features/books/useLeaveGuard';
+import { useUnloadGuard } from '../../features/books/useUnloadGuard';
 import { ImportPreviewStep } from '../../features/listImport/ImportPreviewStep';
 import { ImportSourceStep } from '../../features/listImport/ImportSourceStep';
 import type { BooksScreenProps } from '../../navigation/BooksStack';
@@ -8,9 +9,9 @@ import type { BooksScreenProps } from '../../navigation/BooksStack';
 export function ImportListScreen({ navigation }: BooksScreenProps<'ImportList'>) {
   const [text, setText] = useState('');
   const [bookList, setBookList] = useState<BookList | null>(null);
-  const { discardSheet, leaveWithoutConfirmation } = useLeaveGuard(
-    text.trim() !== '' || bookList !== null,
-  );
+  const hasUnsavedInput = text.trim() !== '' || bookList !== null;
+  const { discardSheet, leaveWithoutConfirmation } = useLeaveGuard(hasUnsavedInput);
+  useUnloadGuard(hasUnsavedInput);
 
   return (
     <>
