@@ -1,4 +1,9 @@
 const appConfig = require('../../apps/mobile/metro.config');
 
-// A debug build asks Metro for `index` in the project root, which is now the dev entry point.
-module.exports = { ...appConfig, projectRoot: __dirname };
+module.exports = {
+  ...appConfig,
+  // A debug build asks Metro for `index` in the project root, which is now the dev entry point.
+  projectRoot: __dirname,
+  // Assets outside the project root have ".." in their path, which survives only in a query.
+  transformer: { ...appConfig.transformer, publicPath: '/assets/?unstable_path=.' },
+};
