@@ -1,12 +1,12 @@
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
-const THREADS_PER_WORKER = 2;
-
+/** A worker runs two threads. The other two cores keep the API and PostgreSQL responsive. */
+const CORES_PER_WORKER = 4;
 /** Each worker holds its own copy of the models, so memory limits the default on large hosts. */
 const MAX_DEFAULT_WORKER_COUNT = 4;
 const defaultWorkerCount = Math.min(
-  Math.ceil(availableParallelism() / THREADS_PER_WORKER),
+  Math.ceil(availableParallelism() / CORES_PER_WORKER),
   MAX_DEFAULT_WORKER_COUNT,
 );
 
