@@ -4,7 +4,7 @@ import { getRequestListener } from '@hono/node-server';
 import { createServer } from './createServer';
 import { describeStartupError } from './describeStartupError';
 import { createWebAppRoutes } from './http/webAppRoutes';
-import { createLogger } from './logger';
+import { createBufferedDestination, createLogger } from './logger';
 import { WEB_APP_DIRECTORY } from './paths';
 import { parseSettings } from './settings';
 
@@ -15,7 +15,7 @@ const CONNECTION_BACKLOG = 4096;
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
-  const logger = createLogger(settings);
+  const logger = createLogger(settings, createBufferedDestination());
   const webAppRoutes = createWebAppRoutes(WEB_APP_DIRECTORY);
   const server = await createServer({ settings, logger, clock: Date, webAppRoutes });
 

@@ -1,6 +1,6 @@
 export { getApiErrorCode, type SyncFailure } from './api/errors';
 export { createSingleInstanceCoordinator } from './createSingleInstanceCoordinator';
-export { getRetryDelayMs } from './engine/SyncLoop';
+export { SyncLoop, type SyncOperations } from './engine/SyncLoop';
 export * from './platform';
 export type { Rejection } from './replica/format';
 export type { CapacityState, Deactivation } from './session/deriveCapacity';

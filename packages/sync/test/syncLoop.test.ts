@@ -56,6 +56,17 @@ test('syncing recovers by itself when the server does', async () => {
   expect(app.state.syncStatus).toMatchObject({ pendingEditCount: 0, failure: null });
 });
 
+test('an automatic retry does not request an unchanged account', async () => {
+  const { api, app } = await launchRunningApp();
+  api.failureMode = 500;
+  await addBook(app, 'Dune');
+  await vi.advanceTimersByTimeAsync(0);
+  api.failureMode = null;
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(api.listRows()).toHaveLength(1);
+  expect(api.requestLog).not.toContain('GET /me');
+});
+
 test('retries back off to at most one in 15 seconds', async () => {
   const { api, app } = await launchRunningApp();
   api.failureMode = 500;

@@ -3,8 +3,10 @@ import { entityNameSchema, idSchema, timeSchema } from './entities';
 
 export const MAX_EDITS_PER_BATCH = 500;
 export const MAX_WAIT_SECONDS = 55;
-/** Counts all four entities, deleted rows included. */
+/** Counts the rows of all four entities that are not marked `deleted`. */
 export const MAX_ROWS_PER_ACCOUNT = 200_000;
+/** Also counts the deleted rows, which stay stored. */
+export const MAX_STORED_ROWS_PER_ACCOUNT = 500_000;
 
 /** The error code of a 409 response to a cursor from before a database restore. */
 export const EPOCH_CHANGED_CODE = 'epoch_changed';

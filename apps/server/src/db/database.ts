@@ -13,6 +13,9 @@ export function connectDatabase(settings: Settings, logger: Logger): Database {
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Otherwise a query to a host that vanished in a failover holds its connection indefinitely.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without these listeners a PostgreSQL restart is an unhandled 'error' event, which ends the
   // process. The pool's listener covers idle connections only.

@@ -1,4 +1,3 @@
-import { except } from 'hono/combine';
 import type { ServerContext } from '../context';
 import { ApiError } from './ApiError';
 import { disableCachingByDefault } from './disableCachingByDefault';
@@ -14,8 +13,9 @@ const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 export function createApp({ logger, settings }: ServerContext, routers: Router[]): Router {
   const app = createRouter();
   app.use(logRequests(logger), setSecurityHeaders(settings), disableCachingByDefault);
+  const limitJsonBodySize = limitBodySize(MAX_JSON_BODY_BYTES);
   // The photo endpoint sets its own, larger limit.
-  app.use(except('/vision/spines', limitBodySize(MAX_JSON_BODY_BYTES)));
+  app.use((c, next) => (c.req.path === '/vision/spines' ? next() : limitJsonBodySize(c, next)));
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
     type: 'http',
     scheme: 'bearer',

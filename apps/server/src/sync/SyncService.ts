@@ -8,30 +8,31 @@ import { enforceCapacity } from './enforceCapacity';
 import {
   createSnapshotLoader,
   type LoadSnapshot,
-  type RowRange,
   type Snapshot,
+  type SnapshotRequest,
 } from './pull/createSnapshotLoader';
-import { pushEdits } from './push/pushEdits';
+import { EditWriter } from './push/EditWriter';
 
 const PAGE_SIZE = 1000;
-const NO_ROWS: RowRange = { afterSequence: 0, maxRowCount: 0 };
+const AFTER_ALL_ROWS = Number.MAX_SAFE_INTEGER;
 
 export class SyncService {
   private readonly loadSnapshot: LoadSnapshot;
+  private readonly editWriter: EditWriter;
 
   constructor(
     private readonly context: ServerContext,
     private readonly refreshTier: RefreshTier,
   ) {
-    this.loadSnapshot = createSnapshotLoader(context);
+    this.loadSnapshot = createSnapshotLoader(context, PAGE_SIZE + 1);
+    this.editWriter = new EditWriter(context);
   }
 
   async pushEdits(userId: string, request: PushRequest): Promise<PushResponse> {
-    const { db, clock } = this.context;
-    const { rejected, hasActiveRow } = await db.transaction((transaction) =>
-      pushEdits(transaction, userId, request, clock.now()),
-    );
-    if (hasActiveRow) await this.loadSnapshotWithinCapacity(userId, NO_ROWS);
+    const { rejected, hasActiveRow } = await this.editWriter.writeBatch(userId, request);
+    if (hasActiveRow) {
+      await this.loadSnapshotWithinCapacity({ userId, afterSequence: AFTER_ALL_ROWS });
+    }
     return { rejected };
   }
 
@@ -41,10 +42,8 @@ export class SyncService {
     since: Cursor | undefined,
   ): Promise<{ page: Omit<PullResponse, 'serverTime'>; hasChanged: boolean }> {
     const afterSequence = since?.sequence ?? 0;
-    const { head, rows, accountVersion } = await this.loadSnapshotWithinCapacity(userId, {
-      afterSequence,
-      maxRowCount: PAGE_SIZE + 1,
-    });
+    const snapshot = await this.loadSnapshotWithinCapacity({ userId, afterSequence });
+    const { head, rows, accountVersion } = snapshot;
     assertSameEpoch(since, head);
 
     const [nextRow] = rows.splice(PAGE_SIZE);
@@ -58,9 +57,10 @@ export class SyncService {
   }
 
   /** Costs one query, unless the tier has expired or the active books exceed the capacity. */
-  private async loadSnapshotWithinCapacity(userId: string, range: RowRange): Promise<Snapshot> {
+  private async loadSnapshotWithinCapacity(request: SnapshotRequest): Promise<Snapshot> {
+    const { userId } = request;
     const { db, clock } = this.context;
-    const snapshot = await this.loadSnapshot(userId, range);
+    const snapshot = await this.loadSnapshot(request);
     const { entitlements, activeCount } = snapshot;
 
     const { tier, tierExpiresAt } = entitlements;
@@ -72,6 +72,6 @@ export class SyncService {
     await db.transaction(async (transaction) =>
       enforceCapacity(transaction, await lockUser(transaction, userId), clock.now()),
     );
-    return this.loadSnapshot(userId, range);
+    return this.loadSnapshot(request);
   }
 }

@@ -4,8 +4,10 @@ import { compress } from 'hono/compress';
 import { requireUser } from '../auth/requireUser';
 import type { RefreshTier } from '../billing/feature';
 import type { ServerContext, ServerFeature } from '../context';
+import { limitConcurrentRequests } from '../http/limitConcurrentRequests';
+import { limitRequestRate } from '../http/limitRequestRate';
 import { createRouter } from '../http/router';
-import { enforceRateLimit, type RateLimit } from '../rateLimit/rateLimit';
+import type { RateLimit } from '../rateLimit/rateLimit';
 import { ChangeListener } from './ChangeListener';
 import { parseCursor } from './cursor';
 import { ChangeWaiter } from './pull/ChangeWaiter';
@@ -13,6 +15,8 @@ import { pullRoute, pushRoute } from './routes';
 import { SyncService } from './SyncService';
 
 const PUSH_RATE_LIMIT: RateLimit = { name: 'sync_push', maxRequests: 6000, windowMs: 60_000 };
+const PULL_RATE_LIMIT: RateLimit = { name: 'sync_pull', maxRequests: 20_000, windowMs: 60_000 };
+const MAX_CONCURRENT_REQUESTS = 200;
 const MIN_COMPRESSED_ROW_COUNT = 10;
 
 export function createSyncFeature(context: ServerContext, refreshTier: RefreshTier): ServerFeature {
@@ -20,11 +24,11 @@ export function createSyncFeature(context: ServerContext, refreshTier: RefreshTi
   const listener = new ChangeListener(context);
   const authenticate = requireUser(context);
   const routes = createRouter();
-  routes.use('/sync', authenticate);
-  routes.get('/sync', compress());
+  routes.use('/sync', authenticate, limitConcurrentRequests(MAX_CONCURRENT_REQUESTS));
+  routes.post('/sync', limitRequestRate(context, PUSH_RATE_LIMIT));
+  routes.get('/sync', limitRequestRate(context, PULL_RATE_LIMIT), compress());
 
   routes.openapi(pushRoute, async (c) => {
-    await enforceRateLimit(context, PUSH_RATE_LIMIT, c.var.userId);
     return c.json(await service.pushEdits(c.var.userId, c.req.valid('json')), 200);
   });
 

@@ -16,6 +16,7 @@ const errorResponses = {
   400: describeErrorResponse('The request or its cursor is malformed.'),
   401: describeErrorResponse('The access token is invalid or expired.'),
   409: describeErrorResponse('The cursor is from before a database restore.'),
+  429: describeErrorResponse('The account sent too many requests.'),
 };
 
 export const pushRoute = createRoute({
@@ -27,7 +28,6 @@ export const pushRoute = createRoute({
   responses: {
     200: describeJsonResponse('Every edit that is not listed was accepted.', pushResponseSchema),
     ...errorResponses,
-    429: describeErrorResponse('The account sent too many batches.'),
   },
 });
 

@@ -46,7 +46,11 @@ export const syncStates = pgTable('sync_states', {
   /** The last number given to a changed row or to a change of the account. */
   sequence: bigint({ mode: 'number' }).notNull(),
   accountVersion: integer().notNull().default(0),
+  /** Incremented by every save of rows or verdicts, for optimistic concurrency. */
+  writeCount: bigint({ mode: 'number' }).notNull().default(0),
+  /** Includes the deleted rows. */
   rowCount: integer().notNull().default(0),
+  deletedRowCount: integer().notNull().default(0),
   activeCount: integer().notNull().default(0),
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_ROWS_PER_ACCOUNT } from '@spinehound/types';
+import { MAX_ROWS_PER_ACCOUNT, MAX_STORED_ROWS_PER_ACCOUNT } from '@spinehound/types';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -146,6 +146,26 @@ describe('rejections', () => {
     const [last, excess] = [createEdit({ title: 'Last' }), createEdit({ title: 'Excess' })];
     const rejected = await pushEdits(last, excess, createUpdate(last, { title: 'Edited' }));
     expect(rejected).toEqual([{ id: excess.id, code: 'row_limit' }]);
+  });
+
+  test('at the row limit, deleting a row makes room for one new row', async () => {
+    const { db, account, pushEdits } = await createClient();
+    const [book, replacement, excess] = ['A', 'B', 'C'].map((title) => createEdit({ title }));
+    await pushEdits(book);
+    const rowCount = MAX_ROWS_PER_ACCOUNT;
+    await db.update(syncStates).set({ rowCount }).where(eq(syncStates.userId, account.id));
+    await pushEdits(createUpdate(book, { deleted: true }));
+    expect(await pushEdits(replacement, excess)).toEqual([{ id: excess.id, code: 'row_limit' }]);
+  });
+
+  test('deleted rows count towards the limit of stored rows', async () => {
+    const { db, account, pushEdits } = await createClient();
+    await pushEdits(createEdit({ title: 'First' }));
+    await db
+      .update(syncStates)
+      .set({ rowCount: MAX_STORED_ROWS_PER_ACCOUNT, deletedRowCount: MAX_STORED_ROWS_PER_ACCOUNT })
+      .where(eq(syncStates.userId, account.id));
+    expect(await pushEdits(createEdit({ title: 'Excess' }))).toMatchObject([{ code: 'row_limit' }]);
   });
 
   test('a batch of 501 edits is refused whole', async () => {

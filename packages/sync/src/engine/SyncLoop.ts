@@ -4,8 +4,10 @@ import type { SyncEngine } from './SyncEngine';
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
+export type SyncOperations = Pick<SyncEngine, keyof SyncEngine>;
+
 /** The jitter spreads out the devices that one server restart disconnects together. */
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
 }
@@ -23,7 +25,7 @@ export class SyncLoop {
   private shouldPoll = false;
 
   constructor(
-    private readonly engine: SyncEngine,
+    private readonly engine: SyncOperations,
     private readonly onProgress: () => void,
   ) {}
 
@@ -62,7 +64,8 @@ export class SyncLoop {
     this.stop();
     const { signal } = (this.attempt = new AbortController());
     try {
-      await this.engine.refreshAccount(signal);
+      // Retries come from many devices at once, and their pull reports a changed account anyway.
+      if (this.isCatchingUp) await this.engine.refreshAccount(signal);
       await this.engine.synchronize(signal);
     } catch (error) {
       this.handleFailure(error, signal);

@@ -8,6 +8,9 @@ import {
 } from '@spinehound/types';
 import type { Replica, ReplicaUpdate } from '../replica/Replica';
 
+/** Equals no version of the server, so that the next pull requests the account again. */
+const UNKNOWN_ACCOUNT_VERSION = -1;
+
 function createResendEdit(row: SyncedRow, id: string): Edit {
   const { entity, entityId } = row;
   const fields: Fields = {};
@@ -36,6 +39,10 @@ export function planEpochRecovery(replica: Replica, createUuid: () => string): R
       removeKeys: replica.edits.listKeys(),
       put: orderParentsFirst([...resendEdits, ...replica.edits.listItems()]),
     },
-    metadata: { cursor: null, epochChangeCount: replica.metadata.epochChangeCount + 1 },
+    metadata: {
+      cursor: null,
+      accountVersion: UNKNOWN_ACCOUNT_VERSION,
+      epochChangeCount: replica.metadata.epochChangeCount + 1,
+    },
   };
 }

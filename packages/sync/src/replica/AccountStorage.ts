@@ -9,10 +9,28 @@ const COLLECTION_NAMES: CollectionName[] = ['rows', 'edits', 'rejections'];
 
 export type ChunksByCollection = { [Name in CollectionName]: Chunks<CollectionItems[Name]> };
 
-function splitIntoBatches(keys: string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) }, (_, index) =>
-    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+type StorageEntry = [key: string, value: string];
+type ChunkEntries = Record<'added' | 'replaced' | 'emptied', StorageEntry[]>;
+
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / MAX_KEYS_PER_CALL) }, (_, index) =>
+    items.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
   );
+}
+
+/**
+ * Returns the `setMany` calls of one write. Readers ignore a chunk that the manifest does not list,
+ * so a large write stays atomic if added chunks precede the manifest and emptied ones follow it.
+ */
+function planWriteCalls(chunks: ChunkEntries, manifestEntry: StorageEntry): StorageEntry[][] {
+  const { added, replaced, emptied } = chunks;
+  const calls = [
+    ...splitIntoBatches(added),
+    [...replaced, manifestEntry],
+    ...splitIntoBatches(emptied),
+  ];
+  const allEntries = calls.flat();
+  return allEntries.length <= MAX_KEYS_PER_CALL ? [allEntries] : calls;
 }
 
 /** Reads and writes the stored values of one account. Callers wrap each use in `runExclusive`. */
@@ -92,21 +110,28 @@ export class AccountStorage {
   ): Promise<Manifest> {
     const revision = this.platform.createUuid().slice(-12);
     const chunkRevisions = { ...content.chunkRevisions };
-    const entries: Record<string, string> = {};
+    const entries: ChunkEntries = { added: [], replaced: [], emptied: [] };
     for (const name of COLLECTION_NAMES) {
       chunkRevisions[name] = { ...chunkRevisions[name] };
       for (const [index, items] of changedChunks?.[name] ?? []) {
-        // An emptied chunk is overwritten and not removed, which would take a second write.
-        entries[this.getChunkKey(name, index)] = JSON.stringify(items);
-        if (items.length > 0) chunkRevisions[name][index] = revision;
-        else delete chunkRevisions[name][index];
+        const entry: StorageEntry = [this.getChunkKey(name, index), JSON.stringify(items)];
+        if (items.length > 0) {
+          entries[index in chunkRevisions[name] ? 'replaced' : 'added'].push(entry);
+          chunkRevisions[name][index] = revision;
+        } else {
+          // An emptied chunk is overwritten and not removed, which would take a second call.
+          entries.emptied.push(entry);
+          delete chunkRevisions[name][index];
+        }
       }
     }
     const manifest = { ...content, formatVersion: FORMAT_VERSION, revision, chunkRevisions };
-    await this.platform.storage.setMany({
-      ...entries,
-      [this.manifestKey]: JSON.stringify(manifest),
-    });
+    for (const callEntries of planWriteCalls(entries, [
+      this.manifestKey,
+      JSON.stringify(manifest),
+    ])) {
+      await this.platform.storage.setMany(Object.fromEntries(callEntries));
+    }
     return manifest;
   }
 

@@ -1,18 +1,22 @@
 import { formatStamp, type Entitlements } from '@spinehound/logic';
 import type { SyncedRow } from '@spinehound/types';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { createBatchLoader } from '../../db/createBatchLoader';
 import { ApiError } from '../../http/ApiError';
-import { users } from '../../users/schema';
 import type { Cursor } from '../cursor';
 import { HEAD_CURSOR } from '../epoch';
-import { syncStates } from '../schema';
 
-export interface RowRange {
+/** An account with more changed rows gets a query of its own, so that it delays no other. */
+const MAX_BATCHED_ROW_COUNT = 20;
+const REQUEST_COLUMNS = sql`("userId" uuid, "afterSequence" bigint)`;
+
+export interface SnapshotRequest {
+  userId: string;
   afterSequence: number;
-  maxRowCount: number;
 }
 
+/** An account's state and its first rows after a sequence number, read in one statement. */
 export interface Snapshot {
   head: Cursor;
   accountVersion: number;
@@ -21,34 +25,56 @@ export interface Snapshot {
   rows: (SyncedRow & { sequence: number })[];
 }
 
-export type LoadSnapshot = (userId: string, range: RowRange) => Promise<Snapshot>;
+export type LoadSnapshot = (request: SnapshotRequest) => Promise<Snapshot>;
 
-/** Prepares one statement that reads an account's state and a range of its rows consistently. */
-export function createSnapshotLoader({ db, clock }: ServerContext): LoadSnapshot {
-  const query = db
-    .select({
-      head: HEAD_CURSOR,
-      accountVersion: sql<number>`coalesce(account_version, 0)`,
-      activeCount: sql<number>`coalesce(active_count, 0)`,
-      entitlements: sql<Entitlements>`json_build_object(
+/** `maxRowCount` is inlined, because PostgreSQL does not reuse a plan with a variable limit. */
+function selectSnapshot(maxRowCount: number) {
+  return sql<Snapshot | null>`(
+    select json_build_object(
+      'head', ${HEAD_CURSOR},
+      'accountVersion', coalesce(account_version, 0),
+      'activeCount', coalesce(active_count, 0),
+      'entitlements', json_build_object(
         'tier', tier, 'tierExpiresAt', tier_expires_at, 'tierAutoRenews', tier_auto_renews,
         'bonuses', array(
           select json_build_object('expiresAt', expires_at) from bonuses
-          where user_id = users.id and expires_at > ${sql.placeholder('now')}
-        ))`,
-      rows: sql<Snapshot['rows']>`(select coalesce(json_agg(item), '[]') from (
+          where user_id = users.id and expires_at > ${sql.placeholder('now')})),
+      'rows', array(
+        select row_to_json(item) from (
           select entity, entity_id as "entityId", fields, stamps, sequence from synced_rows
-          where user_id = users.id and sequence > ${sql.placeholder('afterSequence')}
-          order by sequence limit ${sql.placeholder('maxRowCount')}
-        ) item)`,
-    })
-    .from(users)
-    .leftJoin(syncStates, eq(syncStates.userId, users.id))
-    .where(eq(users.id, sql.placeholder('userId')))
+          where user_id = users.id and sequence > "afterSequence"
+          order by sequence limit ${sql.raw(String(maxRowCount))}) item))
+    from users left join sync_states on user_id = users.id
+    where users.id = "userId")`;
+}
+
+export function createSnapshotLoader(
+  { db, clock }: ServerContext,
+  maxRowCount: number,
+): LoadSnapshot {
+  const input = sql.placeholder('input');
+  const batchQuery = db
+    .select({ snapshot: selectSnapshot(MAX_BATCHED_ROW_COUNT) })
+    .from(sql`rows from (json_to_recordset(${input}) as ${REQUEST_COLUMNS}) with ordinality`)
+    .orderBy(sql`ordinality`)
+    .prepare('load_sync_snapshots');
+  const singleQuery = db
+    .select({ snapshot: selectSnapshot(maxRowCount) })
+    .from(sql`json_to_record(${input}) as ${REQUEST_COLUMNS}`)
     .prepare('load_sync_snapshot');
 
-  return async (userId, range) => {
-    const [snapshot] = await query.execute({ userId, now: formatStamp(clock.now()), ...range });
+  async function runQuery(query: typeof singleQuery, value: object) {
+    const parameters = { input: JSON.stringify(value), now: formatStamp(clock.now()) };
+    return (await query.execute(parameters)).map((result) => result.snapshot);
+  }
+  const loadInBatch = createBatchLoader((requests: readonly SnapshotRequest[]) =>
+    runQuery(batchQuery, requests),
+  );
+
+  return async (request) => {
+    const batchedSnapshot = await loadInBatch(request);
+    const isTruncated = batchedSnapshot?.rows.length === MAX_BATCHED_ROW_COUNT;
+    const [snapshot] = isTruncated ? await runQuery(singleQuery, request) : [batchedSnapshot];
     if (!snapshot) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
     return snapshot;
   };

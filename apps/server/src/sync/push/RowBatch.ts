@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { getRowKey, mergeEdit } from '@spinehound/logic';
 import {
   MAX_ROWS_PER_ACCOUNT,
+  MAX_STORED_ROWS_PER_ACCOUNT,
   type Edit,
   type EntityName,
   type RejectionCode,
@@ -10,6 +11,7 @@ import {
 } from '@spinehound/types';
 import type { RowWrite } from '../saveRows';
 import { clampFutureStamps } from './clampFutureStamps';
+import type { PushState } from './createPushStateLoader';
 
 const REQUIRED_FIELDS: Record<EntityName, string[]> = {
   wantedBook: ['title'],
@@ -25,17 +27,20 @@ export function getParentReference({ entity, fields }: Edit): RowReference | und
   return { entity: entity === 'shelf' ? 'library' : 'shelf', entityId };
 }
 
-/** Applies edits in memory to `storedRows`, which hold every row and parent that they name. */
+/** Applies edits in memory to `state.rows`, which hold every row and parent that they name. */
 export class RowBatch {
   private readonly storedRows: Map<string, SyncedRow>;
   private readonly changedRows = new Map<string, SyncedRow>();
+  private rowCount: number;
+  private deletedRowCount: number;
 
   constructor(
-    storedRows: SyncedRow[],
-    private accountRowCount: number,
+    state: PushState,
     private readonly now: string,
   ) {
-    this.storedRows = new Map(storedRows.map((row) => [getRowKey(row), row]));
+    this.storedRows = new Map(state.rows.map((row) => [getRowKey(row), row]));
+    this.rowCount = state.rowCount;
+    this.deletedRowCount = state.deletedRowCount;
   }
 
   /** Returns null if `edit` is accepted. A rejected edit changes nothing. */
@@ -45,7 +50,7 @@ export class RowBatch {
       if (REQUIRED_FIELDS[edit.entity].some((field) => !(field in edit.fields))) {
         return 'missing_fields';
       }
-      if (this.accountRowCount >= MAX_ROWS_PER_ACCOUNT) return 'row_limit';
+      if (this.isAccountFull()) return 'row_limit';
     }
 
     const parentReference = getParentReference(edit);
@@ -63,7 +68,9 @@ export class RowBatch {
       mergedRow.fields.libraryId = (hasMoved ? parent : row)?.fields.libraryId ?? null;
     }
 
-    if (!row) this.accountRowCount += 1;
+    if (!row) this.rowCount += 1;
+    if (row?.fields.deleted) this.deletedRowCount -= 1;
+    if (mergedRow.fields.deleted) this.deletedRowCount += 1;
     if (!isDeepStrictEqual(mergedRow, row)) this.changedRows.set(getRowKey(edit), mergedRow);
     return null;
   }
@@ -73,6 +80,13 @@ export class RowBatch {
       row,
       previousRow: this.storedRows.get(key),
     }));
+  }
+
+  private isAccountFull(): boolean {
+    return (
+      this.rowCount - this.deletedRowCount >= MAX_ROWS_PER_ACCOUNT ||
+      this.rowCount >= MAX_STORED_ROWS_PER_ACCOUNT
+    );
   }
 
   private findRow(reference: RowReference): SyncedRow | undefined {
