@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { users } from '@spinehound/server/users/schema';
-import type { RowChange } from '@spinehound/types';
 import { eq } from 'drizzle-orm';
+import { seedLibrary } from '../libraries/seedLibrary';
 import type { DevServer } from '../server/startDevServer';
-import { seedRows, seedWantedBooks } from '../simulation/seedRows';
+import { seedWantedBooks } from '../simulation/seedRows';
 import { createTestAccount, TEST_PASSWORD } from './createTestAccount';
 
 const TEST_EMAIL = 'hunter@example.com';
@@ -20,28 +19,13 @@ const OWNED_BOOKS = [
   { title: 'Middlemarch', author: 'George Eliot' },
 ];
 
-function buildLibraryChanges(): RowChange[] {
-  const libraryId = randomUUID();
-  const shelfId = randomUUID();
-  const bookChanges = OWNED_BOOKS.map((book): RowChange => ({
-    entity: 'ownedBook',
-    entityId: randomUUID(),
-    fields: { ...book, libraryId, shelfId },
-  }));
-  return [
-    { entity: 'library', entityId: libraryId, fields: { name: 'Home' } },
-    { entity: 'shelf', entityId: shelfId, fields: { name: 'Hall', position: 0, libraryId } },
-    ...bookChanges,
-  ];
-}
-
 /** Creates the test logins that are missing, and returns one printable line for each login. */
 export async function seedTestLogins(server: DevServer): Promise<string[]> {
   const accountCount = await server.context.db.$count(users, eq(users.email, TEST_EMAIL));
   if (accountCount === 0) {
-    const { tokens } = await createTestAccount(server, { email: TEST_EMAIL });
-    await seedWantedBooks(server.url, tokens.accessToken, WANTED_BOOKS);
-    await seedRows(server.url, tokens.accessToken, buildLibraryChanges());
+    const account = await createTestAccount(server, { email: TEST_EMAIL });
+    await seedWantedBooks(server.url, account.tokens.accessToken, WANTED_BOOKS);
+    await seedLibrary(account, 'Home', { Hall: OWNED_BOOKS });
   }
   return [`${TEST_EMAIL} / ${TEST_PASSWORD} (hunts Dune, owns Emma)`];
 }

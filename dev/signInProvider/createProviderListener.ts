@@ -1,6 +1,6 @@
 import type { RequestListener } from 'node:http';
 import { getRequestListener, type HttpBindings } from '@hono/node-server';
-import { computeSha256 } from '@spinehound/server/auth/secrets';
+import { computeSha256 } from '@spinehound/server/crypto/secrets';
 import type { ProviderName } from '@spinehound/types';
 import { Hono } from 'hono';
 import { html } from 'hono/html';

@@ -1,4 +1,5 @@
-import { generateKeyPairSync, verify } from 'node:crypto';
+import { createPublicKey, generateKeyPairSync } from 'node:crypto';
+import { decodeJws } from '@spinehound/server/crypto/jws';
 import type { Environment } from '@spinehound/server/settings';
 import { z } from 'zod';
 
@@ -33,20 +34,10 @@ const claimsSchema = z.object({
   exp: z.int(),
 });
 
-function decodeSegment(segment: string): unknown {
-  return JSON.parse(Buffer.from(segment, 'base64url').toString());
-}
-
 /** Applies the rules that Apple documents for a client secret. */
 export function isValidAppleClientSecret(clientSecret: string, nowMs: number): boolean {
-  const [header = '', payload = '', signature = ''] = clientSecret.split('.');
-  const isSigned = verify(
-    'sha256',
-    Buffer.from(`${header}.${payload}`),
-    { key: appleKeyPair.publicKey, dsaEncoding: 'ieee-p1363' },
-    Buffer.from(signature, 'base64url'),
-  );
-  if (!isSigned || !headerSchema.safeParse(decodeSegment(header)).success) return false;
-  const claims = claimsSchema.safeParse(decodeSegment(payload)).data;
-  return claims !== undefined && claims.iat * 1000 <= nowMs && nowMs < claims.exp * 1000;
+  const decoded = decodeJws(clientSecret, headerSchema, claimsSchema);
+  if (!decoded?.isSignedBy(createPublicKey(appleKeyPair.publicKey))) return false;
+  const { iat, exp } = decoded.payload;
+  return iat * 1000 <= nowMs && nowMs < exp * 1000;
 }

@@ -7,7 +7,7 @@ import { allowInsecureRequests, Configuration } from 'openid-client';
 import type { StandIn, StandInOptions } from '../server/StandIn';
 import { providerEnvironment } from './credentials';
 
-export interface SignInProviderStandIn extends StandIn {
+interface SignInProviderStandIn extends StandIn {
   /** The subjects whose refresh token the server has revoked. */
   revokedSubjects: string[];
 }

@@ -1,7 +1,7 @@
 import type { ProviderName, SignInClient } from '@spinehound/types';
 import { request } from 'playwright-core';
 import { sendRequest } from '../../dev/logins/TestAccount';
-import type { AccountForm } from '../../dev/signInProvider/createProviderApp';
+import type { AccountForm } from '../../dev/signInProvider/createProviderListener';
 
 const HIDDEN_INPUT = /<input type="hidden" name="(\w+)" value="([^"]*)"/g;
 

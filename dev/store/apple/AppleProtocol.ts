@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { decodeJws } from '@spinehound/server/billing/jws';
 import type { StoreEndpoints } from '@spinehound/server/billing/storeEndpoints';
 import type { Clock } from '@spinehound/server/context';
+import { decodeJws } from '@spinehound/server/crypto/jws';
 import { PRODUCT_IDS, STORE_APP_ID } from '@spinehound/types';
 import { Hono } from 'hono';
 import { bearerAuth } from 'hono/bearer-auth';

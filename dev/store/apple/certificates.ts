@@ -3,7 +3,7 @@ import {
   INTERMEDIATE_EXTENSION_ID,
   RECEIPT_SIGNING_EXTENSION_ID,
 } from '@spinehound/server/billing/apple/verifySignedData';
-import { signJws } from '@spinehound/server/billing/jws';
+import { signJws } from '@spinehound/server/crypto/jws';
 
 const DER_TAGS = {
   boolean: 0x01,

@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { GOOGLE_NOTIFICATION_PATH } from '@spinehound/server/billing/createStores';
-import { decodeJws, signJws } from '@spinehound/server/billing/jws';
 import type { StoreEndpoints } from '@spinehound/server/billing/storeEndpoints';
+import { decodeJws, signJws } from '@spinehound/server/crypto/jws';
 import { Hono } from 'hono';
 import { bearerAuth } from 'hono/bearer-auth';
 import { HTTPException } from 'hono/http-exception';

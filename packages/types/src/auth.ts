@@ -18,8 +18,8 @@ export const emailSchema = z
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
   .pipe(emailFormatSchema);
-export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const emailCodeSchema = z.string().trim().length(EMAIL_CODE_LENGTH).regex(/^\d+$/);
 const tokenSchema = z.string().min(1).max(MAX_TOKEN_LENGTH);
 
@@ -60,7 +60,6 @@ export const platformStartRequestSchema = z.object({
   provider: providerNameSchema,
   client: signInClientSchema,
 });
-export type PlatformStartRequest = z.infer<typeof platformStartRequestSchema>;
 
 export const platformStartResponseSchema = z.object({
   authorizationUrl: z.string(),

@@ -2,15 +2,13 @@ import { createRoute } from '@hono/zod-openapi';
 import { accountSchema } from '@spinehound/types';
 import type { AuthAdapters } from '../auth/feature';
 import { createSignInProviders } from '../auth/platform/createSignInProviders';
-import { requireUser } from '../auth/requireUser';
+import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { RefreshTier } from '../billing/feature';
 import type { ServerContext, ServerFeature } from '../context';
-import { BEARER_SECURITY, describeErrorResponse, describeJsonResponse } from '../http/openApi';
+import { BEARER_SECURITY, describeJsonResponse } from '../http/openApi';
 import { createRouter } from '../http/router';
 import { deleteAccount } from './deleteAccount';
 import { loadAccount } from './loadAccount';
-
-const unauthorizedResponse = describeErrorResponse('The access token is invalid or expired.');
 
 const getAccountRoute = createRoute({
   method: 'get',
@@ -19,7 +17,7 @@ const getAccountRoute = createRoute({
   security: BEARER_SECURITY,
   responses: {
     200: describeJsonResponse('The account.', accountSchema),
-    401: unauthorizedResponse,
+    401: UNAUTHORIZED_RESPONSE,
   },
 });
 
@@ -30,7 +28,7 @@ const deleteAccountRoute = createRoute({
   security: BEARER_SECURITY,
   responses: {
     204: { description: 'The account is deleted, and its tokens and share links are invalid.' },
-    401: unauthorizedResponse,
+    401: UNAUTHORIZED_RESPONSE,
   },
 });
 

@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { ticketRequestSchema, ticketResponseSchema } from '@spinehound/types';
 import { HOUR_MS } from '../auth/durations';
-import { requireUser } from '../auth/requireUser';
+import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { RefreshTier } from '../billing/feature';
 import type { ServerContext, ServerFeature } from '../context';
 import { ApiError } from '../http/ApiError';
@@ -32,7 +32,7 @@ const ticketRoute = createRoute({
   request: { body: { ...describeJsonBody(ticketRequestSchema), required: false } },
   responses: {
     200: describeJsonResponse('The ticket.', ticketResponseSchema),
-    401: describeErrorResponse('The access token is invalid or expired.'),
+    401: UNAUTHORIZED_RESPONSE,
     409: describeErrorResponse('No bonus could be granted: `below_base` or `too_many_bonuses`.'),
     429: describeErrorResponse('The account requested too many tickets.'),
     503: unavailableResponse,

@@ -1,8 +1,8 @@
 import { BONUS_DURATION_MS, type BonusRefusal } from '@spinehound/logic';
 import { and, eq, isNull } from 'drizzle-orm';
-import { computeSha256 } from '../auth/secrets';
 import type { RefreshTier } from '../billing/feature';
 import type { ServerContext } from '../context';
+import { computeSha256 } from '../crypto/secrets';
 import type { Transaction } from '../db/database';
 import { notifyAccountChanged } from '../sync/notifyAccountChanged';
 import { writeFields } from '../sync/writeFields';

@@ -1,7 +1,7 @@
 import { MAX_UNEXPIRED_BONUSES, type BonusRefusal } from '@spinehound/logic';
 import { DAY_MS } from '../auth/durations';
-import { computeSha256, generateToken } from '../auth/secrets';
 import type { ServerContext } from '../context';
+import { computeSha256, generateToken } from '../crypto/secrets';
 import { ApiError } from '../http/ApiError';
 import { lockUser } from '../users/lockUser';
 import { checkBonusLimits } from './checkBonusLimits';

@@ -1,12 +1,17 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import type { ServerContext } from '../context';
+import { computeSha256 } from '../crypto/secrets';
 import { ApiError } from '../http/ApiError';
+import { describeErrorResponse } from '../http/openApi';
 import type { RouterEnv } from '../http/router';
-import { computeSha256 } from './secrets';
 import { tokenPairs } from './tokens/schema';
 
 const BEARER_HEADER = /^Bearer (\S+)$/i;
+
+export const UNAUTHORIZED_RESPONSE = describeErrorResponse(
+  'The access token is invalid or expired.',
+);
 
 function createUnauthorizedError(message: string): ApiError {
   return new ApiError(401, 'unauthorized', message, { 'WWW-Authenticate': 'Bearer' });

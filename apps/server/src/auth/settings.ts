@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { privateKeySchema } from '../billing/settings';
+import { privateKeySchema } from '../crypto/privateKeySchema';
 
 export const authSettingsShape = {
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -7,7 +7,7 @@ import {
 } from '@spinehound/types';
 import { loadAccount } from '../account/loadAccount';
 import { MINUTE_MS } from '../auth/durations';
-import { requireUser } from '../auth/requireUser';
+import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import {
@@ -25,8 +25,6 @@ import type { TierRefresher } from './TierRefresher';
 
 const VERIFY_RATE_LIMIT = { name: 'billing_verify', maxRequests: 60, windowMs: 15 * MINUTE_MS };
 
-const unauthorizedResponse = describeErrorResponse('The access token is invalid or expired.');
-
 const statusRoute = createRoute({
   method: 'get',
   path: '/billing',
@@ -34,7 +32,7 @@ const statusRoute = createRoute({
   security: BEARER_SECURITY,
   responses: {
     200: describeJsonResponse('The billing status.', billingStatusSchema),
-    401: unauthorizedResponse,
+    401: UNAUTHORIZED_RESPONSE,
   },
 });
 
@@ -46,7 +44,7 @@ const verifyRoute = createRoute({
   request: { body: describeJsonBody(verifyPurchaseRequestSchema) },
   responses: {
     200: describeJsonResponse('The account after the purchase.', accountSchema),
-    401: unauthorizedResponse,
+    401: UNAUTHORIZED_RESPONSE,
     409: describeErrorResponse('Another account owns the subscription.'),
     422: describeErrorResponse('The receipt is invalid, or its subscription is inactive.'),
     429: describeErrorResponse('The account sent too many receipts.'),

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
+import { parseJson } from '../parseJson';
 import { StoreUnavailableError } from './errors';
-import { parseJson } from './parseJson';
 
 const STORE_TIMEOUT_MS = 5000;
 

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { getRequiredSetting } from '../auth/getRequiredSetting';
+import { getRequiredSetting } from '../getRequiredSetting';
 import type { Settings } from '../settings';
 import type { Mailer } from './Mailer';
 

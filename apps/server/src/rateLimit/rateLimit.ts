@@ -1,6 +1,6 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { computeSha256 } from '../auth/secrets';
 import type { ServerContext } from '../context';
+import { computeSha256 } from '../crypto/secrets';
 import type { Transaction } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import { rateLimitCounters as counters } from './schema';

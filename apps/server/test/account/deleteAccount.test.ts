@@ -1,17 +1,18 @@
-import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ACTIVE_TITLES, createAdViewer } from '../../../../dev/adNetwork/createAdViewer';
+import { seedLibrary, shareLibrary } from '../../../../dev/libraries/seedLibrary';
 import { createTestAccount, insertTestAccount } from '../../../../dev/logins/createTestAccount';
 import { readJson } from '../../../../dev/logins/TestAccount';
+import { postPhoto } from '../../../../dev/photoScan/postPhoto';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
-import { pullAllRows, seedRows, seedWantedBooks } from '../../../../dev/simulation/seedRows';
+import { pullAllRows, seedWantedBooks } from '../../../../dev/simulation/seedRows';
 import { createAuthRequests } from '../../../../test/support/authRequests';
 import { authorizeWithProvider } from '../../../../test/support/authorizeWithProvider';
 import { dumpDatabase } from '../../../../test/support/dumpDatabase';
 import { expectApiError } from '../../../../test/support/expectApiError';
+import { createBlankImage } from '../../../../test/support/shelfPhotos';
 import { platformIdentities } from '../../src/auth/platform/schema';
-import { computeSha256 } from '../../src/auth/secrets';
+import { computeSha256 } from '../../src/crypto/secrets';
 
 const APPLE_SUBJECT = 'apple-subject';
 const TABLES_WITHOUT_USER_DATA = ['platform_attempts', 'sync_epoch'];
@@ -37,27 +38,6 @@ async function signInWithApple(account, subject: string) {
   account.tokens = await readJson(await auth.post('/auth/platform', grant));
 }
 
-async function shareLibrary(account): Promise<string> {
-  const libraryId = randomUUID();
-  const shelfId = randomUUID();
-  await seedRows(server.url, account.tokens.accessToken, [
-    { entity: 'library', entityId: libraryId, fields: { name: 'Cottage' } },
-    { entity: 'shelf', entityId: shelfId, fields: { name: 'Landing', position: 0, libraryId } },
-    {
-      entity: 'ownedBook',
-      entityId: randomUUID(),
-      fields: { title: 'Ulysses', libraryId, shelfId },
-    },
-  ]);
-  return (await account.requestJson('POST', `/libraries/${libraryId}/share`)).token;
-}
-
-async function scanPhoto({ headers }) {
-  const image = sharp({ create: { width: 64, height: 64, channels: 3, background: 'white' } });
-  const body = await image.jpeg().toBuffer();
-  await readJson(await fetch(`${server.url}/vision/spines`, { method: 'POST', headers, body }));
-}
-
 describe('deleting a user who has used every feature', () => {
   let account;
   let shareToken;
@@ -76,8 +56,9 @@ describe('deleting a user who has used every feature', () => {
       customerId: id,
       accountId: id,
     });
-    shareToken = await shareLibrary(account);
-    await scanPhoto(account);
+    const { libraryId } = await seedLibrary(account, 'Cottage', { Landing: ['Ulysses'] });
+    shareToken = (await shareLibrary(account, libraryId)).token;
+    await readJson(await postPhoto(account, await createBlankImage(64, 64).jpeg().toBuffer()));
     await auth.refreshTokens(account.tokens);
     await auth.logIn({ email, password: 'incorrect' });
     // These three are left unfinished.

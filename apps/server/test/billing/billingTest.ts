@@ -39,11 +39,6 @@ export function verifyReceipt(account, platform, receipt) {
   return account.request('POST', '/billing/verify', { platform, receipt });
 }
 
-export async function readError(response) {
-  const { error } = await response.json();
-  return { status: response.status, code: error?.code };
-}
-
 export async function getTier(account) {
   return (await account.getAccount()).tier;
 }

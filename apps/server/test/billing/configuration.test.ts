@@ -1,11 +1,12 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { insertTestAccount } from '../../../../dev/logins/createTestAccount';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
+import { expectApiError } from '../../../../test/support/expectApiError';
 import { createStores } from '../../src/billing/createStores';
 import { billingSettingsShape } from '../../src/billing/settings';
 import { STORE_ENDPOINTS } from '../../src/billing/storeEndpoints';
 import { parseSettings } from '../../src/settings';
-import { PLATFORMS, readError, verifyReceipt } from './billingTest';
+import { PLATFORMS, verifyReceipt } from './billingTest';
 
 const DATABASE_URL = 'postgres://localhost/unused';
 
@@ -21,7 +22,7 @@ describe('without store settings', () => {
 
   it.each(PLATFORMS)('answers a receipt from %s with 503', async (platform) => {
     const response = await verifyReceipt(account, platform, 'receipt');
-    expect(await readError(response)).toEqual({ status: 503, code: 'billing_not_configured' });
+    await expectApiError(response, 503, 'billing_not_configured');
   });
 
   it('reports that no store is available', async () => {

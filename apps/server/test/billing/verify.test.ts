@@ -1,11 +1,7 @@
 import { describe, expect } from 'vitest';
 import { createCertificateChain, signWithChain } from '../../../../dev/store/apple/certificates';
-import { getTier, PLATFORMS, readError, test, verifyReceipt } from './billingTest';
-
-const INVALID_RECEIPT = { status: 422, code: 'invalid_receipt' };
-const INACTIVE_SUBSCRIPTION = { status: 422, code: 'subscription_inactive' };
-const OWNED_SUBSCRIPTION = { status: 409, code: 'subscription_owned' };
-const STORE_UNAVAILABLE = { status: 503, code: 'store_unavailable' };
+import { expectApiError } from '../../../../test/support/expectApiError';
+import { getTier, PLATFORMS, test, verifyReceipt } from './billingTest';
 
 describe.each(PLATFORMS)('POST /billing/verify on %s', (platform) => {
   test('sets the tier and its expiry', async ({ account, buyTier, verifyPurchase }) => {
@@ -47,10 +43,10 @@ describe.each(PLATFORMS)('POST /billing/verify on %s', (platform) => {
   });
 
   test.for(['made-up', 'a.b.c', '..', '../../token', '\u0000', '\ud800'])(
-    'refuses the made-up receipt %j',
+    'refuses the forged receipt %j',
     async (receipt, { account }) => {
       const response = await verifyReceipt(account, platform, receipt);
-      expect(await readError(response)).toEqual(INVALID_RECEIPT);
+      await expectApiError(response, 422, 'invalid_receipt');
       expect(await getTier(account)).toBe('free');
     },
   );
@@ -60,25 +56,25 @@ describe.each(PLATFORMS)('POST /billing/verify on %s', (platform) => {
     const receipt = store.createReceipt(subscription);
     await store.refundPayment(subscription);
     const response = await verifyReceipt(account, platform, receipt);
-    expect(await readError(response)).toEqual(INACTIVE_SUBSCRIPTION);
+    await expectApiError(response, 422, 'subscription_inactive');
     expect(await getTier(account)).toBe('free');
   });
 
   test('refuses an expired subscription', async ({ store, buyTier, verifyPurchase }) => {
     const subscription = await buyTier(platform, 't10');
     await store.expireSubscription(subscription);
-    expect(await readError(await verifyPurchase(subscription))).toEqual(INACTIVE_SUBSCRIPTION);
+    await expectApiError(await verifyPurchase(subscription), 422, 'subscription_inactive');
   });
 
   test("refuses another app's receipt", async ({ account, buyTier, verifyPurchase }) => {
     const subscription = await buyTier(platform, 't10', { appId: 'com.example.other' });
-    expect(await readError(await verifyPurchase(subscription))).toEqual(INVALID_RECEIPT);
+    await expectApiError(await verifyPurchase(subscription), 422, 'invalid_receipt');
     expect(await getTier(account)).toBe('free');
   });
 
   test("refuses another account's receipt", async ({ otherAccount, buyTier, verifyPurchase }) => {
     const response = await verifyPurchase(await buyTier(platform, 't10'), otherAccount);
-    expect(await readError(response)).toEqual(OWNED_SUBSCRIPTION);
+    await expectApiError(response, 409, 'subscription_owned');
     expect(await getTier(otherAccount)).toBe('free');
   });
 
@@ -90,7 +86,7 @@ describe.each(PLATFORMS)('POST /billing/verify on %s', (platform) => {
   }) => {
     const subscription = await buyTier(platform, 't10', { accountId: account.id.toUpperCase() });
     const response = await verifyPurchase(subscription, otherAccount);
-    expect(await readError(response)).toEqual(OWNED_SUBSCRIPTION);
+    await expectApiError(response, 409, 'subscription_owned');
   });
 
   test('gives a purchase that names no account to only one claimant', async ({
@@ -115,7 +111,7 @@ describe.each(PLATFORMS)('POST /billing/verify on %s', (platform) => {
     await verifyPurchase(await buyTier(platform, 't10'));
     const upgrade = await buyTier(platform, 't25', { accountId: undefined });
     const response = await verifyPurchase(upgrade, otherAccount);
-    expect(await readError(response)).toEqual(OWNED_SUBSCRIPTION);
+    await expectApiError(response, 409, 'subscription_owned');
     expect(await getTier(account)).toBe('t25');
   });
 
@@ -166,7 +162,7 @@ describe.each(PLATFORMS)('POST /billing/verify on %s', (platform) => {
   }) => {
     const subscription = await buyTier(platform, 't10');
     store.isApiAvailable = false;
-    expect(await readError(await verifyPurchase(subscription))).toEqual(STORE_UNAVAILABLE);
+    await expectApiError(await verifyPurchase(subscription), 503, 'store_unavailable');
     expect(await getTier(account)).toBe('free');
   });
 
@@ -188,20 +184,20 @@ describe('App Store receipts', () => {
   test('refuses a transaction without a signature', async ({ store, account, buyTier }) => {
     const [header, payload] = store.createReceipt(await buyTier('ios', 't10')).split('.');
     const response = await verifyReceipt(account, 'ios', `${header}.${payload}.`);
-    expect(await readError(response)).toEqual(INVALID_RECEIPT);
+    await expectApiError(response, 422, 'invalid_receipt');
     expect(await getTier(account)).toBe('free');
   });
 
   test('refuses a transaction signed under another root', async ({ store, account, buyTier }) => {
     const transaction = store.apple.describeTransaction(await buyTier('ios', 't10'));
     const receipt = signWithChain(transaction, createCertificateChain());
-    expect(await readError(await verifyReceipt(account, 'ios', receipt))).toEqual(INVALID_RECEIPT);
+    await expectApiError(await verifyReceipt(account, 'ios', receipt), 422, 'invalid_receipt');
   });
 
   test('refuses a local testing environment', async ({ store, account, buyTier }) => {
     const transaction = store.apple.describeTransaction(await buyTier('ios', 't10'));
     const receipt = signWithChain({ ...transaction, environment: 'Xcode' }, store.apple.chain);
-    expect(await readError(await verifyReceipt(account, 'ios', receipt))).toEqual(INVALID_RECEIPT);
+    await expectApiError(await verifyReceipt(account, 'ios', receipt), 422, 'invalid_receipt');
   });
 
   test('answers 503 while the status API lags behind the receipt', async ({
@@ -210,7 +206,7 @@ describe('App Store receipts', () => {
   }) => {
     const subscription = await buyTier('ios', 't10');
     const upgrade = { ...subscription, tier: 't25', purchasedAt: subscription.purchasedAt + 1 };
-    expect(await readError(await verifyPurchase(upgrade))).toEqual(STORE_UNAVAILABLE);
+    await expectApiError(await verifyPurchase(upgrade), 503, 'store_unavailable');
   });
 });
 
@@ -243,7 +239,7 @@ describe('Google Play purchase tokens', () => {
     const successor = await buyTier('android', 't25', { accountId: otherAccount.id });
     await verifyPurchase(successor, otherAccount);
     predecessor.status = 'active';
-    expect(await readError(await verifyPurchase(predecessor))).toEqual(INACTIVE_SUBSCRIPTION);
+    await expectApiError(await verifyPurchase(predecessor), 422, 'subscription_inactive');
     expect(await getTier(account)).toBe('free');
   });
 });

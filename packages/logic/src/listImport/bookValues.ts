@@ -11,7 +11,7 @@ export interface BookValues {
 }
 
 export type BookError = 'titleMissing' | 'titleTooLong' | 'authorTooLong';
-export type BookErrors = Partial<Record<keyof BookValues, BookError>>;
+type BookErrors = Partial<Record<keyof BookValues, BookError>>;
 
 /** Converts a typed or imported title or author to one trimmed line of composed characters. */
 export function cleanBookText(text: string): string {

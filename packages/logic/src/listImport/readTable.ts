@@ -10,7 +10,7 @@ import type { TableHeader } from './tableHeader';
 const BLANK_CELL = /^[\s:-]*$/;
 const QUOTING_SAMPLE_ROW_COUNT = 50;
 
-export interface Table {
+interface Table {
   header: TableHeader;
   format: TableFormat;
   /** The text below the header, with LF line ends. */

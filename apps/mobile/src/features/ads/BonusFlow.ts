@@ -14,7 +14,7 @@ export function isBusyPhase(phase: BonusPhase): phase is BusyPhase {
   return ['loading', 'showing', 'confirming', 'delayed'].includes(phase);
 }
 
-export interface BonusFlowSteps {
+interface BonusFlowSteps {
   /** Requests a ticket and loads an ad that carries it. */
   loadAd(wantedBookId: string | undefined, signal: AbortSignal): Promise<'loaded' | LoadFailure>;
   showAd(): Promise<AdOutcome>;

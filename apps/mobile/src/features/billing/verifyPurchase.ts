@@ -3,8 +3,7 @@ import type { Account } from '@spinehound/types';
 import type { StorePurchase } from '../../services/billing';
 
 export type VerificationProblem = 'inactive' | 'otherAccount' | 'invalid' | 'unconfirmed';
-export type Verification =
-  { status: 'verified'; account: Account } | { status: VerificationProblem };
+type Verification = { status: 'verified'; account: Account } | { status: VerificationProblem };
 
 function classifyError(error: unknown): VerificationProblem {
   switch (getApiErrorCode(error)) {

@@ -16,7 +16,7 @@ type CallbackRefusal =
   | 'foreign_ad_unit'
   | 'missing_parameters';
 
-type CallbackResult =
+type ParsedCallback =
   { reward: Reward; refusal?: undefined } | { reward?: undefined; refusal: CallbackRefusal };
 
 /**
@@ -39,7 +39,7 @@ export async function readCallback(
   rawQuery: string,
   keyCache: VerifierKeyCache,
   adUnitIds: string[],
-): Promise<CallbackResult> {
+): Promise<ParsedCallback> {
   const signedText = await verifySignature(rawQuery, keyCache);
   if (signedText === undefined) return { refusal: 'invalid_signature' };
 

@@ -1,8 +1,8 @@
 import { ClientSecretPost } from 'openid-client';
-import { signJws } from '../../billing/jws';
 import type { Clock } from '../../context';
+import { signJws } from '../../crypto/jws';
+import { getRequiredSetting } from '../../getRequiredSetting';
 import type { Settings } from '../../settings';
-import { getRequiredSetting } from '../getRequiredSetting';
 import type { ProviderDefinition } from './SignInProvider';
 
 const ISSUER = 'https://appleid.apple.com';

@@ -1,9 +1,9 @@
 import type { EmailChallenge, PlatformSignInRequest, PlatformTokens } from '@spinehound/types';
 import { and, eq, gt } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { computeSha256 } from '../../crypto/secrets';
 import type { Mailer } from '../../mail/Mailer';
 import { requireMailer } from '../emailCodes';
-import { computeSha256 } from '../secrets';
 import { sendLinkCode, verifyLinkCode } from './linkCodes';
 import { createInvalidGrantError, redeemGrant } from './redeemGrant';
 import { platformGrants } from './schema';

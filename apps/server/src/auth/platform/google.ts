@@ -1,6 +1,6 @@
 import { ClientSecretPost, type IDToken } from 'openid-client';
+import { getRequiredSetting } from '../../getRequiredSetting';
 import type { Settings } from '../../settings';
-import { getRequiredSetting } from '../getRequiredSetting';
 import type { ProviderDefinition } from './SignInProvider';
 
 /** Outside Gmail and Workspace, the address may have changed hands since Google verified it. */

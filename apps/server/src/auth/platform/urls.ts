@@ -6,7 +6,7 @@ import {
 } from '@spinehound/types';
 import type { Settings } from '../../settings';
 
-export type CallbackResult = { code: string } | { error: 'cancelled' | 'failed' };
+type ReturnParameters = { code: string } | { error: 'cancelled' | 'failed' };
 
 /** Each provider has its own redirect URI, so that one cannot answer another's attempt. */
 export function buildCallbackUrl(settings: Settings, provider: ProviderName): URL {
@@ -16,7 +16,7 @@ export function buildCallbackUrl(settings: Settings, provider: ProviderName): UR
 export function buildReturnUrl(
   settings: Settings,
   client: SignInClient,
-  result: CallbackResult,
+  result: ReturnParameters,
 ): string {
   const prefix = client === 'phone' ? `${APP_LINK_SCHEME}://` : `${settings.PUBLIC_URL}/`;
   return `${prefix}${SIGN_IN_RETURN_PATH}?${new URLSearchParams(result).toString()}`;

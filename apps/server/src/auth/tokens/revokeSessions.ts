@@ -1,8 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+import { computeSha256 } from '../../crypto/secrets';
 import type { Database, Transaction } from '../../db/database';
 import { notifyAccountChanged } from '../../sync/notifyAccountChanged';
 import { lockUser } from '../../users/lockUser';
-import { computeSha256 } from '../secrets';
 import { tokenPairs } from './schema';
 
 async function revokeTokens(transaction: Transaction, userId: string, filter?: SQL): Promise<void> {

@@ -2,11 +2,11 @@ import type { TokenPair } from '@spinehound/types';
 import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
+import { computeSha256 } from '../../crypto/secrets';
 import { ApiError } from '../../http/ApiError';
 import { enforceRateLimit } from '../../rateLimit/rateLimit';
 import { users } from '../../users/schema';
 import { AUTH_RATE_LIMITS } from '../rateLimits';
-import { computeSha256 } from '../secrets';
 import { issueTokens } from './issueTokens';
 import { tokenPairs } from './schema';
 

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { decodeJws } from '../jws';
+import { decodeJws } from '../../crypto/jws';
 import { listExtensionIds } from './listExtensionIds';
 
 /** 1.2.840.113635.100.6.11.1. Developers also hold Apple-issued certificates, but without this. */

@@ -1,8 +1,8 @@
 import { PRODUCT_IDS, STORE_APP_ID, type PaidTier } from '@spinehound/types';
 import { MINUTE_MS } from '../../auth/durations';
 import type { Clock } from '../../context';
+import { parseBase64Json } from '../../parseJson';
 import { InvalidNotificationError, InvalidReceiptError } from '../errors';
-import { parseBase64Json } from '../parseJson';
 import type { Store, StoreSubscription, SubscriptionReference } from '../Store';
 import type { StoreEndpoints } from '../storeEndpoints';
 import { assertSuccess, parseResponse, requestStore, type StoreResponse } from '../storeRequests';

@@ -2,7 +2,7 @@ import { createPublicKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
 import { MINUTE_MS } from '../../auth/durations';
 import type { Clock } from '../../context';
-import { decodeJws } from '../jws';
+import { decodeJws } from '../../crypto/jws';
 import { parseResponse, requestStore } from '../storeRequests';
 import { CachedRequest } from './CachedRequest';
 

@@ -1,6 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
-import { signJws } from '../jws';
+import { signJws } from '../../crypto/jws';
 import { parseResponse, requestStore } from '../storeRequests';
 
 const ASSERTION_LIFETIME_SECONDS = 3600;

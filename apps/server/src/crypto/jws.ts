@@ -1,6 +1,6 @@
 import { sign, verify, type KeyObject } from 'node:crypto';
 import type { z } from 'zod';
-import { parseBase64Json } from './parseJson';
+import { parseBase64Json } from '../parseJson';
 
 // ES256 signatures are raw r and s rather than DER. RSA keys ignore this option.
 const DSA_ENCODING = 'ieee-p1363';

@@ -1,4 +1,4 @@
-import type { Settings } from '../settings';
+import type { Settings } from './settings';
 
 /** Returns the setting `name`, which the presence of the setting `requiredBy` makes mandatory. */
 export function getRequiredSetting<Name extends keyof Settings>(
