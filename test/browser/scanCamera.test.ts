@@ -122,6 +122,24 @@ test('a dark picture shows "Too dark" with a button that turns the torch on', as
   await expect.poll(() => constraints).toEqual({ torch: true });
 });
 
+test('a browser without WebCodecs reads frames as bitmaps', async () => {
+  const { page } = await openDeviceWithBooks(app, BOOKS);
+  await page.evaluate(() => delete globalThis.VideoFrame);
+
+  await openTab(page, 'Scan');
+
+  await getMatchLabel(page, 'Dune').waitFor();
+});
+
+test('Chromium reads frames without bitmaps, which it would cache', async () => {
+  const { page } = await openDeviceWithBooks(app, BOOKS);
+  await page.evaluate(() => delete globalThis.createImageBitmap);
+
+  await openTab(page, 'Scan');
+
+  await getMatchLabel(page, 'Dune').waitFor();
+});
+
 test('without a camera, the dev entry point scans the sample shelf', async () => {
   const { page } = await openDeviceWithBooks(app, BOOKS);
   await failNextCameraRequest(page, 'NotFoundError');

@@ -1,12 +1,14 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   VisionCamera,
   type CameraDevice,
   type CameraRef,
+  type InterruptionReason,
 } from 'react-native-vision-camera';
 import type { CameraViewProps, RunningCamera } from '../../src/services/Services';
+import { FrameViewport } from './FrameViewport';
 import { useFrameCapture } from './useFrameCapture';
 
 type Props = Pick<CameraViewProps, 'onStatusChange'>;
@@ -19,7 +21,7 @@ export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Pro
   const { frameOutput, captureFrame, subscribeToThumbnails } = useFrameCapture();
 
   const reportError = useCallback(
-    () => onStatusChange({ state: 'failed', failure: 'unavailable' }),
+    (error: Error) => onStatusChange({ state: 'failed', failure: 'unavailable', error }),
     [onStatusChange],
   );
 
@@ -36,7 +38,7 @@ export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Pro
   }, [onStatusChange, reportError]);
 
   // Torch and zoom bypass the props, which report a superseded request as a camera error.
-  const reportRunning = useCallback(() => {
+  function reportRunning() {
     const controller = cameraRef.current?.controller;
     if (!controller) return;
     // iOS keeps the zoom of the previous session.
@@ -53,25 +55,42 @@ export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Pro
       setZoom: (zoom) => controller.setZoom(zoom),
     };
     onStatusChange({ state: 'running', camera });
-  }, [captureFrame, subscribeToThumbnails, onStatusChange]);
+  }
+
+  function reportInterruption(reason: InterruptionReason) {
+    if (reason === 'video-device-not-available-in-background') return;
+    onStatusChange({ state: 'failed', failure: 'unavailable' });
+  }
+
+  // VisionCamera 5.2 calls a clockwise turn of the phone "right" on iOS, but "left" on Android.
+  function recordRotation(degrees: number) {
+    rotationDegrees.current = Platform.OS === 'android' ? -degrees : degrees;
+  }
 
   if (!device) return null;
   return (
-    <Camera
-      ref={cameraRef}
-      style={StyleSheet.absoluteFill}
-      device={device}
-      isActive
-      outputs={[frameOutput]}
-      resizeMode="cover"
-      // Frames stay upright for the reader however the phone is held.
-      orientationSource="device"
-      onUIRotationChanged={(degrees) => (rotationDegrees.current = degrees)}
-      // By default iOS mutes haptics while the camera runs.
-      allowHapticsAndSystemSoundsPlayback
-      enableNativeTapToFocusGesture={device.supportsFocusMetering}
-      onStarted={reportRunning}
-      onError={reportError}
-    />
+    <FrameViewport>
+      <Camera
+        ref={cameraRef}
+        style={StyleSheet.absoluteFill}
+        device={device}
+        isActive
+        outputs={[frameOutput]}
+        // Otherwise the preview takes priority, and iOS delivers 4K frames for a large screen.
+        constraints={[{ resolutionBias: frameOutput }]}
+        resizeMode="cover"
+        // Frames stay upright for the reader however the phone is held.
+        orientationSource="device"
+        onUIRotationChanged={recordRotation}
+        // By default iOS mutes haptics while the camera runs.
+        allowHapticsAndSystemSoundsPlayback
+        enableNativeTapToFocusGesture={device.supportsFocusMetering}
+        onStarted={reportRunning}
+        onInterruptionStarted={reportInterruption}
+        // Android calls `onStarted` again once it has reopened the camera.
+        onInterruptionEnded={Platform.OS === 'ios' ? reportRunning : undefined}
+        onError={reportError}
+      />
+    </FrameViewport>
   );
 });

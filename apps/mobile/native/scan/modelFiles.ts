@@ -1,10 +1,10 @@
 import type { ModelDefinition } from '@spinehound/vision';
-import { fromByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { Image, type ImageRequireSource } from 'react-native';
-import { Dirs, FileSystem, type Encoding } from 'react-native-file-access';
+import { Dirs, FileSystem } from 'react-native-file-access';
 
-/** Encoding a model in pieces of this size keeps the JavaScript thread responsive. */
-const WRITE_CHUNK_BYTES = 256 * 1024;
+/** Files cross to native code as base64. Converting small chunks keeps the interface responsive. */
+const CHUNK_BYTES = 128 * 1024;
 
 /** An asset's `uri` is a Metro URL in a debug build, and a resource name in an Android release. */
 async function copyAsset(uri: string, path: string): Promise<void> {
@@ -13,16 +13,35 @@ async function copyAsset(uri: string, path: string): Promise<void> {
   if (!ok) throw new Error(`GET ${uri} returned status ${status}.`);
 }
 
-export async function readAsset(asset: ImageRequireSource, encoding: Encoding): Promise<string> {
+async function readAsset<Contents>(
+  asset: ImageRequireSource,
+  readFile: (path: string) => Promise<Contents>,
+): Promise<Contents> {
   const { uri } = Image.resolveAssetSource(asset);
-  if (uri.startsWith('file://')) {
-    return FileSystem.readFile(decodeURIComponent(uri.slice('file://'.length)), encoding);
-  }
+  if (uri.startsWith('file://')) return readFile(decodeURIComponent(uri.slice('file://'.length)));
   const temporaryPath = `${Dirs.CacheDir}/asset-${asset}`;
   await copyAsset(uri, temporaryPath);
-  const contents = await FileSystem.readFile(temporaryPath, encoding);
+  const contents = await readFile(temporaryPath);
   await FileSystem.unlink(temporaryPath);
   return contents;
+}
+
+async function readFileBytes(path: string): Promise<Uint8Array> {
+  const bytes = new Uint8Array((await FileSystem.stat(path)).size);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    // Android pads a chunk that extends past the end of the file.
+    const length = Math.min(CHUNK_BYTES, bytes.length - offset);
+    bytes.set(toByteArray(await FileSystem.readFileChunk(path, offset, length, 'base64')), offset);
+  }
+  return bytes;
+}
+
+export function readAssetBytes(asset: ImageRequireSource): Promise<Uint8Array> {
+  return readAsset(asset, readFileBytes);
+}
+
+export function readAssetText(asset: ImageRequireSource): Promise<string> {
+  return readAsset(asset, (path) => FileSystem.readFile(path, 'utf8'));
 }
 
 /** Returns the path of `model` in the cache directory, building it first if it is not there. */
@@ -34,8 +53,8 @@ export async function cacheModelFile(model: ModelDefinition): Promise<string> {
   // Renamed when complete, so that an interrupted write never leaves a truncated model at `path`.
   const temporaryPath = `${path}.partial`;
   await FileSystem.writeFile(temporaryPath, '');
-  for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
-    const chunk = bytes.subarray(offset, offset + WRITE_CHUNK_BYTES);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
     await FileSystem.appendFile(temporaryPath, fromByteArray(chunk), 'base64');
   }
   await FileSystem.mv(temporaryPath, path);

@@ -31,7 +31,8 @@ export type CameraFailure = 'denied' | 'missing' | 'unavailable';
 export type CameraStatus =
   | { state: 'stopped' }
   | { state: 'running'; camera: RunningCamera }
-  | { state: 'failed'; failure: CameraFailure };
+  /** `error` is set when the cause is unexpected, and goes to the crash reports. */
+  | { state: 'failed'; failure: CameraFailure; error?: Error };
 
 export interface CameraViewProps {
   /** Permission is requested on activation. The camera and its torch are off while false. */

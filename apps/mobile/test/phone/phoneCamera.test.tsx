@@ -1,11 +1,12 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
 import {
   Camera,
   useCameraPermission,
   useFrameOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
+import { FrameViewport } from '../../native/scan/FrameViewport';
 import { PhoneCameraView } from '../../native/scan/PhoneCameraView';
 
 jest.mock('react-native-worklets', () => ({
@@ -55,9 +56,13 @@ async function renderCamera({ permission = 'authorized', device = {}, isActive =
   return { update, requestPermission, getStatus: () => onStatusChange.mock.lastCall?.[0] };
 }
 
+function getCameraProps() {
+  return screen.UNSAFE_getByType(Camera).props;
+}
+
 async function startCamera() {
   const { getStatus } = await renderCamera();
-  screen.UNSAFE_getByType(Camera).props.onStarted();
+  getCameraProps().onStarted();
   return getStatus().camera;
 }
 
@@ -80,6 +85,8 @@ function deliverFrame() {
   useFrameOutput.mock.lastCall[0].onFrame(frame);
   return frame;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('does not ask for permission while the screen is inactive', async () => {
   const { requestPermission } = await renderCamera({
@@ -115,6 +122,49 @@ test('ends the camera session when the screen becomes inactive', async () => {
 test('reports a device without a back camera', async () => {
   const { getStatus } = await renderCamera({ device: null });
   expect(getStatus()).toEqual({ state: 'failed', failure: 'missing' });
+});
+
+test('reports a camera that another app has taken', async () => {
+  const { getStatus } = await renderCamera();
+  getCameraProps().onInterruptionStarted('video-device-in-use-by-another-client');
+  expect(getStatus()).toEqual({ state: 'failed', failure: 'unavailable' });
+});
+
+test('runs again when an interruption ends', async () => {
+  const { getStatus } = await renderCamera();
+  getCameraProps().onInterruptionStarted('video-device-in-use-by-another-client');
+  getCameraProps().onInterruptionEnded();
+  expect(getStatus().state).toBe('running');
+});
+
+test('passes on the error of a session that fails', async () => {
+  const { getStatus } = await renderCamera();
+  const error = new Error('No supported surface combination');
+  getCameraProps().onError(error);
+  expect(getStatus().error).toBe(error);
+});
+
+test.each([
+  ['ios', 90],
+  ['android', -90],
+])('on %s, frames rotate clockwise when the phone is turned anticlockwise', async (os, degrees) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  const camera = await startCamera();
+  getCameraProps().onUIRotationChanged(degrees);
+
+  const pendingCapture = camera.captureFrame();
+  deliverFrame();
+
+  expect((await pendingCapture).rotationDegrees).toBe(90);
+});
+
+test.each([
+  ['tall phone', { width: 360, height: 800 }, { width: 450, height: 800 }],
+  ['tablet', { width: 720, height: 1000 }, { width: 720, height: 1280 }],
+])('on a %s, the preview has the aspect ratio of the frames', (_device, layout, expectedSize) => {
+  render(<FrameViewport />);
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout } });
+  expect(screen.toJSON().children[0].props.style).toEqual(expectedSize);
 });
 
 test('captureFrame resolves with the next frame and its channel order', async () => {

@@ -51,7 +51,7 @@ export function LiveScan({ isActive, onOpenPhotoScan }: Props) {
     onMatches: announceNewMatches,
     onCameraError: () => cameraState.updateStatus({ state: 'failed', failure: 'unavailable' }),
   });
-  const failure = hasFailed ? 'reader' : cameraState.failure;
+  const failure = cameraState.failure ?? (hasFailed ? 'reader' : null);
 
   return (
     <>
@@ -74,7 +74,7 @@ export function LiveScan({ isActive, onOpenPhotoScan }: Props) {
         {failure ? (
           <ScanFailurePanel
             failure={failure}
-            onRetry={hasFailed ? retry : cameraState.restart}
+            onRetry={failure === 'reader' ? retry : cameraState.restart}
             onOpenPhotoScan={onOpenPhotoScan}
           />
         ) : (

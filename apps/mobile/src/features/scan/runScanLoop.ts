@@ -21,9 +21,10 @@ interface ScanLoopOptions {
   onResult: (result: FrameResult) => void;
 }
 
-/** Reads the newest frame at most every `FRAME_INTERVAL_MS`, one at a time, until `signal` aborts. */
+/** Reads the newest frame every `FRAME_INTERVAL_MS`, one at a time, until `signal` aborts. */
 export async function runScanLoop(options: ScanLoopOptions): Promise<void> {
   const { camera, scanner, getShift, signal, onResult } = options;
+  let dueTimeMs = performance.now();
   while (!signal.aborted) {
     const captureTimeMs = performance.now();
     const { frame, rotationDegrees } = await camera.captureFrame().catch((cause: unknown) => {
@@ -38,7 +39,9 @@ export async function runScanLoop(options: ScanLoopOptions): Promise<void> {
     const frameSize = { width: frame.width, height: frame.height };
     onResult({ ...result, frameSize, rotationDegrees, shiftAtCapture });
 
-    const remainingMs = captureTimeMs + FRAME_INTERVAL_MS - performance.now();
+    // Quick frames make up for slow ones, by at most one interval.
+    dueTimeMs = Math.max(dueTimeMs + FRAME_INTERVAL_MS, performance.now() - FRAME_INTERVAL_MS);
+    const remainingMs = dueTimeMs - performance.now();
     if (remainingMs > 0) await new Promise<void>((resolve) => setTimeout(resolve, remainingMs));
   }
 }

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast/toastQueue';
 import type { CameraStatus } from '../../services/scan';
+import { useServices } from '../../services/useServices';
 
 /** Beyond this, hand shake makes spines unreadable. */
 const MAX_ZOOM = 4;
@@ -11,6 +12,7 @@ export type CameraState = ReturnType<typeof useCameraState>;
 /** The status that `CameraView` reports, with the torch and zoom of the running camera. */
 export function useCameraState() {
   const { t } = useTranslation('scan');
+  const { reportError } = useServices();
   const [status, setStatus] = useState<CameraStatus>({ state: 'stopped' });
   const [restartCount, setRestartCount] = useState(0);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -18,11 +20,15 @@ export function useCameraState() {
   const camera = status.state === 'running' ? status.camera : null;
   const maxZoom = Math.min(camera?.maxZoom ?? 1, MAX_ZOOM);
 
-  const updateStatus = useCallback((nextStatus: CameraStatus) => {
-    setStatus(nextStatus);
-    setIsTorchOn(false);
-    setZoom(1);
-  }, []);
+  const updateStatus = useCallback(
+    (nextStatus: CameraStatus) => {
+      if (nextStatus.state === 'failed' && nextStatus.error) reportError(nextStatus.error);
+      setStatus(nextStatus);
+      setIsTorchOn(false);
+      setZoom(1);
+    },
+    [reportError],
+  );
 
   function toggleTorch() {
     setIsTorchOn(!isTorchOn);

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { RunningCamera } from '../../services/scan';
 import { useServices } from '../../services/useServices';
 import { FrameCaptureError, runScanLoop, type FrameResult } from './runScanLoop';
+import { useIsReaderStored } from './useIsReaderStored';
 import { useScanner } from './useScanner';
 import { useSceneShift } from './useSceneShift';
 
@@ -17,7 +18,7 @@ interface LiveScanOptions {
   onCameraError: () => void;
 }
 
-/** Feeds the camera's frames to the scanner, which loads when a camera first runs. */
+/** Feeds the camera's frames to the scanner. */
 export function useLiveScan({
   camera,
   titles,
@@ -30,6 +31,8 @@ export function useLiveScan({
   const [hasFailed, setHasFailed] = useState(false);
   const [hasCameraRun, setHasCameraRun] = useState(false);
   if (camera && !hasCameraRun) setHasCameraRun(true);
+  // A stored reader loads while the camera starts. A download waits until there is a camera.
+  const shouldLoad = useIsReaderStored() || hasCameraRun;
 
   function recordFailure(error: Error) {
     reportError(error);
@@ -37,7 +40,7 @@ export function useLiveScan({
     else setHasFailed(true);
   }
 
-  const { scanner, downloadFraction } = useScanner(hasCameraRun && !hasFailed, recordFailure);
+  const { scanner, downloadFraction } = useScanner(shouldLoad && !hasFailed, recordFailure);
   const { animatedShift, getShift } = useSceneShift(scanner && camera);
   const handleError = useEffectEvent(recordFailure);
   const handleResult = useEffectEvent((frameResult: FrameResult) => {

@@ -1,6 +1,7 @@
 export const scan = {
-  searching: 'Searching {{activeCount, number}}',
-  searchingWithPaused: 'Searching {{activeCount, number}}, {{pausedCount, number}} paused',
+  searching_one: 'Searching for {{count, number}} book',
+  searching_other: 'Searching for {{count, number}} books',
+  paused: '{{count, number}} paused',
   spinesRead_one: '{{count, number}} spine read',
   spinesRead_other: '{{count, number}} spines read',
   openBookList: 'Open Book List',

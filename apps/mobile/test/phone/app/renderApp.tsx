@@ -23,11 +23,13 @@ export async function fillInput(label, text) {
 
 /** Renders the app with the phone's real adapters, over mocked native modules. */
 export function renderApp(serviceOverrides = {}) {
-  render(
-    <App
-      services={{ ...createPhoneServices('https://spinehound.example'), ...serviceOverrides }}
-    />,
-  );
+  const services = {
+    ...createPhoneServices('https://spinehound.example'),
+    // ONNX Runtime cannot run in Jest, so by default the reader never finishes loading.
+    loadScanner: () => new Promise(() => {}),
+    ...serviceOverrides,
+  };
+  render(<App services={services} />);
 }
 
 /** Signs in to an account that holds `books`, and resolves on the synced Book List. */

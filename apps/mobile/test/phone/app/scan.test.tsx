@@ -71,6 +71,14 @@ it('opens Photo Scan when camera permission is denied', async () => {
   expect(await screen.findByRole('heading', { name: 'Photo Scan' })).toBeOnTheScreen();
 });
 
+it('loads the reader while the camera is starting', async () => {
+  const loadScanner = jest.fn(async () => scanner);
+  await renderSignedInApp([DUNE], { CameraView: () => null, loadScanner });
+  await pressControl('tab', 'Scan');
+  await screen.findByText('Starting the camera…');
+  expect(loadScanner).toHaveBeenCalledTimes(1);
+});
+
 it('vibrates once for a book that stays matched', async () => {
   await renderAppWithCamera();
   await scanSeveralFrames();

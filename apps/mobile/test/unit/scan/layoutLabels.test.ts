@@ -16,6 +16,15 @@ test('keeps the label of a box that is partly out of view inside the bounds', ()
   expect(label).toMatchObject({ x: 252, y: 60 });
 });
 
+test.each([
+  ['left of', -45, 200],
+  ['right of', 365, 200],
+  ['above', 160, -305],
+  ['below', 160, 715],
+])('omits the label of a box %s the view', (_side, x, y) => {
+  expect(layoutLabels([createBox(1, x, y)], { 1: SIZE }, BOUNDS)).toEqual([]);
+});
+
 test('no two labels overlap', () => {
   const position = fc.tuple(fc.integer({ min: -50, max: 400 }), fc.integer({ min: 0, max: 250 }));
   const property = fc.property(fc.array(position, { maxLength: 12 }), (positions) => {

@@ -24,11 +24,20 @@ vi.mock('../../../native/scan/modelAssets', async () => ({
 const MODEL_DIRECTORY = getBundledModelDirectory();
 const MAX_FRAME_COUNT = 40;
 
+/** Like Android's, it pads a chunk that extends past the end of the file. */
+async function readFileChunk(path, offset, length, encoding) {
+  const file = await fs.open(path);
+  const { buffer } = await file.read(Buffer.alloc(length), 0, length, offset);
+  await file.close();
+  return buffer.toString(encoding);
+}
+
 beforeEach(() => {
   Dirs.CacheDir = mkdtempSync(join(tmpdir(), 'spinehound-cache-'));
   Object.assign(FileSystem, fs, {
     exists: async (path) => existsSync(path),
     mv: fs.rename,
+    readFileChunk,
     cpAsset: (name, path) => fs.copyFile(name.replace(/^raw/, MODEL_DIRECTORY), path),
   });
 });

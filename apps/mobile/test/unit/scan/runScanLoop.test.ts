@@ -7,14 +7,20 @@ const CAMERA = { captureFrame: async () => ({ frame: FRAME, rotationDegrees: 0 }
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-function startLoop({ readDurationMs = 100, camera = CAMERA }) {
+function startLoop({
+  readDurationMs = 100,
+  firstReadDurationMs = readDurationMs,
+  camera = CAMERA,
+}) {
   const controller = new AbortController();
   const timestamps: number[] = [];
   const completion = runScanLoop({
     camera,
     scanner: {
-      push: (_frame, timestampMs) =>
-        new Promise((resolve) => setTimeout(resolve, readDurationMs, { timestampMs })),
+      push: (_frame, timestampMs) => {
+        const durationMs = timestamps.length === 0 ? firstReadDurationMs : readDurationMs;
+        return new Promise((resolve) => setTimeout(resolve, durationMs, { timestampMs }));
+      },
     },
     getShift: () => ({ x: 0, y: 0 }),
     signal: controller.signal,
@@ -33,6 +39,18 @@ test('captures the next frame only when a slow scanner has finished', async () =
   const { timestamps } = startLoop({ readDurationMs: 700 });
   await vi.advanceTimersByTimeAsync(1500);
   expect(timestamps).toEqual([0, 700]);
+});
+
+test('returns to its schedule after a slow frame', async () => {
+  const { timestamps } = startLoop({ firstReadDurationMs: 350 });
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(timestamps).toEqual([0, 350, 500, 750]);
+});
+
+test('makes up for at most one interval after a long stall', async () => {
+  const { timestamps } = startLoop({ firstReadDurationMs: 5000 });
+  await vi.advanceTimersByTimeAsync(5700);
+  expect(timestamps).toEqual([0, 5000, 5100, 5250, 5500]);
 });
 
 test('discards the result of a frame that was being read when the loop was aborted', async () => {

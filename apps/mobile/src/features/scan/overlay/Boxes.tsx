@@ -22,7 +22,7 @@ export function Boxes(props: BoxesProps) {
     void loadSkiaOnce(services).then(setIsSkiaReady);
   }, [services]);
 
-  const svgBoxes = <SvgBoxes {...props} />;
+  const svgBoxes = <SvgBoxes animatedBoxes={props.animatedBoxes} />;
   if (!isSkiaReady) return svgBoxes;
   return (
     <ErrorBoundary fallback={svgBoxes}>

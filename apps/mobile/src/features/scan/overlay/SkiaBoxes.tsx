@@ -1,16 +1,45 @@
 import { Canvas, DashPathEffect, Group, Points, RoundedRect } from '@shopify/react-native-skia';
-import { radius } from '@spinehound/tokens';
 import { StyleSheet } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { BoxesProps } from './BoxesProps';
-import { MATCH_BOX_STYLE, UNMATCHED_BOX_STYLE } from './boxStyle';
-import { fitRectangle, type PreviewBox } from './previewBox';
+import {
+  MATCH_CORNER_RADIUS,
+  MATCH_FILL_COLOR,
+  MATCH_STROKES,
+  UNMATCHED_STROKE,
+  type Stroke,
+} from './boxStyle';
+import { fitRectangle, type Rectangle } from './previewBox';
 import type { AnimatedBoxes } from './useAnimatedBoxes';
 
 const EMPTY_RECTANGLE = { center: { x: -100, y: -100 }, width: 0, height: 0, angle: 0 };
 
-function MatchBox({ box, animatedBoxes }: { box: PreviewBox; animatedBoxes: AnimatedBoxes }) {
-  const { id, kind } = box;
+/** `rectangle`, upright and centred on the origin, enlarged by `outset`. */
+function useRoundedRect(rectangle: DerivedValue<Rectangle>, outset: number) {
+  return useDerivedValue(() => {
+    const width = rectangle.get().width + 2 * outset;
+    const height = rectangle.get().height + 2 * outset;
+    const radius = MATCH_CORNER_RADIUS + outset;
+    return { rect: { x: -width / 2, y: -height / 2, width, height }, rx: radius, ry: radius };
+  });
+}
+
+function Outline({ rectangle, stroke }: { rectangle: DerivedValue<Rectangle>; stroke: Stroke }) {
+  const rect = useRoundedRect(rectangle, stroke.width / 2);
+  return (
+    <RoundedRect rect={rect} style="stroke" color={stroke.color} strokeWidth={stroke.width}>
+      {stroke.dashIntervals && <DashPathEffect intervals={stroke.dashIntervals} />}
+    </RoundedRect>
+  );
+}
+
+interface MatchBoxProps {
+  id: number;
+  strokes: Stroke[];
+  animatedBoxes: AnimatedBoxes;
+}
+
+function MatchBox({ id, strokes, animatedBoxes }: MatchBoxProps) {
   const rectangle = useDerivedValue(() => {
     const animatedBox = animatedBoxes.get().find((candidate) => candidate.id === id);
     return animatedBox ? fitRectangle(animatedBox.corners) : EMPTY_RECTANGLE;
@@ -19,20 +48,12 @@ function MatchBox({ box, animatedBoxes }: { box: PreviewBox; animatedBoxes: Anim
     const { center, angle } = rectangle.get();
     return [{ translateX: center.x }, { translateY: center.y }, { rotate: angle }];
   });
-  const rect = useDerivedValue(() => {
-    const { width, height } = rectangle.get();
-    const bounds = { x: -width / 2, y: -height / 2, width, height };
-    return { rect: bounds, rx: radius.cover, ry: radius.cover };
-  });
-  const { fillColor, edgeColor, edgeWidth, strokeColor, strokeWidth, dashIntervals } =
-    MATCH_BOX_STYLE;
   return (
     <Group transform={transform}>
-      <RoundedRect rect={rect} color={fillColor} />
-      <RoundedRect rect={rect} style="stroke" color={edgeColor} strokeWidth={edgeWidth} />
-      <RoundedRect rect={rect} style="stroke" color={strokeColor} strokeWidth={strokeWidth}>
-        {kind === 'doubtfulMatch' && <DashPathEffect intervals={dashIntervals} />}
-      </RoundedRect>
+      <RoundedRect rect={useRoundedRect(rectangle, 0)} color={MATCH_FILL_COLOR} />
+      {strokes.map((stroke) => (
+        <Outline key={stroke.width} rectangle={rectangle} stroke={stroke} />
+      ))}
     </Group>
   );
 }
@@ -50,14 +71,20 @@ export function SkiaBoxes({ boxes, animatedBoxes }: BoxesProps) {
       <Points
         points={edgeEndpoints}
         mode="lines"
-        color={UNMATCHED_BOX_STYLE.strokeColor}
-        strokeWidth={UNMATCHED_BOX_STYLE.strokeWidth}
+        color={UNMATCHED_STROKE.color}
+        strokeWidth={UNMATCHED_STROKE.width}
       />
-      {boxes
-        .filter(({ kind }) => kind !== 'unmatched')
-        .map((box) => (
-          <MatchBox key={box.id} box={box} animatedBoxes={animatedBoxes} />
-        ))}
+      {boxes.map(
+        ({ id, kind }) =>
+          kind !== 'unmatched' && (
+            <MatchBox
+              key={id}
+              id={id}
+              strokes={MATCH_STROKES[kind]}
+              animatedBoxes={animatedBoxes}
+            />
+          ),
+      )}
     </Canvas>
   );
 }

@@ -1,61 +1,63 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
-import type { BoxesProps } from './BoxesProps';
-import { MATCH_BOX_STYLE, UNMATCHED_BOX_STYLE } from './boxStyle';
-import type { BoxKind } from './previewBox';
+import { MATCH_CORNER_RADIUS, MATCH_FILL_COLOR, MATCH_STROKES, UNMATCHED_STROKE } from './boxStyle';
+import { fitRectangle, type BoxKind } from './previewBox';
+import { traceOutline } from './traceOutline';
 import type { AnimatedBoxes } from './useAnimatedBoxes';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-interface OutlinesProps extends PathProps {
+interface Props {
   animatedBoxes: AnimatedBoxes;
-  kind: BoxKind;
 }
 
-function Outlines({ animatedBoxes, kind, ...pathProps }: OutlinesProps) {
+interface OutlinesProps extends Props, PathProps {
+  kind: BoxKind;
+  outset?: number;
+}
+
+function Outlines({ animatedBoxes, kind, outset = 0, ...pathProps }: OutlinesProps) {
   const animatedProps = useAnimatedProps(() => ({
     d: animatedBoxes
       .get()
       .filter((box) => box.kind === kind)
-      .map(({ corners }) => `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`)
+      .map(({ corners }) => traceOutline(fitRectangle(corners), MATCH_CORNER_RADIUS, outset))
       .join(''),
   }));
-  return (
-    <AnimatedPath fill="none" strokeLinejoin="round" {...pathProps} animatedProps={animatedProps} />
-  );
+  return <AnimatedPath fill="none" {...pathProps} animatedProps={animatedProps} />;
 }
 
-function MatchOutlines({ strokeDasharray, ...props }: OutlinesProps) {
-  const { fillColor, edgeColor, edgeWidth, strokeColor, strokeWidth } = MATCH_BOX_STYLE;
+function MatchOutlines(props: Props & { kind: keyof typeof MATCH_STROKES }) {
   return (
     <>
-      <Outlines {...props} fill={fillColor} stroke={edgeColor} strokeWidth={edgeWidth} />
-      <Outlines
-        {...props}
-        stroke={strokeColor}
-        strokeWidth={strokeWidth}
-        strokeDasharray={strokeDasharray}
-      />
+      <Outlines {...props} fill={MATCH_FILL_COLOR} />
+      {MATCH_STROKES[props.kind].map(({ color, width, dashIntervals }) => (
+        <Outlines
+          key={width}
+          {...props}
+          outset={width / 2}
+          stroke={color}
+          strokeWidth={width}
+          strokeDasharray={dashIntervals}
+        />
+      ))}
     </>
   );
 }
 
-export function SvgBoxes({ animatedBoxes }: BoxesProps) {
+export const SvgBoxes = memo(function SvgBoxes({ animatedBoxes }: Props) {
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Outlines
         animatedBoxes={animatedBoxes}
         kind="unmatched"
-        stroke={UNMATCHED_BOX_STYLE.strokeColor}
-        strokeWidth={UNMATCHED_BOX_STYLE.strokeWidth}
+        stroke={UNMATCHED_STROKE.color}
+        strokeWidth={UNMATCHED_STROKE.width}
       />
       <MatchOutlines animatedBoxes={animatedBoxes} kind="match" />
-      <MatchOutlines
-        animatedBoxes={animatedBoxes}
-        kind="doubtfulMatch"
-        strokeDasharray={MATCH_BOX_STYLE.dashIntervals}
-      />
+      <MatchOutlines animatedBoxes={animatedBoxes} kind="doubtfulMatch" />
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { Point } from '@spinehound/types';
+import type { Corners, Point } from '@spinehound/types';
 import type { PreviewBox } from './previewBox';
 import type { Size } from './previewMapping';
 
@@ -32,9 +32,19 @@ function isOverlapping(label: LabelLayout, other: LabelLayout): boolean {
   );
 }
 
+function isInView(corners: Corners, bounds: LabelBounds): boolean {
+  'worklet';
+  return (
+    corners.some(({ x }) => x > bounds.left) &&
+    corners.some(({ x }) => x < bounds.right) &&
+    corners.some(({ y }) => y > 0) &&
+    corners.some(({ y }) => y < bounds.bottom)
+  );
+}
+
 /**
- * Centres a label above each match that has an entry in `sizes`, keeps it inside `bounds`, and moves
- * it down past any earlier label that it would cover.
+ * Centres a label above each match in view that has an entry in `sizes`, keeps it inside `bounds`,
+ * and moves it down past any earlier label that it would cover.
  */
 export function layoutLabels(
   boxes: PreviewBox[],
@@ -45,7 +55,7 @@ export function layoutLabels(
   const labels: LabelLayout[] = [];
   for (const { id, kind, corners } of boxes) {
     const size = sizes[id];
-    if (!size || kind === 'unmatched') continue;
+    if (!size || kind === 'unmatched' || !isInView(corners, bounds)) continue;
     const [topLeft, topRight] = corners;
     const preferredX = (topLeft.x + topRight.x - size.width) / 2;
     const preferredY = Math.min(topLeft.y, topRight.y) - size.height - LABEL_GAP;

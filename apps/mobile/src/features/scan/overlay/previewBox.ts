@@ -27,8 +27,16 @@ export function measureDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-/** The rectangle closest to `corners`. `angle` is its clockwise lean in radians. */
-export function fitRectangle([topLeft, topRight, bottomRight, bottomLeft]: Corners) {
+export interface Rectangle {
+  center: Point;
+  width: number;
+  height: number;
+  /** The clockwise lean, in radians. */
+  angle: number;
+}
+
+/** The rectangle closest to `corners`. */
+export function fitRectangle([topLeft, topRight, bottomRight, bottomLeft]: Corners): Rectangle {
   'worklet';
   const top = { x: (topLeft.x + topRight.x) / 2, y: (topLeft.y + topRight.y) / 2 };
   const bottom = { x: (bottomLeft.x + bottomRight.x) / 2, y: (bottomLeft.y + bottomRight.y) / 2 };
