@@ -22,7 +22,7 @@ export function createReactNativePlugin(): Plugin {
           configFile: false,
           sourceMaps: true,
           parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-          plugins: ['react-native-worklets/plugin'],
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
         });
         return result?.code ? { code: result.code, map: result.map } : null;
       },
