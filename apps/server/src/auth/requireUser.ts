@@ -1,11 +1,11 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import type { ServerContext } from '../context';
 import { computeSha256 } from '../crypto/secrets';
+import { createBatchLoader } from '../db/createBatchLoader';
 import { ApiError } from '../http/ApiError';
 import { describeErrorResponse } from '../http/openApi';
 import type { RouterEnv } from '../http/router';
-import { tokenPairs } from './tokens/schema';
 
 const BEARER_HEADER = /^Bearer (\S+)$/i;
 
@@ -17,31 +17,36 @@ function createUnauthorizedError(message: string): ApiError {
   return new ApiError(401, 'unauthorized', message, { 'WWW-Authenticate': 'Bearer' });
 }
 
+/** The loader resolves an access token's hash to its user id, or to null if it is not valid. */
+function createUserIdLoader({ db, clock }: ServerContext) {
+  const query = db
+    .select({
+      userId: sql<string | null>`(
+        select user_id from token_pairs
+        where access_token_hash = value and access_expires_at > ${sql.placeholder('now')})`,
+    })
+    .from(sql`json_array_elements_text(${sql.placeholder('tokenHashes')}) with ordinality`)
+    .orderBy(sql`ordinality`)
+    .prepare('find_access_tokens');
+
+  return createBatchLoader(async (tokenHashes: readonly string[]) => {
+    const parameters = { tokenHashes: JSON.stringify(tokenHashes), now: new Date(clock.now()) };
+    return (await query.execute(parameters)).map((result) => result.userId);
+  });
+}
+
 /** Sets `userId` from the request's access token, or answers 401. */
-export function requireUser({ db, clock }: ServerContext): MiddlewareHandler<RouterEnv> {
-  // Built once, because every authenticated request runs it.
-  const findAccessToken = db
-    .select({ userId: tokenPairs.userId })
-    .from(tokenPairs)
-    .where(
-      and(
-        eq(tokenPairs.accessTokenHash, sql.placeholder('tokenHash')),
-        gt(tokenPairs.accessExpiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('find_access_token');
+export function requireUser(context: ServerContext): MiddlewareHandler<RouterEnv> {
+  const loadUserId = createUserIdLoader(context);
 
   return async (c, next) => {
     const accessToken = c.req.header('Authorization')?.match(BEARER_HEADER)?.[1];
     if (!accessToken) throw createUnauthorizedError('The request has no bearer token.');
 
-    const [pair] = await findAccessToken.execute({
-      tokenHash: computeSha256(accessToken),
-      now: new Date(clock.now()),
-    });
-    if (!pair) throw createUnauthorizedError('The access token is invalid or expired.');
+    const userId = await loadUserId(computeSha256(accessToken));
+    if (!userId) throw createUnauthorizedError('The access token is invalid or expired.');
 
-    c.set('userId', pair.userId);
+    c.set('userId', userId);
     await next();
   };
 }
