@@ -6,8 +6,8 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   // The default check requests a Google URL, and says nothing about our server.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    // A 503 also proves a connection. The sync status reports the server's failure.
-    reachabilityTest: (response) => Promise.resolve(response.ok || response.status === 503),
+    // A 5xx also proves a connection. The sync status reports the server's failure.
+    reachabilityTest: (response) => Promise.resolve(response.ok || response.status >= 500),
     useNativeReachability: false,
   });
 

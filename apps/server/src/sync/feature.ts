@@ -37,11 +37,12 @@ export function createSyncFeature(context: ServerContext, refreshTier: RefreshTi
     const query = c.req.valid('query');
     const since = parseCursor(query.since);
     const timeoutMs = Math.min(query.wait, MAX_WAIT_SECONDS) * 1000;
-    const waiter = new ChangeWaiter(listener, userId, timeoutMs, c.req.raw.signal);
+    const waiter =
+      timeoutMs > 0 ? new ChangeWaiter(listener, userId, timeoutMs, c.req.raw.signal) : undefined;
     try {
       let result = await service.pullPage(userId, since);
       const { accountVersion } = result.page;
-      while (!result.hasChanged && timeoutMs > 0 && (await waiter.waitForNotification())) {
+      while (!result.hasChanged && (await waiter?.waitForNotification())) {
         result = await service.pullPage(userId, since);
       }
       // Revoking a token changes the account, and may have happened during the wait.
@@ -54,7 +55,7 @@ export function createSyncFeature(context: ServerContext, refreshTier: RefreshTi
       if (context.shutdownSignal.aborted) c.header('Connection', 'close');
       return c.json({ ...result.page, serverTime: formatStamp(context.clock.now()) }, 200);
     } finally {
-      waiter.close();
+      waiter?.close();
     }
   });
 

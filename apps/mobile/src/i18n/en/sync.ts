@@ -45,7 +45,8 @@ export const sync = {
       ownedBook: 'Library book',
     },
     reason: {
-      row_limit: 'Your account has reached its limit of {{limit, number}} items.',
+      row_limit:
+        'Your account has reached its limit of {{limit, number}} items. Delete some books to make room.',
       missing_parent: "Its library or shelf couldn't be found.",
       missing_fields: "The item that you edited couldn't be found.",
       other: "It contains something that can't be stored. Try typing it again.",
