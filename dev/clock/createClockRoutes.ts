@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spinehound/logic';
 import { bonuses } from '@spinehound/server/ads/schema';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spinehound/server/auth/durations';
 import type { ServerContext } from '@spinehound/server/context';
 import { notifyAccountChanged } from '@spinehound/server/sync/notifyAccountChanged';
 import { users } from '@spinehound/server/users/schema';

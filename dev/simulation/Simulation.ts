@@ -1,4 +1,5 @@
 import { setImmediate as runMicrotasks } from 'node:timers/promises';
+import { HOUR_MS } from '@spinehound/logic';
 import { issueTokens } from '@spinehound/server/auth/tokens/issueTokens';
 import { syncedRows } from '@spinehound/server/sync/schema';
 import type { RowChange } from '@spinehound/types';
@@ -13,7 +14,6 @@ import { Oracle } from './Oracle';
 import { SimulatedNetwork } from './SimulatedNetwork';
 import type { SimulationServer } from './startSimulationServer';
 
-const HOUR_MS = 60 * 60 * 1000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 
 /**

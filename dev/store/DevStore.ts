@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS } from '@spinehound/server/auth/durations';
+import { DAY_MS } from '@spinehound/logic';
 import { compareTiers, STORE_APP_ID, type StorePlatform } from '@spinehound/types';
 import { sendRequest } from '../logins/TestAccount';
 import type { StandInOptions } from '../server/StandIn';

@@ -1,4 +1,4 @@
-import { BONUS_DURATION_MS } from '@spinehound/logic';
+import { BONUS_DURATION_MS, MINUTE_MS } from '@spinehound/logic';
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createAdViewer } from '../../dev/adNetwork/createAdViewer';
@@ -9,7 +9,6 @@ import { inspectScreen } from '../support/inspectScreen';
 import { getToggle } from '../support/bookListPage';
 import { waitForText } from '../support/limitSheet';
 
-const MINUTE_MS = 60_000;
 const EXPIRY_TOAST = 'Your limit is now 3 books. Paused “Middlemarch”.';
 
 let app, viewer, page;

@@ -1,4 +1,4 @@
-import { findDuplicates } from '@spinehound/logic';
+import { findDuplicates, HOUR_MS } from '@spinehound/logic';
 import axios, { AxiosError } from 'axios';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { insertTestAccount } from '../../dev/logins/createTestAccount';
@@ -6,8 +6,6 @@ import { startTemporaryServer } from '../../dev/server/startTemporaryServer';
 import { backUpAccount } from '../../dev/simulation/backUpAccount';
 import { MemoryDevice } from '../../dev/simulation/MemoryDevice';
 import { addBook, addBooks, editBook, listTitles } from '../support/syncClient';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 let server: Awaited<ReturnType<typeof startTemporaryServer>>;
 beforeAll(async () => {

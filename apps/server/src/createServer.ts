@@ -4,6 +4,7 @@ import { createAccountFeature } from './account/feature';
 import { createAdsFeature } from './ads/feature';
 import { createAuthFeature, type AuthAdapters } from './auth/feature';
 import { createBillingFeature, type BillingAdapters } from './billing/feature';
+import { schedulePurge } from './cleanup/purgeExpiredRows';
 import type { Clock, ServerContext } from './context';
 import { createCrashReportsFeature } from './crashReports/feature';
 import { connectDatabase } from './db/database';
@@ -44,6 +45,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const shutdown = new AbortController();
   const context = { settings, db, clock, logger, shutdownSignal: shutdown.signal };
 
+  schedulePurge(context);
   const billing = createBillingFeature(context, adapters);
   const features = [
     createHealthFeature(context),

@@ -1,6 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
+import { HOUR_MS } from '@spinehound/logic';
 import { ticketRequestSchema, ticketResponseSchema } from '@spinehound/types';
-import { HOUR_MS } from '../auth/durations';
 import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { RefreshTier } from '../billing/feature';
 import type { ServerContext, ServerFeature } from '../context';

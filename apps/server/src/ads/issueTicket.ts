@@ -1,5 +1,4 @@
-import { MAX_UNEXPIRED_BONUSES, type BonusRefusal } from '@spinehound/logic';
-import { DAY_MS } from '../auth/durations';
+import { type BonusRefusal, DAY_MS, MAX_UNEXPIRED_BONUSES } from '@spinehound/logic';
 import type { ServerContext } from '../context';
 import { computeSha256, generateToken } from '../crypto/secrets';
 import { ApiError } from '../http/ApiError';

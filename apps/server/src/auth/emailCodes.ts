@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
+import { MINUTE_MS } from '@spinehound/logic';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@spinehound/types';
 import { ApiError } from '../http/ApiError';
 import type { Mailer, MailMessage } from '../mail/Mailer';
-import { MINUTE_MS } from './durations';
 
 export const EMAIL_CODE_LIFETIME_MS = EMAIL_CODE_LIFETIME_MINUTES * MINUTE_MS;
 export const MAX_CODE_ATTEMPTS = 5;

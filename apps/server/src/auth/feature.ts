@@ -8,7 +8,6 @@ import { createCallbackRoutes } from './platform/callbackRoutes';
 import { createSignInProviders } from './platform/createSignInProviders';
 import { createPlatformRoutes } from './platform/routes';
 import type { CreateOpenIdClient } from './platform/SignInProvider';
-import { schedulePurge } from './purgeExpiredRows';
 import { createTokenRoutes } from './tokens/routes';
 
 export interface AuthAdapters {
@@ -19,7 +18,6 @@ export interface AuthAdapters {
 export function createAuthFeature(context: ServerContext, adapters: AuthAdapters): ServerFeature {
   const mailer = adapters.mailer ?? createSmtpMailer(context.settings);
   const providers = createSignInProviders(context, adapters.createOpenIdClient);
-  schedulePurge(context);
 
   const routes = createRouter();
   routes.route('/', createPasswordRoutes(context));

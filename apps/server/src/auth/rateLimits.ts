@@ -1,5 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@spinehound/logic';
 import type { RateLimit } from '../rateLimit/rateLimit';
-import { HOUR_MS, MINUTE_MS } from './durations';
 
 // Limits by address are high because a school or a mobile carrier shares one address.
 export const AUTH_RATE_LIMITS = {

@@ -12,7 +12,7 @@ export const authSettingsShape = {
   GOOGLE_SIGN_IN_CLIENT_ID: z.string().optional(),
   GOOGLE_SIGN_IN_CLIENT_SECRET: z.string().optional(),
   APPLE_SIGN_IN_CLIENT_ID: z.string().optional(),
-  APPLE_SIGN_IN_TEAM_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
   APPLE_SIGN_IN_KEY_ID: z.string().optional(),
   APPLE_SIGN_IN_PRIVATE_KEY: privateKeySchema.optional(),
   APPLE_SIGN_IN_ENCRYPTION_KEY: z.hex().length(64).optional(),

@@ -1,6 +1,5 @@
-import { getEffectiveTier } from '@spinehound/logic';
+import { getEffectiveTier, MINUTE_MS } from '@spinehound/logic';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { MINUTE_MS } from '../auth/durations';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { lockUser } from '../users/lockUser';

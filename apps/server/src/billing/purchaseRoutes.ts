@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import { MINUTE_MS } from '@spinehound/logic';
 import {
   accountSchema,
   billingStatusSchema,
@@ -6,7 +7,6 @@ import {
   verifyPurchaseRequestSchema,
 } from '@spinehound/types';
 import { loadAccount } from '../account/loadAccount';
-import { MINUTE_MS } from '../auth/durations';
 import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';

@@ -1,10 +1,8 @@
+import { STORE_APP_ID } from '@spinehound/types';
 import { ApiError } from '../http/ApiError';
 import { createRouter, type Router } from '../http/router';
 import type { Settings } from '../settings';
 import { SHARE_PAGE_PREFIX } from './shareTokens';
-
-/** The iOS bundle id and the Android application id. */
-const APP_ID = 'app.spinehound';
 
 function createNotConfiguredError(settingName: keyof Settings): ApiError {
   return new ApiError(503, 'not_configured', `App links are off: ${settingName} is not set.`);
@@ -18,7 +16,9 @@ export function createAppLinkRoutes(settings: Settings): Router {
     const teamId = settings.APPLE_TEAM_ID;
     if (!teamId) throw createNotConfiguredError('APPLE_TEAM_ID');
     const components = [{ '/': `${SHARE_PAGE_PREFIX}*` }];
-    return c.json({ applinks: { details: [{ appIDs: [`${teamId}.${APP_ID}`], components }] } });
+    return c.json({
+      applinks: { details: [{ appIDs: [`${teamId}.${STORE_APP_ID}`], components }] },
+    });
   });
 
   routes.get('/.well-known/assetlinks.json', (c) => {
@@ -26,7 +26,7 @@ export function createAppLinkRoutes(settings: Settings): Router {
     if (!fingerprints) throw createNotConfiguredError('ANDROID_CERTIFICATE_FINGERPRINTS');
     const target = {
       namespace: 'android_app',
-      package_name: APP_ID,
+      package_name: STORE_APP_ID,
       sha256_cert_fingerprints: fingerprints,
     };
     return c.json([{ relation: ['delegate_permission/common.handle_all_urls'], target }]);

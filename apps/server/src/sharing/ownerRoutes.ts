@@ -1,6 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { idSchema, NOT_SHARED_CODE, shareLinkSchema, type ShareLink } from '@spinehound/types';
-import { requireUser } from '../auth/requireUser';
+import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { BEARER_SECURITY, describeErrorResponse, describeJsonResponse } from '../http/openApi';
@@ -13,7 +13,7 @@ const shareResource = {
   request: { params: z.object({ id: idSchema }) },
 };
 const errorResponses = {
-  401: describeErrorResponse('The access token is invalid or expired.'),
+  401: UNAUTHORIZED_RESPONSE,
   404: describeErrorResponse('The user has no library with this id.'),
 };
 const linkResponse = describeJsonResponse('The share link.', shareLinkSchema);

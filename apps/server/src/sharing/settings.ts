@@ -7,7 +7,6 @@ const fingerprintSchema = z
   .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Expected a SHA-256 fingerprint such as 14:6D:…:E5');
 
 export const sharingSettingsShape = {
-  APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: z
     .string()
     .transform((list) => list.split(','))

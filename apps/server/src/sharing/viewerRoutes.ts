@@ -1,8 +1,8 @@
 import { createRoute, z } from '@hono/zod-openapi';
+import { MINUTE_MS } from '@spinehound/logic';
 import { NOT_SHARED_CODE, sharedLibrarySchema } from '@spinehound/types';
 import type { MiddlewareHandler } from 'hono';
 import { compress } from 'hono/compress';
-import { MINUTE_MS } from '../auth/durations';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { describeErrorResponse, describeJsonResponse } from '../http/openApi';

@@ -1,4 +1,4 @@
-import { formatStamp } from '@spinehound/logic';
+import { formatStamp, MINUTE_MS } from '@spinehound/logic';
 import { MAX_WAIT_SECONDS } from '@spinehound/types';
 import { compress } from 'hono/compress';
 import { requireUser } from '../auth/requireUser';
@@ -14,8 +14,8 @@ import { ChangeWaiter } from './pull/ChangeWaiter';
 import { pullRoute, pushRoute } from './routes';
 import { SyncService } from './SyncService';
 
-const PUSH_RATE_LIMIT: RateLimit = { name: 'sync_push', maxRequests: 6000, windowMs: 60_000 };
-const PULL_RATE_LIMIT: RateLimit = { name: 'sync_pull', maxRequests: 20_000, windowMs: 60_000 };
+const PUSH_RATE_LIMIT: RateLimit = { name: 'sync_push', maxRequests: 6000, windowMs: MINUTE_MS };
+const PULL_RATE_LIMIT: RateLimit = { name: 'sync_pull', maxRequests: 20_000, windowMs: MINUTE_MS };
 const MAX_CONCURRENT_REQUESTS = 200;
 const MIN_COMPRESSED_ROW_COUNT = 10;
 

@@ -5,6 +5,7 @@ import {
   pushRequestSchema,
   pushResponseSchema,
 } from '@spinehound/types';
+import { UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import {
   BEARER_SECURITY,
   describeErrorResponse,
@@ -14,7 +15,7 @@ import {
 
 const errorResponses = {
   400: describeErrorResponse('The request or its cursor is malformed.'),
-  401: describeErrorResponse('The access token is invalid or expired.'),
+  401: UNAUTHORIZED_RESPONSE,
   409: describeErrorResponse('The cursor is from before a database restore.'),
   429: describeErrorResponse('The account sent too many requests.'),
 };

@@ -1,14 +1,14 @@
 import { createRoute } from '@hono/zod-openapi';
+import { HOUR_MS } from '@spinehound/logic';
 import { MAX_PHOTO_EDGE, MAX_PHOTOS_PER_SCAN, spinesResponseSchema } from '@spinehound/types';
 import type { MiddlewareHandler } from 'hono';
-import { HOUR_MS } from '../auth/durations';
-import { requireUser } from '../auth/requireUser';
+import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { ServerContext, ServerFeature } from '../context';
 import { limitBodySize } from '../http/limitBodySize';
+import { limitConcurrentRequests } from '../http/limitConcurrentRequests';
 import { BEARER_SECURITY, describeErrorResponse, describeJsonResponse } from '../http/openApi';
 import { createRouter, type RouterEnv } from '../http/router';
 import { enforceRateLimit } from '../rateLimit/rateLimit';
-import { limitConcurrentRequests } from './limitConcurrentRequests';
 import { loadActiveTitles } from './loadActiveTitles';
 import { ReaderPool } from './ReaderPool';
 import { PHOTO_FORMATS, validatePhoto } from './validatePhoto';
@@ -33,7 +33,7 @@ const readSpinesRoute = createRoute({
   responses: {
     200: describeJsonResponse('The spines, located in the upright image.', spinesResponseSchema),
     400: describeErrorResponse('The body is not a valid JPEG, PNG or WebP image.'),
-    401: describeErrorResponse('The access token is invalid or expired.'),
+    401: UNAUTHORIZED_RESPONSE,
     413: describeErrorResponse(`The image exceeds ${MAX_PHOTO_EDGE} px or 10 MB.`),
     429: describeErrorResponse('The user has sent too many photos.'),
     503: describeErrorResponse('The photo queue is full.'),

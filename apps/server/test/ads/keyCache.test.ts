@@ -1,8 +1,8 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spinehound/logic';
 import { pino } from 'pino';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { CallbackSigner } from '../../../../dev/adNetwork/CallbackSigner';
 import { VerifierKeyCache } from '../../src/ads/admob/VerifierKeyCache';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/auth/durations';
 import { startKeyServer } from './startKeyServer';
 
 const firstSigner = new CallbackSigner(3335741209);

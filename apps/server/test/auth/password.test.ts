@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   createTestAccount,
@@ -8,7 +9,6 @@ import { startTemporaryServer } from '../../../../dev/server/startTemporaryServe
 import { createAuthRequests } from '../../../../test/support/authRequests';
 import { expectApiError } from '../../../../test/support/expectApiError';
 import { dumpDatabase } from '../../../../test/support/dumpDatabase';
-import { MINUTE_MS } from '../../src/auth/durations';
 
 let server;
 let auth;

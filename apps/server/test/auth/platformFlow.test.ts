@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import { customFetch } from 'openid-client';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { generateCredentials } from '../../../../dev/logins/createTestAccount';
@@ -10,7 +11,6 @@ import {
   startPlatformSignIn,
   submitAccountForm,
 } from '../../../../test/support/authorizeWithProvider';
-import { MINUTE_MS } from '../../src/auth/durations';
 import { createSignInProviders } from '../../src/auth/platform/createSignInProviders';
 import { handleCallback } from '../../src/auth/platform/handleCallback';
 

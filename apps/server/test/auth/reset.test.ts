@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { generateCredentials, insertTestAccount } from '../../../../dev/logins/createTestAccount';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
 import { createAuthRequests } from '../../../../test/support/authRequests';
 import { expectApiError } from '../../../../test/support/expectApiError';
 import { getIncorrectCode, takeEmailCode } from '../../../../test/support/takeEmailCode';
-import { MINUTE_MS } from '../../src/auth/durations';
 
 const NEW_PASSWORD = 'a new password';
 

@@ -37,7 +37,7 @@ describe('without mail or providers', () => {
   });
 });
 
-it.each(['GOOGLE_SIGN_IN_CLIENT_SECRET', 'APPLE_SIGN_IN_TEAM_ID', 'APPLE_SIGN_IN_ENCRYPTION_KEY'])(
+it.each(['GOOGLE_SIGN_IN_CLIENT_SECRET', 'APPLE_TEAM_ID', 'APPLE_SIGN_IN_ENCRYPTION_KEY'])(
   'fails at startup, naming %s, when a configured provider lacks it',
   (name) => {
     const settings = parseSettings({ DATABASE_URL, ...providerEnvironment, [name]: '' });

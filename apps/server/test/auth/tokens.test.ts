@@ -1,10 +1,10 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spinehound/logic';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { insertTestAccount } from '../../../../dev/logins/createTestAccount';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
 import { createAuthRequests } from '../../../../test/support/authRequests';
 import { expectApiError } from '../../../../test/support/expectApiError';
 import { readJson } from '../../../../dev/logins/TestAccount';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/auth/durations';
 
 let server;
 let auth;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@spinehound/logic';
 import { STORE_APP_ID } from '@spinehound/types';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -5,7 +6,6 @@ import { beforeEach, describe, expect } from 'vitest';
 import { insertTestAccount } from '../../../../dev/logins/createTestAccount';
 import { createCertificateChain, signWithChain } from '../../../../dev/store/apple/certificates';
 import { BILLING_PERIOD_MS, GRACE_PERIOD_MS } from '../../../../dev/store/DevStore';
-import { DAY_MS } from '../../src/auth/durations';
 import { recordSubscription } from '../../src/billing/recordSubscription';
 import { subscriptions } from '../../src/billing/schema';
 import { getTier, PLATFORMS, test } from './billingTest';

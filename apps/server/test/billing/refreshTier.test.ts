@@ -1,8 +1,7 @@
-import { RENEWAL_GRACE_MS } from '@spinehound/logic';
+import { DAY_MS, MINUTE_MS, RENEWAL_GRACE_MS } from '@spinehound/logic';
 import { beforeEach, describe, expect } from 'vitest';
 import { pullAllRows, seedWantedBooks } from '../../../../dev/simulation/seedRows';
 import { BILLING_PERIOD_MS } from '../../../../dev/store/DevStore';
-import { DAY_MS, MINUTE_MS } from '../../src/auth/durations';
 import { getTier, PLATFORMS, test } from './billingTest';
 
 describe.each(PLATFORMS)('a tier on %s whose notifications are lost', (platform) => {

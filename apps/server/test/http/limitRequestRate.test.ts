@@ -1,10 +1,11 @@
+import { HOUR_MS } from '@spinehound/logic';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
 import { createErrorHandler } from '../../src/http/errorHandler';
 import { limitRequestRate } from '../../src/http/limitRequestRate';
 import { createRouter } from '../../src/http/router';
 
-const LIMIT = { name: 'test', maxRequests: 300, windowMs: 60 * 60 * 1000 };
+const LIMIT = { name: 'test', maxRequests: 300, windowMs: HOUR_MS };
 const BLOCK_SIZE = 100;
 
 let server: Awaited<ReturnType<typeof startTemporaryServer>>;

@@ -1,9 +1,9 @@
+import { HOUR_MS } from '@spinehound/logic';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { generateCredentials } from '../../../../dev/logins/createTestAccount';
 import { sendRequest } from '../../../../dev/logins/TestAccount';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
 import { expectApiError } from '../../../../test/support/expectApiError';
-import { HOUR_MS } from '../../src/auth/durations';
 import { AUTH_RATE_LIMITS } from '../../src/auth/rateLimits';
 import { enforceRateLimit } from '../../src/rateLimit/rateLimit';
 

@@ -1,10 +1,10 @@
+import { DAY_MS } from '@spinehound/logic';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { SyncService } from '../../src/sync/SyncService';
 import { users } from '../../src/users/schema';
 import { createEdit, createStamp, createUpdate, setUpSyncTests } from './setUpSyncTests';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const createClient = setUpSyncTests();
 
 function createActiveBooks(titles: string) {

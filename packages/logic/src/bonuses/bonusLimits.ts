@@ -1,7 +1,8 @@
 import type { Tier } from '@spinehound/types';
 import { BASE_CAPACITY } from '../capacity';
+import { DAY_MS } from '../durations';
 
-export const BONUS_DURATION_MS = 24 * 60 * 60 * 1000;
+export const BONUS_DURATION_MS = DAY_MS;
 export const MAX_UNEXPIRED_BONUSES = 5;
 
 export type BonusRefusal = 'below_base' | 'too_many_bonuses';

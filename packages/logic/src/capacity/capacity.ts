@@ -1,7 +1,8 @@
 import type { Tier } from '@spinehound/types';
+import { DAY_MS } from '../durations';
 
 /** How long a tier that was set to renew outlives its expiry while the renewal is unconfirmed. */
-export const RENEWAL_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
+export const RENEWAL_GRACE_MS = 3 * DAY_MS;
 
 export const BASE_CAPACITY: Record<Tier, number> = {
   free: 3,

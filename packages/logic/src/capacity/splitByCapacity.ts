@@ -1,10 +1,12 @@
 import type { WantedBook } from '@spinehound/types';
+import { compareStrings } from '../compareStrings';
 
 type Activation = Pick<WantedBook, 'id' | 'active' | 'activeChangedAt'>;
 
 function compareActivationOrder(left: Activation, right: Activation): number {
-  if (left.activeChangedAt === right.activeChangedAt) return left.id < right.id ? -1 : 1;
-  return left.activeChangedAt < right.activeChangedAt ? -1 : 1;
+  return (
+    compareStrings(left.activeChangedAt, right.activeChangedAt) || compareStrings(left.id, right.id)
+  );
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { OwnedBook } from '@spinehound/types';
-import { compareStrings } from './compareStrings';
+import { compareStrings } from '../compareStrings';
 import { sortShelves, type PositionedShelf } from './shelfOrder';
 
 type ShelvedBook = Pick<OwnedBook, 'id' | 'shelfId' | 'normTitle'>;

@@ -1,5 +1,5 @@
 import type { RowChange, Shelf } from '@spinehound/types';
-import { compareStrings } from './compareStrings';
+import { compareStrings } from '../compareStrings';
 
 export type PositionedShelf = Pick<Shelf, 'id' | 'position'>;
 

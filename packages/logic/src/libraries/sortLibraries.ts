@@ -1,5 +1,5 @@
 import type { Library } from '@spinehound/types';
-import { compareStrings } from './compareStrings';
+import { compareStrings } from '../compareStrings';
 
 /** Oldest first, so that neither adding nor renaming a library moves the others. */
 export function sortLibraries(libraries: readonly Library[]): Library[] {

@@ -1,4 +1,4 @@
-import { getNextExpiryMs } from '@spinehound/logic';
+import { DAY_MS, getNextExpiryMs } from '@spinehound/logic';
 import type { Account, RowChange } from '@spinehound/types';
 import type { AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -16,7 +16,7 @@ import type { ClockAnchor, ServerClock } from '../ServerClock';
 import { deriveCapacity, type CapacityState } from './deriveCapacity';
 
 // setTimeout overflows after 24.8 days, and a subscription lasts longer.
-const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
+const MAX_TIMER_DELAY_MS = DAY_MS;
 
 export interface SyncStatus {
   pendingEditCount: number;

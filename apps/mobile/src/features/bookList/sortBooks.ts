@@ -1,4 +1,4 @@
-import { getSurnames } from '@spinehound/logic';
+import { compareStrings, getSurnames } from '@spinehound/logic';
 import type { WantedBook } from '@spinehound/types';
 
 export const SORT_ORDERS = ['newest', 'title', 'author'] as const;
@@ -22,24 +22,19 @@ function getSurname(book: WantedBook): string {
   return surname;
 }
 
-/** The keys are already normalized, and `localeCompare` is slow on Hermes. */
-function compareKeys(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}
-
+// The keys are already normalized, and `localeCompare` is slow on Hermes.
 const COMPARATORS: Record<SortOrder, BookComparator> = {
-  newest: (left, right) => compareKeys(right.createdAt, left.createdAt),
-  title: (left, right) => compareKeys(left.normTitle, right.normTitle),
+  newest: (left, right) => compareStrings(right.createdAt, left.createdAt),
+  title: (left, right) => compareStrings(left.normTitle, right.normTitle),
   author: (left, right) =>
-    compareKeys(getSurname(left), getSurname(right)) ||
-    compareKeys(left.normTitle, right.normTitle),
+    compareStrings(getSurname(left), getSurname(right)) ||
+    compareStrings(left.normTitle, right.normTitle),
 };
 
 /** Ties are ordered by id, so that every device shows the same order. */
 function createComparator(sortOrder: SortOrder): BookComparator {
   const compareBooks = COMPARATORS[sortOrder];
-  return (left, right) => compareBooks(left, right) || compareKeys(left.id, right.id);
+  return (left, right) => compareBooks(left, right) || compareStrings(left.id, right.id);
 }
 
 export function sortBooks(books: readonly WantedBook[], sortOrder: SortOrder): WantedBook[] {

@@ -1,14 +1,15 @@
 import { createPublicKey, type KeyObject } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spinehound/logic';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import type { Clock } from '../../context';
 import { ApiError } from '../../http/ApiError';
 
 /** AdMob forbids caching its keys for longer. */
-const MAX_AGE_MS = 24 * 60 * 60_000;
+const MAX_AGE_MS = DAY_MS;
 /** Refreshing early lets the cache outlast a key server outage of up to 23 hours. */
-const REFRESH_AGE_MS = 60 * 60_000;
-const UNKNOWN_KEY_REFETCH_INTERVAL_MS = 60_000;
+const REFRESH_AGE_MS = HOUR_MS;
+const UNKNOWN_KEY_REFETCH_INTERVAL_MS = MINUTE_MS;
 const FETCH_TIMEOUT_MS = 5000;
 
 const keyListSchema = z.object({

@@ -16,7 +16,7 @@ export function defineAppleProvider(
   if (!clientId) return undefined;
 
   const requiredBy = 'APPLE_SIGN_IN_CLIENT_ID';
-  const teamId = getRequiredSetting(settings, 'APPLE_SIGN_IN_TEAM_ID', requiredBy);
+  const teamId = getRequiredSetting(settings, 'APPLE_TEAM_ID', requiredBy);
   const keyId = getRequiredSetting(settings, 'APPLE_SIGN_IN_KEY_ID', requiredBy);
   const privateKey = getRequiredSetting(settings, 'APPLE_SIGN_IN_PRIVATE_KEY', requiredBy);
   const encryptionKey = getRequiredSetting(settings, 'APPLE_SIGN_IN_ENCRYPTION_KEY', requiredBy);

@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import { emailSchema } from '@spinehound/types';
 import { and, eq } from 'drizzle-orm';
 import { authorizationCodeGrant } from 'openid-client';
 import type { ServerContext } from '../../context';
 import { computeSha256, generateToken } from '../../crypto/secrets';
-import { MINUTE_MS } from '../durations';
 import { platformAttempts, platformGrants, type PlatformAttempt } from './schema';
 import type { SignInProvider } from './SignInProvider';
 import { encryptToken } from './tokenEncryption';

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import type { PlatformStartResponse, SignInClient } from '@spinehound/types';
 import { buildAuthorizationUrl, calculatePKCECodeChallenge } from 'openid-client';
 import type { ServerContext } from '../../context';
 import { computeSha256, generateToken } from '../../crypto/secrets';
-import { MINUTE_MS } from '../durations';
 import { platformAttempts } from './schema';
 import type { SignInProvider } from './SignInProvider';
 import { buildCallbackUrl } from './urls';

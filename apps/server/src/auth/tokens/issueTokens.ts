@@ -1,7 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '@spinehound/logic';
 import type { TokenPair } from '@spinehound/types';
 import { computeSha256, generateToken } from '../../crypto/secrets';
 import type { Transaction } from '../../db/database';
-import { DAY_MS, MINUTE_MS } from '../durations';
 import { tokenPairs } from './schema';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import { PRODUCT_IDS, STORE_APP_ID, type PaidTier } from '@spinehound/types';
-import { MINUTE_MS } from '../../auth/durations';
 import type { Clock } from '../../context';
 import { parseBase64Json } from '../../parseJson';
 import { InvalidNotificationError, InvalidReceiptError } from '../errors';

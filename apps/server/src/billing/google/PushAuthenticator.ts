@@ -1,6 +1,6 @@
 import { createPublicKey, type KeyObject } from 'node:crypto';
+import { MINUTE_MS } from '@spinehound/logic';
 import { z } from 'zod';
-import { MINUTE_MS } from '../../auth/durations';
 import type { Clock } from '../../context';
 import { decodeJws } from '../../crypto/jws';
 import { parseResponse, requestStore } from '../storeRequests';

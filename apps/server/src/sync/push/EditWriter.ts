@@ -1,4 +1,4 @@
-import { formatStamp } from '@spinehound/logic';
+import { DAY_MS, formatStamp } from '@spinehound/logic';
 import type { PushRequest, PushResponse } from '@spinehound/types';
 import type { Clock, ServerContext } from '../../context';
 import { assertSameEpoch, parseCursor, type Cursor } from '../cursor';
@@ -9,7 +9,7 @@ import { parseEdit, type ParsedEdit } from './parseEdit';
 import { getParentReference, RowBatch } from './RowBatch';
 
 /** An edit resent later than this is merged again, which its stamp normally makes a no-op. */
-const VERDICT_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
+const VERDICT_LIFETIME_MS = 180 * DAY_MS;
 
 type PushResult = PushResponse & { hasActiveRow: boolean };
 

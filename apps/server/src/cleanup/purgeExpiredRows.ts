@@ -1,12 +1,12 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import { lte } from 'drizzle-orm';
 import { adTickets } from '../ads/schema';
+import { resetCodes } from '../auth/password/schema';
+import { platformAttempts, platformGrants } from '../auth/platform/schema';
+import { tokenPairs } from '../auth/tokens/schema';
 import type { ServerContext } from '../context';
 import { rateLimitCounters } from '../rateLimit/schema';
 import { editVerdicts } from '../sync/schema';
-import { MINUTE_MS } from './durations';
-import { resetCodes } from './password/schema';
-import { platformAttempts, platformGrants } from './platform/schema';
-import { tokenPairs } from './tokens/schema';
 
 const PURGE_INTERVAL_MS = 15 * MINUTE_MS;
 

@@ -1,12 +1,12 @@
+import { HOUR_MS } from '@spinehound/logic';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { insertTestAccount } from '../../../../dev/logins/createTestAccount';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
 import { startPlatformSignIn } from '../../../../test/support/authorizeWithProvider';
-import { HOUR_MS } from '../../src/auth/durations';
 import { resetCodes } from '../../src/auth/password/schema';
 import { platformAttempts } from '../../src/auth/platform/schema';
-import { purgeExpiredRows } from '../../src/auth/purgeExpiredRows';
 import { tokenPairs } from '../../src/auth/tokens/schema';
+import { purgeExpiredRows } from '../../src/cleanup/purgeExpiredRows';
 import { rateLimitCounters } from '../../src/rateLimit/schema';
 
 let server;
