@@ -1,2 +1,2 @@
 export { findDuplicates } from './findDuplicates';
-export { findOwnedLocations, type Inventory, type OwnedLocation } from './ownedLocations';
+export { findOwnedLocations, type Inventory } from './ownedLocations';

@@ -1,4 +1,5 @@
 import type { Library, OwnedBook, Shelf } from '@spinehound/types';
+import { getShelfLocations, type ShelfLocation } from '../libraries';
 import { findDuplicates, getBaseTitleKey, hasSameTitle, type TitledBook } from './findDuplicates';
 
 export interface Inventory {
@@ -7,36 +8,21 @@ export interface Inventory {
   ownedBooks: readonly OwnedBook[];
 }
 
-export interface OwnedLocation {
-  libraryName: string;
-  shelfName: string;
-}
-
-function getLocationsByShelfId({ libraries, shelves }: Inventory): Map<string, OwnedLocation> {
-  const libraryNames = new Map(libraries.map(({ id, name }) => [id, name]));
-  const locations = new Map<string, OwnedLocation>();
-  for (const shelf of shelves) {
-    const libraryName = libraryNames.get(shelf.libraryId);
-    if (libraryName) locations.set(shelf.id, { libraryName, shelfName: shelf.name });
-  }
-  return locations;
-}
-
 /** Returns each shelf that holds a copy of `title`, ignoring the owned book being edited. */
 export function findOwnedLocations(
   title: string,
   inventory: Inventory,
   editedBookId?: string,
-): OwnedLocation[] {
+): ShelfLocation[] {
   const copies = findDuplicates(title, inventory.ownedBooks, editedBookId);
   const shelfIds = new Set(copies.map((copy) => copy.shelfId));
-  const locations = getLocationsByShelfId(inventory);
+  const locations = getShelfLocations(inventory.libraries, inventory.shelves);
   return [...shelfIds].flatMap((shelfId) => locations.get(shelfId) ?? []);
 }
 
 /** Indexes `inventory` for many lookups. The returned function locates the first copy of a book. */
 export function createOwnedBookLocator(inventory: Inventory) {
-  const locations = getLocationsByShelfId(inventory);
+  const locations = getShelfLocations(inventory.libraries, inventory.shelves);
   const booksByBaseTitle = new Map<string, OwnedBook[]>();
   for (const ownedBook of inventory.ownedBooks) {
     const key = getBaseTitleKey(ownedBook);
@@ -45,7 +31,7 @@ export function createOwnedBookLocator(inventory: Inventory) {
     else booksByBaseTitle.set(key, [ownedBook]);
   }
 
-  return function locateOwnedBook(book: TitledBook): OwnedLocation | undefined {
+  return function locateOwnedBook(book: TitledBook): ShelfLocation | undefined {
     const group = booksByBaseTitle.get(getBaseTitleKey(book));
     const copy = group?.find((ownedBook) => hasSameTitle(ownedBook, book));
     return copy && locations.get(copy.shelfId);

@@ -1,3 +1,4 @@
+export * from './getShelfLocations';
 export * from './groupBooksByShelf';
 export * from './shelfOrder';
 export * from './sortLibraries';

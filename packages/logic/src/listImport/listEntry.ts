@@ -1,5 +1,5 @@
 import { MAX_AUTHOR_LENGTH } from '@spinehound/types';
-import type { OwnedLocation } from '../duplicates';
+import type { ShelfLocation } from '../libraries';
 import { cleanBookText, findBookErrors, type BookError, type BookValues } from './bookValues';
 
 /** Far above the length of any valid book. Truncating bounds the cost of parsing and showing it. */
@@ -8,7 +8,7 @@ export const MAX_ENTRY_LENGTH = 1000;
 export type SkipReason =
   | { code: BookError | 'heading' | 'deleted' | 'noStatus' | 'repeated' | 'alreadyListed' }
   | { code: 'otherStatus'; status: string }
-  | ({ code: 'alreadyOwned' } & OwnedLocation);
+  | ({ code: 'alreadyOwned' } & ShelfLocation);
 
 /** One row or line of an imported list. */
 export interface ListEntry extends BookValues {

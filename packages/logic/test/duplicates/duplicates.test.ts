@@ -20,8 +20,8 @@ const inventory = {
     createBook('Emma', { id: 'desk-copy', shelfId: 'desk' }),
   ],
 };
-const HALL = { libraryName: 'Home', shelfName: 'Hall' };
-const DESK = { libraryName: 'Office', shelfName: 'Desk' };
+const HALL = { libraryId: 'home', libraryName: 'Home', shelfId: 'hall', shelfName: 'Hall' };
+const DESK = { libraryId: 'office', libraryName: 'Office', shelfId: 'desk', shelfName: 'Desk' };
 
 describe('findDuplicates', () => {
   it.each([

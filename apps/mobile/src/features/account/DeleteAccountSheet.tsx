@@ -9,7 +9,7 @@ import { useAccount } from '../../session/useAccount';
 import { useLibraries, useWantedBooks } from '../../session/useRows';
 import { useSession } from '../../session/useSession';
 import { useSessionManager } from '../../session/useSessionManager';
-import { useRequest } from '../auth/useRequest';
+import { useAuthRequest } from '../auth/useAuthRequest';
 import { ManageSubscriptionButton } from '../billing/ManageSubscriptionButton';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -19,7 +19,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const sessionManager = useSessionManager();
   const wantedBookCount = useWantedBooks().length;
   const libraryCount = useLibraries().length;
-  const { runRequest, isPending, errorMessage } = useRequest();
+  const { runRequest, isPending, errorMessage } = useAuthRequest();
 
   async function deleteAccount(): Promise<void> {
     await api.delete('/me');

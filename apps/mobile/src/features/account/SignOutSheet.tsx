@@ -3,13 +3,13 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { useSessionManager } from '../../session/useSessionManager';
 import { useSyncStatus } from '../../session/useSyncStatus';
-import { useRequest } from '../auth/useRequest';
+import { useAuthRequest } from '../auth/useAuthRequest';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
   const sessionManager = useSessionManager();
   const { pendingEditCount, rejections } = useSyncStatus();
-  const { runRequest, isPending, errorMessage } = useRequest();
+  const { runRequest, isPending, errorMessage } = useAuthRequest();
   // The text of a rejected edit also exists only on this device.
   const unsentCount = pendingEditCount + rejections.length;
   const hasUnsentEdits = unsentCount > 0;

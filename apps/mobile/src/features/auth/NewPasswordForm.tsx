@@ -10,7 +10,7 @@ import { CodeInput } from './CodeInput';
 import { PasswordInput } from './PasswordInput';
 import { SubmitButton } from './SubmitButton';
 import { useAuthForm } from './useAuthForm';
-import { useRequest } from './useRequest';
+import { useAuthRequest } from './useAuthRequest';
 import { useSignIn } from './useSignIn';
 
 interface Props {
@@ -25,7 +25,7 @@ export function NewPasswordForm({ email, requestCode }: Props) {
   const passwordInput = useRef<TextInput>(null);
   const resetPassword = useSignIn('/auth/reset');
   const form = useAuthForm(passwordResetSchema, { email, code, password }, resetPassword);
-  const resendRequest = useRequest();
+  const resendRequest = useAuthRequest();
 
   async function resendCode(): Promise<void> {
     await requestCode(email);

@@ -9,7 +9,7 @@ import { useServices } from '../../services/useServices';
 import { useSessionManager } from '../../session/useSessionManager';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ProviderButton } from './ProviderButton';
-import { useRequest } from './useRequest';
+import { useAuthRequest } from './useAuthRequest';
 import { useSignInProviders } from './useSignInProviders';
 
 export function PlatformSignIn() {
@@ -19,7 +19,7 @@ export function PlatformSignIn() {
   const { signInBrowser } = useServices();
   const { publicApi } = useSessionManager();
   const providers = useSignInProviders();
-  const { runRequest, isPending, errorMessage } = useRequest();
+  const { runRequest, isPending, errorMessage } = useAuthRequest();
 
   async function startSignIn(provider: ProviderName): Promise<void> {
     const { client } = signInBrowser;

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
-import { useRequest } from './useRequest';
+import { useAuthRequest } from './useAuthRequest';
 
 type FieldTexts = Partial<Record<'email' | 'password' | 'code', string>>;
 
@@ -22,7 +22,7 @@ export function useAuthForm<Values extends FieldTexts>(
 ) {
   const { t } = useTranslation('auth');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { runRequest, isPending, errorMessage } = useRequest();
+  const { runRequest, isPending, errorMessage } = useAuthRequest();
 
   const result = schema.safeParse(values);
   const visibleIssues = hasSubmitted && !result.success ? result.error.issues : [];

@@ -49,7 +49,7 @@ export function PlanSection() {
             icon={RotateCcw}
             title={t('restore.label')}
             disabled={isRestoring}
-            onPress={() => void restorePurchases()}
+            onPress={restorePurchases}
           />
         )}
       </Panel>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Tag } from '../../components/Tag';
+import { formatDate } from '../../i18n/formatDate';
 import { useAccount } from '../../session/useAccount';
 import { useCapacity } from '../../session/useCapacity';
 import { useSession } from '../../session/useSession';
@@ -15,10 +16,10 @@ export function PlanSummary({ renewalTier }: { renewalTier?: PaidTier | null }) 
   const { tier } = useCapacity();
   const { tierExpiresAt, tierAutoRenews } = useAccount();
 
-  function describeRenewal(expiresAt: Date): string {
-    const date = t('date', { date: expiresAt });
+  function describeRenewal(expiresAt: string): string {
+    const date = formatDate(expiresAt);
     if (!tierAutoRenews) return t('plan.ends', { date });
-    if (expiresAt.getTime() <= clock.now()) return t('plan.awaitingRenewal');
+    if (Date.parse(expiresAt) <= clock.now()) return t('plan.awaitingRenewal');
     if (renewalTier && renewalTier !== tier) {
       return t('plan.changes', { tier: t(`tiers.${renewalTier}`), date });
     }
@@ -32,7 +33,7 @@ export function PlanSummary({ renewalTier }: { renewalTier?: PaidTier | null }) 
         <Tag color="accent" label={describeCapacity(tier, t)} />
       </View>
       {tier !== 'free' && tierExpiresAt !== null && (
-        <AppText color="muted">{describeRenewal(new Date(tierExpiresAt))}</AppText>
+        <AppText color="muted">{describeRenewal(tierExpiresAt)}</AppText>
       )}
     </View>
   );

@@ -88,7 +88,7 @@ export function TierList({ pendingBookId, onNavigate }: Props) {
           variant="secondary"
           label={t('restore.label')}
           loading={isRestoring}
-          onPress={() => void restorePurchases()}
+          onPress={restorePurchases}
         />
       )}
     </View>

@@ -1,6 +1,8 @@
 import type { Session } from '@spinehound/sync';
 import { compareTiers, paidTierSchema } from '@spinehound/types';
 import { z } from 'zod';
+import { createBookChange } from '../books/createBookChange';
+import { getFreeCapacity } from '../capacity/getFreeCapacity';
 
 const STORAGE_KEY = 'pendingActivation.v1';
 
@@ -25,11 +27,8 @@ export async function applyPendingActivation(session: Session): Promise<void> {
   if (!activation || compareTiers(capacity.tier, activation.tier) < 0) return;
 
   const book = wantedBooks.find(({ id }) => id === activation.wantedBookId);
-  const hasRoom = capacity.activeBookIds.size < capacity.capacity;
-  if (book && !book.active && hasRoom) {
-    await session.saveChanges([
-      { entity: 'wantedBook', entityId: book.id, fields: { active: true } },
-    ]);
+  if (book && !book.active && getFreeCapacity(capacity) > 0) {
+    await session.saveChanges([createBookChange(book.id, { active: true })]);
   }
   await savePendingActivation(session, null);
 }

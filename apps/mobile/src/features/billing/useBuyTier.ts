@@ -2,6 +2,7 @@ import { compareTiers, type Account, type PaidTier } from '@spinehound/types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast/toastQueue';
+import { formatDate } from '../../i18n/formatDate';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../../session/useAccount';
 import { useSession } from '../../session/useSession';
@@ -24,7 +25,7 @@ export function useBuyTier(pendingBookId: string | undefined) {
     if (tier === account.tier) {
       showToast({ message: t('purchase.started', { tier: tierName }) });
     } else if (compareTiers(tier, account.tier) < 0 && account.tierExpiresAt) {
-      const date = t('date', { date: new Date(account.tierExpiresAt) });
+      const date = formatDate(account.tierExpiresAt);
       showToast({ message: t('purchase.scheduled', { tier: tierName, date }) });
     } else {
       setFailure({ tier, problem: 'pending' });

@@ -1,10 +1,10 @@
 import type { BillingStatus, StorePlatform } from '@spinehound/types';
 import { useCallback } from 'react';
+import { useRemoteValue } from '../../hooks/useRemoteValue';
 import type { TierOffer } from '../../services/billing';
 import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../../session/useIsOnline';
 import { useBillingStatus } from './useBillingStatus';
-import { useRemoteValue } from './useRemoteValue';
 
 /** What this device can sell to the account now, or why it can sell nothing. */
 export type Catalog =
@@ -28,7 +28,7 @@ export function useCatalog(): Catalog {
 
   if (!billing) return { state: 'phoneOnly' };
   if (!isOnline) return { state: 'offline' };
-  if (statusRequest.hasFailed || offersRequest.hasFailed) return { state: 'loadFailed', retryLoad };
+  if (statusRequest.error || offersRequest.error) return { state: 'loadFailed', retryLoad };
 
   const { platform } = billing;
   if (!status || !offers) return { state: 'loading', platform };

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast, type Toast } from '../../components/toast/toastQueue';
+import { usePendingAction } from '../../hooks/usePendingAction';
 import type { Billing } from '../../services/billing';
 import { useServices } from '../../services/useServices';
 import { useSession } from '../../session/useSession';
@@ -10,7 +10,6 @@ export function useRestorePurchases() {
   const { t } = useTranslation('billing');
   const { billing } = useServices();
   const session = useSession();
-  const [isRestoring, setIsRestoring] = useState(false);
 
   async function restoreFromStore(store: Billing): Promise<Toast> {
     const purchases = await store.restore();
@@ -23,16 +22,14 @@ export function useRestorePurchases() {
     return { message: t('restore.restored', { tier: t(`tiers.${result.account.tier}`) }) };
   }
 
-  async function restorePurchases() {
+  const { run, isPending } = usePendingAction(async () => {
     if (!billing) return;
-    setIsRestoring(true);
     try {
       showToast(await restoreFromStore(billing));
     } catch {
       showToast({ message: t('restore.failed'), tone: 'danger' });
     }
-    setIsRestoring(false);
-  }
+  });
 
-  return { restorePurchases, isRestoring, canRestore: billing !== undefined };
+  return { restorePurchases: run, isRestoring: isPending, canRestore: billing !== undefined };
 }

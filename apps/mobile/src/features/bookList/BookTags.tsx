@@ -4,17 +4,12 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '../../components/Tag';
+import { formatDate } from '../../i18n/formatDate';
 import { BookCountdown } from '../capacity/BookCountdown';
-
-const dateFormat = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
 
 export function BookTags({ book, isActive }: { book: WantedBook; isActive: boolean }) {
   const { t } = useTranslation('bookList');
-  const foundDate = book.lastFoundAt && dateFormat.format(new Date(book.lastFoundAt));
+  const foundDate = book.lastFoundAt && formatDate(book.lastFoundAt);
   return (
     <>
       {foundDate ? (

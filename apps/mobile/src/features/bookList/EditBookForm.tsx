@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { BookFields } from '../books/BookFields';
+import { createBookChange } from '../books/createBookChange';
 import { useBookForm } from '../books/useBookForm';
-import { useLeaveGuard } from '../books/useLeaveGuard';
-import { useSaveChanges } from '../books/useSaveChanges';
-import { createBookChange } from './createBookChange';
 import { useDeleteBook } from './useDeleteBook';
 import { WantedBookWarnings } from './WantedBookWarnings';
 

@@ -1,5 +1,1 @@
-import type { RowChange, WritableFields } from '@spinehound/types';
-
-export function createBookChange(bookId: string, fields: WritableFields<'wantedBook'>): RowChange {
-  return { entity: 'wantedBook', entityId: bookId, fields };
-}
+export { createBookChange } from '../books/createBookChange';

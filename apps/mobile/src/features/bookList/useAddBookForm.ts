@@ -1,11 +1,12 @@
 import type { BookValues } from '@spinehound/logic';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast/toastQueue';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useSession } from '../../session/useSession';
+import { createBookChange } from '../books/createBookChange';
 import { useBookForm } from '../books/useBookForm';
-import { useSaveChanges } from '../books/useSaveChanges';
+import { getFreeCapacity } from '../capacity/getFreeCapacity';
 import { useActivateBook } from '../capacity/useActivateBook';
-import { createBookChange } from './createBookChange';
 
 export interface AddedBook {
   title: string;
@@ -22,14 +23,14 @@ export function useAddBookForm(initialTitle = '') {
   /** Saves the book as active if there is room, else as paused. Resolves to null on failure. */
   async function addBook(values: BookValues): Promise<AddedBook | null> {
     const bookId = session.createId();
-    const { capacity, activeBookIds } = session.state.getState().capacity;
-    const active = activeBookIds.size < capacity;
+    const capacityState = session.state.getState().capacity;
+    const active = getFreeCapacity(capacityState) > 0;
     const createdAt = new Date(session.clock.now()).toISOString();
     const isSaved = await saveChanges([createBookChange(bookId, { ...values, active, createdAt })]);
     if (!isSaved) return null;
     if (!active) {
       showToast({
-        message: t('toasts.addedPaused', { capacity }),
+        message: t('toasts.addedPaused', { capacity: capacityState.capacity }),
         action: { label: t('toasts.searchIt'), onPress: () => activateBook(bookId) },
       });
     }

@@ -1,12 +1,12 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { WantedBook } from '@spinehound/types';
 import { useMemo, useState } from 'react';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import type { BooksStackParams } from '../../navigation/BooksStack';
-import { useSaveChanges } from '../books/useSaveChanges';
+import { createBookChange } from '../books/createBookChange';
 import { useActivateBook } from '../capacity/useActivateBook';
 import { MoveToLibrarySheet } from '../libraries/MoveToLibrarySheet';
 import { BookMenuSheet } from './BookMenuSheet';
-import { createBookChange } from './createBookChange';
 import { useDeleteBook } from './useDeleteBook';
 
 export interface BookActions {

@@ -2,9 +2,10 @@ import type { WantedBook } from '@spinehound/types';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast/toastQueue';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useSession } from '../../session/useSession';
-import { useSaveChanges } from '../books/useSaveChanges';
-import { createBookChange } from './createBookChange';
+import { createBookChange } from '../books/createBookChange';
+import { getFreeCapacity } from '../capacity/getFreeCapacity';
 
 const DOUBLE_PRESS_INTERVAL_MS = 400;
 
@@ -18,9 +19,9 @@ export function useDeleteBook(): (book: WantedBook) => Promise<boolean> {
   return useCallback(
     async ({ id, title, active }) => {
       async function restoreBook(): Promise<void> {
-        const { capacity, activeBookIds } = session.state.getState().capacity;
+        const { capacity } = session.state.getState();
         // Restoring it as active would pause the book that was activated in the meantime.
-        const exceedsCapacity = active && activeBookIds.size >= capacity;
+        const exceedsCapacity = active && getFreeCapacity(capacity) === 0;
         const fields = exceedsCapacity ? { deleted: false, active: false } : { deleted: false };
         const isRestored = await saveChanges([createBookChange(id, fields)]);
         if (isRestored && exceedsCapacity) {

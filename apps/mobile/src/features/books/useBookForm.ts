@@ -1,7 +1,7 @@
 import { cleanBookText, findBookErrors, type BookValues } from '@spinehound/logic';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { useUnloadGuard } from './useUnloadGuard';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 
 const EMPTY_VALUES: BookValues = { title: '', author: null };
 

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { Section } from '../../components/Section';
+import { formatWeekdayAndTime } from '../../i18n/formatDate';
 import { useServices } from '../../services/useServices';
 import { useCapacity } from '../../session/useCapacity';
 import { useBonusRefusal } from '../ads/useBonusRefusal';
@@ -31,7 +32,7 @@ export function BonusSection() {
             key={id}
             icon={Gift}
             title={t('row')}
-            subtitle={t('until', { time: new Date(expiresAt) })}
+            subtitle={t('until', { time: formatWeekdayAndTime(expiresAt) })}
             trailing={<Countdown endTime={expiresAt} />}
           />
         ))}

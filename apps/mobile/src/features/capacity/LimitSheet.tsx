@@ -6,15 +6,17 @@ import { Button } from '../../components/Button';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useCapacity } from '../../session/useCapacity';
 import { useWantedBooks } from '../../session/useRows';
 import { useSession } from '../../session/useSession';
 import { AdOffer } from '../ads/AdOffer';
 import { isBusyPhase, type BonusFlow } from '../ads/BonusFlow';
 import { TierList } from '../billing/TierList';
+import { createBookChange } from '../books/createBookChange';
 import { BookSummary } from './BookSummary';
 import { canSwapBooks } from './canSwapBooks';
-import { saveActiveFlags } from './saveActiveFlags';
+import { getFreeCapacity } from './getFreeCapacity';
 import { SwapList } from './SwapList';
 
 interface Props {
@@ -27,7 +29,9 @@ interface Props {
 export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
   const { t } = useTranslation(['capacity', 'billing', 'common']);
   const session = useSession();
-  const { tier, capacity, bonuses, activeBookIds } = useCapacity();
+  const saveChanges = useSaveChanges();
+  const capacity = useCapacity();
+  const { tier, bonuses, activeBookIds } = capacity;
   const { phase } = useStore(bonusFlow.state);
   const books = useWantedBooks();
   const book = useMemo(() => books.find(({ id }) => id === wantedBookId), [books, wantedBookId]);
@@ -35,11 +39,11 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
   const [isSwapping, setIsSwapping] = useState(false);
 
   const base = BASE_CAPACITY[tier];
-  const hasRoom = activeBookIds.size < capacity;
+  const hasFreeCapacity = getFreeCapacity(capacity) > 0;
   const pendingBook = book && !activeBookIds.has(book.id) ? book : undefined;
 
   async function activatePendingBook() {
-    if (pendingBook) await saveActiveFlags(session, { [pendingBook.id]: true });
+    if (pendingBook) await saveChanges([createBookChange(pendingBook.id, { active: true })]);
     onClose();
   }
 
@@ -81,17 +85,17 @@ export function LimitSheet({ wantedBookId, bonusFlow, onClose }: Props) {
   const plan = { tier: t(`billing:tiers.${tier}`), base, bonusCount: bonuses.length };
   return (
     <Sheet
-      title={t(hasRoom ? 'sheet.titleWithRoom' : 'sheet.title')}
+      title={t(hasFreeCapacity ? 'sheet.titleWithRoom' : 'sheet.title')}
       subtitle={t(bonuses.length > 0 ? 'sheet.planWithBonuses' : 'sheet.plan', plan)}
       onClose={onClose}
     >
       {summary}
-      {pendingBook && hasRoom ? (
+      {pendingBook && hasFreeCapacity ? (
         <Button label={t('sheet.activate')} onPress={() => void activatePendingBook()} />
       ) : (
         <AdOffer phase={phase} onWatch={() => void bonusFlow.watchAd(pendingBook?.id)} />
       )}
-      {pendingBook && !hasRoom && canSwap && (
+      {pendingBook && !hasFreeCapacity && canSwap && (
         <Button
           variant="secondary"
           label={t('swap.open')}

@@ -5,9 +5,9 @@ import { GeneratedCover } from '../../components/GeneratedCover';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { showToast } from '../../components/toast/toastQueue';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useCapacity } from '../../session/useCapacity';
-import { useSession } from '../../session/useSession';
-import { saveActiveFlags } from './saveActiveFlags';
+import { createBookChange } from '../books/createBookChange';
 
 interface Props {
   pendingBook: WantedBook;
@@ -17,18 +17,19 @@ interface Props {
 /** Lists the active books. Pressing one pauses it and activates `pendingBook`. */
 export function SwapList({ pendingBook, onSwapped }: Props) {
   const { t } = useTranslation('capacity', { keyPrefix: 'swap' });
-  const session = useSession();
+  const saveChanges = useSaveChanges();
   const { activeBooks, deactivations } = useCapacity();
 
   async function swapBook(book: WantedBook) {
-    const flagsByBookId = { [book.id]: false };
     // Until the server writes its deactivation, an excess book would take the freed capacity.
-    for (const { book: excessBook } of deactivations) {
-      if (excessBook.active) flagsByBookId[excessBook.id] = false;
-    }
-    flagsByBookId[pendingBook.id] = true;
-
-    if (!(await saveActiveFlags(session, flagsByBookId))) return;
+    const excessBooks = deactivations
+      .map((deactivation) => deactivation.book)
+      .filter(({ id, active }) => active && id !== pendingBook.id);
+    const isSaved = await saveChanges([
+      ...[book, ...excessBooks].map(({ id }) => createBookChange(id, { active: false })),
+      createBookChange(pendingBook.id, { active: true }),
+    ]);
+    if (!isSaved) return;
     onSwapped();
     showToast({ message: t('done', { pausedTitle: book.title, title: pendingBook.title }) });
   }

@@ -1,19 +1,22 @@
 import { useCallback } from 'react';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useSession } from '../../session/useSession';
-import { saveActiveFlags } from './saveActiveFlags';
+import { createBookChange } from '../books/createBookChange';
+import { getFreeCapacity } from './getFreeCapacity';
 import { useOpenLimitSheet } from './useOpenLimitSheet';
 
 /** Returns a stable function that activates a book, or opens the Limit sheet at capacity. */
 export function useActivateBook(): (wantedBookId: string) => void {
   const session = useSession();
+  const saveChanges = useSaveChanges();
   const openLimitSheet = useOpenLimitSheet();
   return useCallback(
     (wantedBookId) => {
-      const { activeBookIds, capacity } = session.state.getState().capacity;
-      if (activeBookIds.has(wantedBookId)) return;
-      if (activeBookIds.size < capacity) void saveActiveFlags(session, { [wantedBookId]: true });
-      else openLimitSheet(wantedBookId);
+      const { capacity } = session.state.getState();
+      if (capacity.activeBookIds.has(wantedBookId)) return;
+      if (getFreeCapacity(capacity) === 0) openLimitSheet(wantedBookId);
+      else void saveChanges([createBookChange(wantedBookId, { active: true })]);
     },
-    [session, openLimitSheet],
+    [session, saveChanges, openLimitSheet],
   );
 }

@@ -8,15 +8,17 @@ import { useServices } from '../../services/useServices';
 import { useSession } from '../../session/useSession';
 import { claimNewDeactivations } from './claimNewDeactivations';
 import { formatTitleList } from './formatTitleList';
+import { getFreeCapacity } from './getFreeCapacity';
 
 async function announceDeactivations(session: Session): Promise<void> {
-  const { deactivations, capacity, activeBookIds } = session.state.getState().capacity;
+  const capacityState = session.state.getState().capacity;
+  const { deactivations, capacity } = capacityState;
   const newDeactivations = await claimNewDeactivations(session, deactivations);
   if (newDeactivations.length === 0) return;
   const titles = formatTitleList(newDeactivations.map(({ book }) => book.title).sort());
   // While the app was closed, the capacity may have risen again, and is then not the cause.
   const message =
-    activeBookIds.size < capacity
+    getFreeCapacity(capacityState) > 0
       ? i18n.t('capacity:toasts.pausedEarlier', { titles })
       : i18n.t('capacity:toasts.paused', { capacity, titles });
   showToast({ tone: 'warning', message });

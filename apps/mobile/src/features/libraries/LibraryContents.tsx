@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { IconAction } from '../../components/IconAction';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useOwnedBooks } from '../../session/useRows';
-import { LIST_PROPS } from './listProps';
+import { listStyles } from './listStyles';
 import type { SetSheet } from './sheets/SheetRequest';
 import { ShelfList } from './ShelfList';
 import { useLibraryShelves } from './useLibraryShelves';
@@ -36,7 +36,7 @@ export function LibraryContents({
 
   if (!lastShelf) {
     return (
-      <ScrollView contentContainerStyle={LIST_PROPS.contentContainerStyle}>
+      <ScrollView contentContainerStyle={listStyles.content}>
         <StatusPanel
           icon={LibraryIcon}
           title={t('library.empty.title')}

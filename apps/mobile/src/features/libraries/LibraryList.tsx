@@ -5,12 +5,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { LIST_PROPS } from '../../components/listProps';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useLibraries } from '../../session/useRows';
 import { useSyncStatus } from '../../session/useSyncStatus';
-import { FirstSyncStatus } from './FirstSyncStatus';
+import { FirstSyncStatus } from '../sync/FirstSyncStatus';
 import { LibraryCard } from './LibraryCard';
-import { LIST_PROPS } from './listProps';
+import { listStyles } from './listStyles';
 import type { SetSheet } from './sheets/SheetRequest';
 
 interface Props {
@@ -26,6 +27,7 @@ export function LibraryList({ setSheet, onOpenLibrary }: Props) {
   return (
     <FlashList
       {...LIST_PROPS}
+      contentContainerStyle={listStyles.content}
       data={sortedLibraries}
       keyExtractor={(library) => library.id}
       renderItem={({ item: library }) => (
@@ -45,7 +47,7 @@ export function LibraryList({ setSheet, onOpenLibrary }: Props) {
             />
           </StatusPanel>
         ) : (
-          <FirstSyncStatus />
+          <FirstSyncStatus namespace="libraries" />
         )
       }
     />

@@ -5,8 +5,8 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useSyncStatus } from '../../session/useSyncStatus';
-import { FirstSyncStatus } from './FirstSyncStatus';
-import { LIST_PROPS } from './listProps';
+import { FirstSyncStatus } from '../sync/FirstSyncStatus';
+import { listStyles } from './listStyles';
 
 export function MissingLibrary({ onBack }: { onBack: () => void }) {
   const { t } = useTranslation('libraries', { keyPrefix: 'library.missing' });
@@ -15,13 +15,13 @@ export function MissingLibrary({ onBack }: { onBack: () => void }) {
   // After the user deletes the library, its screen stays mounted while it slides out.
   if (!isFocused) return null;
   return (
-    <ScrollView contentContainerStyle={LIST_PROPS.contentContainerStyle}>
+    <ScrollView contentContainerStyle={listStyles.content}>
       {hasSynced ? (
         <StatusPanel icon={LibraryBig} tone="muted" title={t('title')} message={t('message')}>
           <Button label={t('action')} onPress={onBack} />
         </StatusPanel>
       ) : (
-        <FirstSyncStatus />
+        <FirstSyncStatus namespace="libraries" />
       )}
     </ScrollView>
   );

@@ -1,14 +1,14 @@
+import type { ShelfLocation } from '@spinehound/logic';
 import type { WantedBook } from '@spinehound/types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../components/FormSheet';
+import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
 import { useSession } from '../../session/useSession';
 import { OwnedWarning } from '../books/OwnedWarning';
-import { FormSheet } from './FormSheet';
 import { ShelfPicker } from './shelfPicker/ShelfPicker';
 import { useNewShelfForm } from './shelfPicker/useNewShelfForm';
 import { useLibraryFormatters } from './useLibraryFormatters';
-import { useSaveWithUndo } from './useSaveWithUndo';
-import type { ShelfLocation } from './useShelfLocations';
 
 interface Props {
   book: Pick<WantedBook, 'id' | 'title' | 'author'>;

@@ -7,11 +7,12 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LIST_PROPS } from '../../components/listProps';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useOwnedBooks } from '../../session/useRows';
 import { searchBooks } from '../books/searchBooks';
-import { LIST_PROPS } from './listProps';
+import { listStyles } from './listStyles';
 import { OwnedBookRow } from './OwnedBookRow';
 import type { SetSheet } from './sheets/SheetRequest';
 import { useLibraryFormatters } from './useLibraryFormatters';
@@ -49,6 +50,7 @@ export function OwnedBookResults({ query, setSheet }: { query: string; setSheet:
     <FlashList
       ref={listRef}
       {...LIST_PROPS}
+      contentContainerStyle={listStyles.content}
       data={results}
       renderItem={renderBook}
       keyExtractor={(book) => book.id}

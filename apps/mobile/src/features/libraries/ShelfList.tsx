@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { BookValues } from '@spinehound/logic';
 import { useMemo, type ReactNode } from 'react';
-import { LIST_PROPS } from './listProps';
+import { LIST_PROPS } from '../../components/listProps';
+import { listStyles } from './listStyles';
 import { OwnedBookRow } from './OwnedBookRow';
 import { ShelfHeader } from './ShelfHeader';
 
@@ -52,6 +53,7 @@ export function ShelfList<Shelf extends ListedShelf>({
   return (
     <FlashList
       {...LIST_PROPS}
+      contentContainerStyle={listStyles.content}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item, index) => item.row.id ?? String(index)}

@@ -1,6 +1,6 @@
 import type { RowReference } from '@spinehound/types';
 import { useTranslation } from 'react-i18next';
-import { useSaveWithUndo } from './useSaveWithUndo';
+import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
 
 /** The returned function offers Undo, and resolves with whether the deletion was saved. */
 export function useDeleteRow() {

@@ -1,4 +1,4 @@
-import type { OwnedLocation } from '@spinehound/logic';
+import type { ShelfLocation } from '@spinehound/logic';
 import { useTranslation } from 'react-i18next';
 import type { LibraryCounts } from './useLibraryCounts';
 
@@ -16,7 +16,7 @@ export function useLibraryFormatters() {
     return t('summary', formatCounts(counts));
   }
 
-  function formatLocation({ libraryName, shelfName }: OwnedLocation): string {
+  function formatLocation({ libraryName, shelfName }: ShelfLocation): string {
     return t('bookList:warnings.location', { libraryName, shelfName });
   }
 

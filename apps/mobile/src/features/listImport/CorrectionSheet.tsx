@@ -3,11 +3,11 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Merge from 'lucide-react-native/icons/merge';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { BookFields } from '../books/BookFields';
 import { useBookForm } from '../books/useBookForm';
-import { FormSheet } from '../libraries/FormSheet';
 
 interface Props {
   entry: ListEntry;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FilterChip } from '../../components/FilterChip';
-import { OrderedListCell } from '../../components/OrderedListCell';
+import { LIST_PROPS } from '../../components/listProps';
 import { ImportPreviewRow } from './ImportPreviewRow';
 import type { ImportRow } from './importRows';
 import { ImportSummary } from './ImportSummary';
@@ -47,13 +47,12 @@ export function ImportPreviewList({ rows, onToggle, onCorrect }: Props) {
 
   return (
     <FlashList
+      {...LIST_PROPS}
       data={rowsByTab[selectedTab]}
       renderItem={({ item }) => (
         <ImportPreviewRow row={item} onToggle={onToggle} onCorrect={onCorrect} />
       )}
       keyExtractor={(row) => String(row.index)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      CellRendererComponent={OrderedListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <AppText color="muted" centered style={styles.emptyTab}>

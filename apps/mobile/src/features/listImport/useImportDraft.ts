@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import { useCapacity } from '../../session/useCapacity';
 import { useWantedBooks } from '../../session/useRows';
 import { useInventory } from '../books/useInventory';
+import { getFreeCapacity } from '../capacity/getFreeCapacity';
 import { createImportRows } from './importRows';
 
 /** Stops updating while `isFrozen`, or saving would turn every row into a duplicate of itself. */
 function useExistingBooks(isFrozen: boolean) {
   const wantedBooks = useWantedBooks();
-  const { capacity, activeBookIds } = useCapacity();
-  const freeCapacity = capacity - activeBookIds.size;
+  const freeCapacity = getFreeCapacity(useCapacity());
   const [snapshot, setSnapshot] = useState({ wantedBooks, freeCapacity });
   const isStale = snapshot.wantedBooks !== wantedBooks || snapshot.freeCapacity !== freeCapacity;
   if (isStale && !isFrozen) setSnapshot({ wantedBooks, freeCapacity });

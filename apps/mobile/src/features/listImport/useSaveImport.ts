@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/toast/toastQueue';
+import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
 import { useSession } from '../../session/useSession';
-import { createBookChange } from '../bookList/createBookChange';
-import { useSaveChanges } from '../books/useSaveChanges';
+import { createBookChange } from '../books/createBookChange';
 import type { ImportRow } from './importRows';
 
 /** The returned function adds all `rows` or none, offers Undo, and resolves to whether it saved. */
 export function useSaveImport(): (rows: ImportRow[]) => Promise<boolean> {
-  const { t } = useTranslation(['listImport', 'common']);
+  const { t } = useTranslation('listImport');
   const session = useSession();
-  const saveChanges = useSaveChanges();
+  const saveWithUndo = useSaveWithUndo();
 
-  return async (rows) => {
+  return (rows) => {
     // The list orders books of one `createdAt` by id, so ascending ids keep the imported order.
     const bookIds = rows.map(() => session.createId()).sort();
     const createdAt = new Date(session.clock.now()).toISOString();
@@ -20,14 +19,10 @@ export function useSaveImport(): (rows: ImportRow[]) => Promise<boolean> {
       const fields = { title, author, lastFoundAt, createdAt, active: isActive };
       return createBookChange(bookIds[index]!, fields);
     });
-    if (!(await saveChanges(additions))) return false;
-
-    const undoImport = () =>
-      saveChanges(bookIds.map((id) => createBookChange(id, { deleted: true })));
-    showToast({
+    return saveWithUndo({
+      changes: additions,
+      undoChanges: bookIds.map((id) => createBookChange(id, { deleted: true })),
       message: t('imported', { count: rows.length }),
-      action: { label: t('common:undo'), onPress: () => void undoImport() },
     });
-    return true;
   };
 }

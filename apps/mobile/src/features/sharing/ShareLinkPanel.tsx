@@ -6,10 +6,10 @@ import QRCode from 'react-native-qrcode-svg';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useApiResource } from '../../hooks/useApiResource';
 import { useSession } from '../../session/useSession';
 import { usePalette } from '../../theme/usePalette';
 import { ShareLinkActions } from './ShareLinkActions';
-import { useApiResource } from './useApiResource';
 
 const QR_CODE_SIZE = 208;
 /** Scanners need a blank margin of four modules. */
@@ -24,9 +24,17 @@ interface Props {
 export function ShareLinkPanel({ libraryName, sharePath }: Props) {
   const { t } = useTranslation(['sharing', 'common']);
   const colors = usePalette();
-  const { resource, retryRequest } = useApiResource(useSession().api, sharePath, shareLinkSchema);
+  const link = useApiResource(useSession().api, sharePath, shareLinkSchema);
 
-  if (resource.status === 'loading') {
+  if (link.error) {
+    return (
+      <>
+        <Notice tone="danger" message={t('sheet.linkFailed')} />
+        <Button variant="secondary" label={t('common:retry')} onPress={link.retryLoad} />
+      </>
+    );
+  }
+  if (!link.value) {
     return (
       <ActivityIndicator
         aria-label={t('sheet.loadingLink')}
@@ -35,16 +43,8 @@ export function ShareLinkPanel({ libraryName, sharePath }: Props) {
       />
     );
   }
-  if (resource.status === 'failed') {
-    return (
-      <>
-        <Notice tone="danger" message={t('sheet.linkFailed')} />
-        <Button variant="secondary" label={t('common:retry')} onPress={retryRequest} />
-      </>
-    );
-  }
 
-  const { url } = resource.data;
+  const { url } = link.value;
   return (
     <>
       <View accessible role="img" aria-label={t('sheet.qrCode')} style={styles.qrCode}>

@@ -6,10 +6,10 @@ import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { Sheet } from '../../components/Sheet';
 import { SwitchControl } from '../../components/SwitchControl';
+import { usePendingAction } from '../../hooks/usePendingAction';
 import { useIsOnline } from '../../session/useIsOnline';
 import { useLibraries } from '../../session/useRows';
 import { useSession } from '../../session/useSession';
-import { usePendingAction } from '../libraries/usePendingAction';
 import { ShareLinkPanel } from './ShareLinkPanel';
 
 export function ShareSheet({ libraryId, onClose }: { libraryId: string; onClose: () => void }) {

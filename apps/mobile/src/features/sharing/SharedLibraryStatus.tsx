@@ -1,4 +1,5 @@
-import { NOT_SHARED_CODE, type SharedLibrary } from '@spinehound/types';
+import { getApiErrorCode } from '@spinehound/sync';
+import { NOT_SHARED_CODE } from '@spinehound/types';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -8,7 +9,6 @@ import { Button } from '../../components/Button';
 import { LoadingRows } from '../../components/LoadingRows';
 import { StatusPanel } from '../../components/StatusPanel';
 import { useIsOnline } from '../../session/useIsOnline';
-import type { ApiResource } from './useApiResource';
 
 const PANELS = {
   empty: { icon: LibraryBig, tone: 'muted' },
@@ -18,20 +18,22 @@ const PANELS = {
 } as const;
 
 interface Props {
-  resource: ApiResource<SharedLibrary>;
+  isLoaded: boolean;
+  error: unknown;
   onRetry: () => void;
 }
 
-function getViewState(resource: Props['resource'], isOnline: boolean) {
-  if (resource.status === 'loaded') return 'empty';
-  if (resource.status === 'failed' && resource.errorCode === NOT_SHARED_CODE) return 'notShared';
-  return isOnline ? resource.status : 'offline';
+function getViewState(isLoaded: boolean, error: unknown, isOnline: boolean) {
+  if (isLoaded) return 'empty';
+  if (getApiErrorCode(error) === NOT_SHARED_CODE) return 'notShared';
+  if (!isOnline) return 'offline';
+  return error ? 'failed' : 'loading';
 }
 
 /** What a share link shows when there are no shelves to list. */
-export function SharedLibraryStatus({ resource, onRetry }: Props) {
+export function SharedLibraryStatus({ isLoaded, error, onRetry }: Props) {
   const { t } = useTranslation(['sharing', 'common']);
-  const state = getViewState(resource, useIsOnline());
+  const state = getViewState(isLoaded, error, useIsOnline());
   if (state === 'loading') return <LoadingRows rowCount={6} />;
   return (
     <StatusPanel

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BrandMark } from '../../components/BrandMark';
 import { Screen } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
+import { useApiResource } from '../../hooks/useApiResource';
 import { useReturnToApp, useRootNavigation } from '../../navigation/useRootNavigation';
 import { useIsSignedIn } from '../../session/useIsSignedIn';
 import { useSessionManager } from '../../session/useSessionManager';
@@ -11,7 +12,6 @@ import { ShelfList } from '../libraries/ShelfList';
 import type { LibraryCounts } from '../libraries/useLibraryCounts';
 import { useLibraryFormatters } from '../libraries/useLibraryFormatters';
 import { SharedLibraryStatus } from './SharedLibraryStatus';
-import { useApiResource } from './useApiResource';
 
 function countContents({ shelves }: SharedLibrary): LibraryCounts {
   const bookCount = shelves.reduce((count, shelf) => count + shelf.books.length, 0);
@@ -26,8 +26,9 @@ export function SharedLibraryView({ token }: { token: string }) {
   const returnToApp = useReturnToApp();
   const hasBackButton = useIsSignedIn() || navigation.canGoBack();
   const path = `/shared/${encodeURIComponent(token)}`;
-  const { resource, retryRequest } = useApiResource(publicApi, path, sharedLibrarySchema);
-  const library = resource.status === 'loaded' ? resource.data : undefined;
+  const { value, error, retryLoad } = useApiResource(publicApi, path, sharedLibrarySchema);
+  // A reload fails when the link has been revoked since the first load.
+  const library = error ? undefined : value;
   const shelves = library?.shelves ?? [];
 
   return (
@@ -47,7 +48,7 @@ export function SharedLibraryView({ token }: { token: string }) {
       {shelves.length > 0 ? (
         <ShelfList shelves={shelves} />
       ) : (
-        <SharedLibraryStatus resource={resource} onRetry={retryRequest} />
+        <SharedLibraryStatus isLoaded={library !== undefined} error={error} onRetry={retryLoad} />
       )}
     </Screen>
   );

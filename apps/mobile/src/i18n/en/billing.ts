@@ -3,7 +3,6 @@ export const billing = {
   stores: { ios: 'the App Store', android: 'Google Play' },
   capacity: '{{bookCount}} books at once',
   unlimitedCapacity: 'All your books at once',
-  date: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
   manage: 'Manage subscription',
   openFailed: "Couldn't open that page. Try again.",
   list: {

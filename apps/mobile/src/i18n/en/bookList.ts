@@ -101,7 +101,6 @@ export const bookList = {
     searchIt: 'Search it',
     deleted: 'Deleted “{{title}}”',
     restoredPaused: "“{{title}}” is back, but paused: you're at your limit.",
-    saveFailed: "Couldn't save on this device. Free up some storage and try again.",
     exportFailed: "Couldn't export your list. Try again.",
   },
 } as const;

@@ -62,7 +62,6 @@ export const capacity = {
   toasts: {
     bonusAdded: 'Bonus added: one more book for 24 hours.',
     unconfirmed: "We couldn't confirm that ad. Your book is still saved.",
-    saveFailed: "Couldn't save that change. Try again.",
     paused: 'Your limit is now {{capacity, number}} books. Paused {{titles}}.',
     pausedEarlier: 'Paused {{titles}} when a bonus or plan ended.',
   },
@@ -76,7 +75,7 @@ export const capacity = {
   bonuses: {
     title: 'Bonuses',
     row: '+1 book',
-    until: 'Until {{time, datetime(weekday: short; hour: numeric; minute: numeric)}}',
+    until: 'Until {{time}}',
     empty: 'No bonuses right now',
     emptyDetail: 'At your limit, a short ad adds one more book for 24 hours.',
     add: 'Get a bonus book',

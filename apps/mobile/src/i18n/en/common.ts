@@ -11,6 +11,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Try again',
   save: 'Save',
+  saveFailed: "Couldn't save on this device. Free up some storage and try again.",
   undo: 'Undo',
   crash: {
     title: 'Something went wrong',

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useAddBookForm, type AddedBook } from '../../features/bookList/useAddBookForm';
 import { WantedBookWarnings } from '../../features/bookList/WantedBookWarnings';
 import { BookFields } from '../../features/books/BookFields';
-import { useLeaveGuard } from '../../features/books/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { BooksScreenProps } from '../../navigation/BooksStack';
 
 export function AddBookScreen({ navigation, route }: BooksScreenProps<'AddBook'>) {

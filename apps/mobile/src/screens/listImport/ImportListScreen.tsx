@@ -1,9 +1,9 @@
 import type { BookList } from '@spinehound/logic';
 import { useState } from 'react';
-import { useLeaveGuard } from '../../features/books/useLeaveGuard';
-import { useUnloadGuard } from '../../features/books/useUnloadGuard';
 import { ImportPreviewStep } from '../../features/listImport/ImportPreviewStep';
 import { ImportSourceStep } from '../../features/listImport/ImportSourceStep';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 import type { BooksScreenProps } from '../../navigation/BooksStack';
 
 export function ImportListScreen({ navigation }: BooksScreenProps<'ImportList'>) {

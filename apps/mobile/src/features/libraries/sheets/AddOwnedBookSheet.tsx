@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/toast/toastQueue';
+import { usePendingAction } from '../../../hooks/usePendingAction';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useSession } from '../../../session/useSession';
 import { useBookForm } from '../../books/useBookForm';
-import { useSaveChanges } from '../../books/useSaveChanges';
 import { useLibraryFormatters } from '../useLibraryFormatters';
-import { usePendingAction } from '../usePendingAction';
 import { useShelfLocations } from '../useShelfLocations';
 import { BookFormSheet } from './BookFormSheet';
 

@@ -1,12 +1,12 @@
+import type { ShelfLocation } from '@spinehound/logic';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../components/FormSheet';
 import { BookFields } from '../../books/BookFields';
 import { OwnedWarning } from '../../books/OwnedWarning';
 import type { BookForm } from '../../books/useBookForm';
-import { FormSheet } from '../FormSheet';
 import { ShelfPicker } from '../shelfPicker/ShelfPicker';
 import { useNewShelfForm } from '../shelfPicker/useNewShelfForm';
-import type { ShelfLocation } from '../useShelfLocations';
 import { ShelfField } from './ShelfField';
 
 interface Props {

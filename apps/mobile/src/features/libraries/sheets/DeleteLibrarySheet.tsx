@@ -2,10 +2,10 @@ import type { Library } from '@spinehound/types';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { Notice } from '../../../components/Notice';
+import { usePendingAction } from '../../../hooks/usePendingAction';
 import { useDeleteRow } from '../useDeleteRow';
 import { useLibraryCounts } from '../useLibraryCounts';
 import { useLibraryFormatters } from '../useLibraryFormatters';
-import { usePendingAction } from '../usePendingAction';
 
 interface Props {
   library: Library;

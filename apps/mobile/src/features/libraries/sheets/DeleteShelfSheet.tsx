@@ -1,9 +1,9 @@
 import type { Shelf } from '@spinehound/types';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
+import { usePendingAction } from '../../../hooks/usePendingAction';
 import { useOwnedBooks } from '../../../session/useRows';
 import { useDeleteRow } from '../useDeleteRow';
-import { usePendingAction } from '../usePendingAction';
 
 export function DeleteShelfSheet({ shelf, onClose }: { shelf: Shelf; onClose: () => void }) {
   const { t } = useTranslation('libraries');

@@ -1,13 +1,13 @@
 import type { OwnedBook, WritableFields } from '@spinehound/types';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { usePendingAction } from '../../../hooks/usePendingAction';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useOwnedBooks } from '../../../session/useRows';
 import { useBookForm } from '../../books/useBookForm';
-import { useSaveChanges } from '../../books/useSaveChanges';
 import { useDeleteRow } from '../useDeleteRow';
-import { usePendingAction } from '../usePendingAction';
 import { useShelfLocations } from '../useShelfLocations';
 import { BookFormSheet } from './BookFormSheet';
 
@@ -51,7 +51,7 @@ export function EditOwnedBookSheet({ book, onClose }: { book: OwnedBook; onClose
       onClose={onClose}
     >
       <Button label={t('common:save')} onPress={save.run} />
-      <Button variant="secondary" icon={Trash2} label={t('book.delete')} onPress={deletion.run} />
+      <Button variant="secondary" icon={Trash} label={t('book.delete')} onPress={deletion.run} />
     </BookFormSheet>
   );
 }

@@ -2,7 +2,7 @@ import type { Library } from '@spinehound/types';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useLibraryCounts } from '../useLibraryCounts';
@@ -35,7 +35,7 @@ export function LibraryMenuSheet({ library, setSheet }: { library: Library; setS
         },
         {
           title: t('library.delete'),
-          icon: Trash2,
+          icon: Trash,
           destructive: true,
           onPress: () => setSheet({ kind: 'deleteLibrary', library }),
         },

@@ -1,10 +1,10 @@
 import type { RowChange } from '@spinehound/types';
 import { Button } from '../../../components/Button';
-import { useSaveChanges } from '../../books/useSaveChanges';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '../../../components/FormSheet';
+import { usePendingAction } from '../../../hooks/usePendingAction';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { NameInput } from '../NameInput';
 import { useNameField } from '../useNameField';
-import { usePendingAction } from '../usePendingAction';
 
 interface Props {
   entity: 'library' | 'shelf';

@@ -9,8 +9,8 @@ import { IconAction } from '../../../components/IconAction';
 import { Panel } from '../../../components/Panel';
 import { PanelRow } from '../../../components/PanelRow';
 import { Sheet } from '../../../components/Sheet';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useLibraryShelves } from '../useLibraryShelves';
-import { useSaveChanges } from '../../books/useSaveChanges';
 
 interface Props {
   libraryId: string;

@@ -1,3 +1,4 @@
+import type { ShelfLocation } from '@spinehound/logic';
 import { radius, size, space } from '@spinehound/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Notice } from '../../../components/Notice';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useLibraryFormatters } from '../useLibraryFormatters';
-import type { ShelfLocation } from '../useShelfLocations';
 
 interface Props {
   /** Undefined when the chosen shelf has been deleted. */

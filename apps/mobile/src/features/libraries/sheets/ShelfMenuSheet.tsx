@@ -1,7 +1,7 @@
 import type { Shelf } from '@spinehound/types';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useLibraryCounts } from '../useLibraryCounts';
@@ -29,7 +29,7 @@ export function ShelfMenuSheet({ shelf, setSheet }: { shelf: Shelf; setSheet: Se
         },
         {
           title: t('shelf.delete'),
-          icon: Trash2,
+          icon: Trash,
           destructive: true,
           onPress: () => setSheet({ kind: 'deleteShelf', shelf }),
         },

@@ -1,3 +1,4 @@
+import type { ShelfLocation } from '@spinehound/logic';
 import type { Library } from '@spinehound/types';
 import Check from 'lucide-react-native/icons/check';
 import LibraryIcon from 'lucide-react-native/icons/library';
@@ -8,7 +9,6 @@ import { Panel } from '../../../components/Panel';
 import { PanelRow } from '../../../components/PanelRow';
 import { Section } from '../../../components/Section';
 import { useLibraryShelves } from '../useLibraryShelves';
-import type { ShelfLocation } from '../useShelfLocations';
 
 interface Props {
   library: Library;

@@ -1,10 +1,9 @@
-import { sortLibraries } from '@spinehound/logic';
+import { type ShelfLocation, sortLibraries } from '@spinehound/logic';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { usePendingAction } from '../../../hooks/usePendingAction';
 import { useLibraries } from '../../../session/useRows';
-import { usePendingAction } from '../usePendingAction';
-import type { ShelfLocation } from '../useShelfLocations';
 import { NewShelfFields } from './NewShelfFields';
 import { ShelfOptions } from './ShelfOptions';
 import type { NewShelfForm } from './useNewShelfForm';

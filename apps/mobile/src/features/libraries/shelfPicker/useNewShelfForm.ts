@@ -1,12 +1,11 @@
-import { getNextShelfPosition } from '@spinehound/logic';
+import { getNextShelfPosition, type ShelfLocation } from '@spinehound/logic';
 import type { Library, RowChange } from '@spinehound/types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSaveChanges } from '../../../hooks/useSaveChanges';
 import { useLibraries, useShelves } from '../../../session/useRows';
 import { useSession } from '../../../session/useSession';
-import { useSaveChanges } from '../../books/useSaveChanges';
 import { useNameField } from '../useNameField';
-import type { ShelfLocation } from '../useShelfLocations';
 
 export type NewShelfForm = ReturnType<typeof useNewShelfForm>;
 

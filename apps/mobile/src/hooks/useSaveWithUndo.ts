@@ -1,7 +1,7 @@
 import type { RowChange } from '@spinehound/types';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/toast/toastQueue';
-import { useSaveChanges } from '../books/useSaveChanges';
+import { showToast } from '../components/toast/toastQueue';
+import { useSaveChanges } from './useSaveChanges';
 
 interface UndoableSave {
   changes: RowChange[];

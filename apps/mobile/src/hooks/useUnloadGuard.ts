@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useServices } from '../../services/useServices';
+import { useServices } from '../services/useServices';
 
 /** Asks before reloading or closing the browser tab drops unsaved input. */
 export function useUnloadGuard(hasUnsavedInput: boolean): void {

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
+import { DiscardChangesSheet } from '../components/DiscardChangesSheet';
 
 /** Asks before any kind of Back drops unsaved input. The screen renders `discardSheet`. */
 export function useLeaveGuard(hasUnsavedInput: boolean) {

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps } from 'react';
-import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
-import { Sheet } from '../../components/Sheet';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { Sheet } from './Sheet';
 
 interface Props extends ComponentProps<typeof Sheet> {
   isDirty: boolean;
