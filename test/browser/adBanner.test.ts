@@ -6,7 +6,7 @@ import { createAdViewer } from '../../dev/adNetwork/createAdViewer';
 import { signInPage } from '../../dev/logins/signInPage';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
 import { getToggle } from '../support/bookListPage';
-import { waitForText } from '../support/limitSheet';
+import { waitForText } from '../support/controls';
 
 let app, viewer, page, banner;
 

@@ -5,9 +5,9 @@ import { createAdViewer } from '../../dev/adNetwork/createAdViewer';
 import { signInPage } from '../../dev/logins/signInPage';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
 import { getActiveTitles, getBonusCount } from '../support/adViewer';
+import { waitForText } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 import { getToggle } from '../support/bookListPage';
-import { waitForText } from '../support/limitSheet';
 
 const EXPIRY_TOAST = 'Your limit is now 3 books. Paused “Middlemarch”.';
 

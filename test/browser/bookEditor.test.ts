@@ -2,27 +2,21 @@ import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { seedLibrary } from '../../dev/libraries/seedLibrary';
 import { DESKTOP_VIEWPORT } from '../../dev/web/startBrowserApp';
-import {
-  expectText,
-  expectTitles,
-  getButton,
-  getField,
-  getToggle,
-  setUpBookListTests,
-} from '../support/bookListPage';
+import { expectTitles, getToggle, setUpBookListTests } from '../support/bookListPage';
+import { expectText, getButton, getField } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 
-const createReader = setUpBookListTests();
+const createUser = setUpBookListTests();
 
-async function typeNewTitle(reader, title: string): Promise<Page> {
-  const page = await reader.openDevice();
+async function typeNewTitle(user, title: string): Promise<Page> {
+  const page = await user.openDevice();
   await getButton(page, 'Add a book').click();
   await getField(page, 'Title').fill(title);
   return page;
 }
 
 it('adds one book after another from the keyboard on a wide screen', async () => {
-  const page = await (await createReader()).openDevice(DESKTOP_VIEWPORT);
+  const page = await (await createUser()).openDevice(DESKTOP_VIEWPORT);
 
   await getField(page, 'Title').focus();
   await page.keyboard.type('Dune\nEmma');
@@ -35,7 +29,7 @@ it('adds one book after another from the keyboard on a wide screen', async () =>
 });
 
 it('moves keyboard focus through the rows in their visual order', async () => {
-  const page = await (await createReader([{ title: 'Dune' }])).openDevice(DESKTOP_VIEWPORT);
+  const page = await (await createUser([{ title: 'Dune' }])).openDevice(DESKTOP_VIEWPORT);
   await getField(page, 'Title').pressSequentially('Emma\n');
   await expectTitles(page, ['Emma', 'Dune']);
 
@@ -45,8 +39,8 @@ it('moves keyboard focus through the rows in their visual order', async () => {
 });
 
 it('deletes one book on a double click', async () => {
-  const reader = await createReader([{ title: 'Dune' }, { title: 'Emma' }]);
-  const page = await reader.openDevice(DESKTOP_VIEWPORT);
+  const user = await createUser([{ title: 'Dune' }, { title: 'Emma' }]);
+  const page = await user.openDevice(DESKTOP_VIEWPORT);
   await page.clock.setFixedTime(Date.now());
 
   await getButton(page, 'Delete Emma').click();
@@ -59,7 +53,7 @@ it('deletes one book on a double click', async () => {
 
 it('saves a book as paused at the limit, and says so', async () => {
   const books = ['Dune', 'Emma', 'Ubik'].map((title) => ({ title, active: true }));
-  const page = await typeNewTitle(await createReader(books), 'Beloved');
+  const page = await typeNewTitle(await createUser(books), 'Beloved');
 
   await getButton(page, 'Save').click();
 
@@ -69,7 +63,7 @@ it('saves a book as paused at the limit, and says so', async () => {
 });
 
 it('returns to the list on Save when the last book is already added', async () => {
-  const page = await typeNewTitle(await createReader(), 'Dune');
+  const page = await typeNewTitle(await createUser(), 'Dune');
   await getButton(page, 'Save and add another').click();
   await expectText(page, 'Added “Dune”');
 
@@ -79,8 +73,8 @@ it('returns to the list on Save when the last book is already added', async () =
 });
 
 it('shows each validation error beside its field', async () => {
-  const page = await typeNewTitle(await createReader(), ' ');
-  await getField(page, 'Author').fill('x'.repeat(121));
+  const page = await typeNewTitle(await createUser(), ' ');
+  await getField(page, 'Author (optional)').fill('x'.repeat(121));
 
   await getButton(page, 'Save').click();
 
@@ -90,10 +84,10 @@ it('shows each validation error beside its field', async () => {
 });
 
 it('warns while typing a title that is listed, owned and too short to match', async () => {
-  const reader = await createReader([{ title: 'It', author: 'Stephen King' }]);
-  await seedLibrary(reader.account, 'Home', { Hall: ['It'] });
+  const user = await createUser([{ title: 'It', author: 'Stephen King' }]);
+  await seedLibrary(user.account, 'Home', { Hall: ['It'] });
 
-  const page = await typeNewTitle(reader, 'IT');
+  const page = await typeNewTitle(user, 'IT');
 
   await expectText(page, 'You already own this (Home › Hall)');
   await expectText(page, 'This is already on your Book List');
@@ -102,7 +96,7 @@ it('warns while typing a title that is listed, owned and too short to match', as
 });
 
 it("asks before the browser's Back discards typed text", async () => {
-  const page = await typeNewTitle(await createReader(), 'Middlemarch');
+  const page = await typeNewTitle(await createUser(), 'Middlemarch');
   await page.waitForURL('**/books/new');
 
   await page.goBack();
@@ -115,7 +109,7 @@ it("asks before the browser's Back discards typed text", async () => {
 });
 
 it('asks before a reload discards typed text', async () => {
-  const page = await typeNewTitle(await createReader(), 'Middlemarch');
+  const page = await typeNewTitle(await createUser(), 'Middlemarch');
   const dialogTypes = [];
   page.on('dialog', (dialog) => {
     dialogTypes.push(dialog.type());
@@ -128,14 +122,14 @@ it('asks before a reload discards typed text', async () => {
 });
 
 it("keeps another device's change to the field that was not edited", async () => {
-  const reader = await createReader([{ title: 'Dune' }]);
-  const [entityId] = reader.bookIds;
-  const page = await reader.openDevice();
+  const user = await createUser([{ title: 'Dune' }]);
+  const [entityId] = user.bookIds;
+  const page = await user.openDevice();
   await page.goto(`/books/${entityId}`);
   await getField(page, 'Title').fill('Dune Messiah');
   await inspectScreen(page, 'book-edit');
 
-  await reader.pushChanges([{ entity: 'wantedBook', entityId, fields: { author: 'Herbert' } }]);
+  await user.pushChanges([{ entity: 'wantedBook', entityId, fields: { author: 'Herbert' } }]);
   await getButton(page, 'Save').click();
 
   await expectTitles(page, ['Dune Messiah']);
@@ -143,14 +137,14 @@ it("keeps another device's change to the field that was not edited", async () =>
 });
 
 it('keeps an edit of a book that another device deletes meanwhile', async () => {
-  const reader = await createReader([{ title: 'Dune' }]);
-  const [entityId] = reader.bookIds;
-  const page = await reader.openDevice(DESKTOP_VIEWPORT);
+  const user = await createUser([{ title: 'Dune' }]);
+  const [entityId] = user.bookIds;
+  const page = await user.openDevice(DESKTOP_VIEWPORT);
   await getButton(page, 'Edit Dune').click();
   await page.waitForURL(`**/books/${entityId}`);
   await getField(page, 'Title').fill('Dune Messiah');
 
-  await reader.pushChanges([{ entity: 'wantedBook', entityId, fields: { deleted: true } }]);
+  await user.pushChanges([{ entity: 'wantedBook', entityId, fields: { deleted: true } }]);
   await expectText(page, 'This book was removed on another device.');
   await getButton(page, 'Save').click();
 
@@ -158,7 +152,7 @@ it('keeps an edit of a book that another device deletes meanwhile', async () => 
 });
 
 it('reports a failed save and keeps the typed text', async () => {
-  const page = await typeNewTitle(await createReader(), 'Middlemarch');
+  const page = await typeNewTitle(await createUser(), 'Middlemarch');
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('Storage is full.', 'QuotaExceededError');

@@ -1,17 +1,10 @@
 import { expect, it } from 'vitest';
 import { DESKTOP_VIEWPORT } from '../../dev/web/startBrowserApp';
-import {
-  expectText,
-  expectTitles,
-  getButton,
-  getField,
-  getToggle,
-  setUpBookListTests,
-  swipeRowLeft,
-} from '../support/bookListPage';
+import { expectTitles, getToggle, setUpBookListTests, swipeRowLeft } from '../support/bookListPage';
+import { expectText, getButton, getField } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 
-const createReader = setUpBookListTests();
+const createUser = setUpBookListTests();
 
 const LONG_TITLE = 'The Man Who Mistook His Wife for a Hat and Other Clinical Tales';
 const BOOKS = [
@@ -22,11 +15,11 @@ const BOOKS = [
 ];
 
 async function openBookList() {
-  return (await createReader(BOOKS)).openDevice();
+  return (await createUser(BOOKS)).openDevice();
 }
 
 it('acceptance check 1: a new account sees the empty state and "Searching 0 of 3"', async () => {
-  const page = await (await createReader()).openDevice();
+  const page = await (await createUser()).openDevice();
 
   await expectText(page, "Add the books you're hunting for");
   await expectText(page, 'Searching 0 of 3');
@@ -35,11 +28,8 @@ it('acceptance check 1: a new account sees the empty state and "Searching 0 of 3
 });
 
 it('acceptance check 8: a book added on the web appears on the phone within 5 s', async () => {
-  const reader = await createReader();
-  const [phone, web] = await Promise.all([
-    reader.openDevice(),
-    reader.openDevice(DESKTOP_VIEWPORT),
-  ]);
+  const user = await createUser();
+  const [phone, web] = await Promise.all([user.openDevice(), user.openDevice(DESKTOP_VIEWPORT)]);
 
   await getField(web, 'Title').fill('Dune');
   await web.keyboard.press('Enter');
@@ -48,11 +38,8 @@ it('acceptance check 8: a book added on the web appears on the phone within 5 s'
 });
 
 it('acceptance check 9: a title edited offline reaches the web after reconnecting', async () => {
-  const reader = await createReader([{ title: 'Dune' }]);
-  const [phone, web] = await Promise.all([
-    reader.openDevice(),
-    reader.openDevice(DESKTOP_VIEWPORT),
-  ]);
+  const user = await createUser([{ title: 'Dune' }]);
+  const [phone, web] = await Promise.all([user.openDevice(), user.openDevice(DESKTOP_VIEWPORT)]);
 
   await phone.context().setOffline(true);
   await getButton(phone, 'Dune').click();
@@ -95,7 +82,7 @@ it('deletes a swiped book and restores it on Undo', async () => {
 
 it('closes a swiped row when it is recycled for another book', async () => {
   const books = Array.from({ length: 60 }, (_, index) => ({ title: `Volume ${index + 1}` }));
-  const page = await (await createReader(books)).openDevice();
+  const page = await (await createUser(books)).openDevice();
 
   await swipeRowLeft(page, 'Volume 59', 180);
   await expectText(page, 'Deleted “Volume 59”');
@@ -110,7 +97,7 @@ it('closes a swiped row when it is recycled for another book', async () => {
 });
 
 it('restores a deleted book as paused when its capacity has been taken', async () => {
-  const page = await (await createReader([...BOOKS, { title: 'Ubik', active: true }])).openDevice();
+  const page = await (await createUser([...BOOKS, { title: 'Ubik', active: true }])).openDevice();
   await getButton(page, 'More actions for Ubik').click();
   await inspectScreen(page, 'book-menu');
   await getButton(page, 'Delete').click();

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
-import { expectText, getButton } from '../support/bookListPage';
+import { expectText, getButton } from '../support/controls';
 
 const API_KEY = '0123456789abcdef0123456789abcdef';
 const SHARE_TOKEN = 'AAAAsharetokenAAAAAAAA';

@@ -2,7 +2,7 @@ import type { Locator } from 'playwright-core';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { generateCredentials } from '../../dev/logins/createTestAccount';
 import { DESKTOP_VIEWPORT, startBrowserApp } from '../../dev/web/startBrowserApp';
-import { expectText } from '../support/bookListPage';
+import { expectText } from '../support/controls';
 
 const MAX_TAB_PRESSES = 80;
 

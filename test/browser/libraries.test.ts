@@ -2,15 +2,13 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from
 import { seedLibrary, shareLibrary } from '../../dev/libraries/seedLibrary';
 import { insertTestAccount } from '../../dev/logins/createTestAccount';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
+import { chooseMenuItem, clickButton, submitSheet } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 import {
   addOwnedBook,
-  chooseMenuItem,
-  clickButton,
   listVisibleTexts,
   openLibraries,
   openLibrary,
-  submitSheet,
 } from '../support/libraryPages';
 
 const ROW_TEXTS = ['Hall', 'Study', 'Attic', 'Dune', 'Emma', 'Persuasion', 'Ulysses'];

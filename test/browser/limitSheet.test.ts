@@ -8,9 +8,10 @@ import { createAdViewer } from '../../dev/adNetwork/createAdViewer';
 import { signInPage } from '../../dev/logins/signInPage';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
 import { editBook, getActiveTitles, getBonusCount } from '../support/adViewer';
+import { clickButton, waitForText } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
-import { getButton, getToggle } from '../support/bookListPage';
-import { getLimitSheet, getWatchButton, waitForText } from '../support/limitSheet';
+import { getToggle } from '../support/bookListPage';
+import { getLimitSheet, getWatchButton } from '../support/limitSheet';
 
 const BONUS_TITLES = ['Ivanhoe', 'Rebecca', 'Ulysses', 'Walden', 'Villette'];
 
@@ -35,14 +36,10 @@ async function watchAd() {
   await getWatchButton(page).click();
 }
 
-function clickButton(name: string) {
-  return getButton(page, name).click();
-}
-
 async function addBook(title: string) {
-  await clickButton('Add a book');
+  await clickButton(page, 'Add a book');
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await clickButton('Save');
+  await clickButton(page, 'Save');
 }
 
 it('acceptance check 2: a fourth book opens the Limit sheet and stays inactive', async () => {
@@ -51,7 +48,7 @@ it('acceptance check 2: a fourth book opens the Limit sheet and stays inactive',
 
   await getLimitSheet(page).getByText('Free · 3 books at once').waitFor();
   await inspectScreen(page, 'limit-sheet');
-  await clickButton('Close');
+  await clickButton(page, 'Close');
   expect(await getToggle(page, 'Persuasion').isChecked()).toBe(false);
 });
 
@@ -59,7 +56,7 @@ it('acceptance check 3: a finished ad activates the book and starts a countdown'
   await watchAd();
   await waitForText(page, 'Now searching');
   await inspectScreen(page, 'limit-sheet-confirmed');
-  await clickButton('Done');
+  await clickButton(page, 'Done');
 
   await waitForText(page, 'Searching 4 of 4');
   expect(await getToggle(page, 'Middlemarch').isChecked()).toBe(true);
@@ -85,7 +82,7 @@ it('says so when no ad is available', async () => {
 it('grants nothing for an ad that is closed early', async () => {
   network.adDurationSeconds = 600;
   await watchAd();
-  await clickButton('Close ad');
+  await clickButton(page, 'Close ad');
 
   await waitForText(page, 'The ad was closed early');
   expect(await getBonusCount(viewer)).toBe(0);
@@ -104,7 +101,7 @@ it('ends in a clear message, with the book saved, when the callback never comes'
   await page.clock.fastForward(CONFIRMATION_TIMEOUT_MS);
   await waitForText(page, "We couldn't confirm that ad");
 
-  await clickButton('Close');
+  await clickButton(page, 'Close');
   expect(await getToggle(page, 'Middlemarch').isChecked()).toBe(false);
 });
 
@@ -156,7 +153,7 @@ it('offers no ad at five bonuses', async () => {
 
 it('pauses another book instead', async () => {
   await getToggle(page, 'Middlemarch').click();
-  await clickButton('Pause another book instead');
+  await clickButton(page, 'Pause another book instead');
   await inspectScreen(page, 'limit-sheet-swap');
   await page.getByRole('dialog').getByRole('button', { name: 'Emma' }).click();
 
@@ -166,7 +163,7 @@ it('pauses another book instead', async () => {
 it('activates the book without an ad once another device makes room', async () => {
   await getToggle(page, 'Middlemarch').click();
   await editBook(viewer, 'Dune', { active: false });
-  await clickButton('Search for this book');
+  await clickButton(page, 'Search for this book');
 
   await expect.poll(() => getActiveTitles(viewer)).toEqual(['Beloved', 'Emma', 'Middlemarch']);
 });

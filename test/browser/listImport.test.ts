@@ -2,19 +2,14 @@ import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { DESKTOP_VIEWPORT } from '../../dev/web/startBrowserApp';
-import {
-  expectText,
-  expectTitles,
-  getButton,
-  getField,
-  setUpBookListTests,
-} from '../support/bookListPage';
+import { expectTitles, setUpBookListTests } from '../support/bookListPage';
+import { expectText, getButton, getField } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 
-const createReader = setUpBookListTests();
+const createUser = setUpBookListTests();
 
 async function openImportScreen(books = []): Promise<Page> {
-  const page = await (await createReader(books)).openDevice(DESKTOP_VIEWPORT);
+  const page = await (await createUser(books)).openDevice(DESKTOP_VIEWPORT);
   await getButton(page, 'Import').click();
   return page;
 }
@@ -96,13 +91,13 @@ it('names the cause when a file is no book list', async () => {
 });
 
 it('exports a list that another account imports unchanged', async () => {
-  const reader = await createReader([
+  const user = await createUser([
     { title: 'Dune', author: 'Frank Herbert', active: true },
     { title: '=1+1, "quoted"', lastFoundAt: '2026-03-14T12:00:00Z' },
     { title: '三体', author: '刘慈欣' },
     { title: 'Dune' },
   ]);
-  const exportedFile = await downloadExport(await reader.openDevice(DESKTOP_VIEWPORT));
+  const exportedFile = await downloadExport(await user.openDevice(DESKTOP_VIEWPORT));
 
   const page = await openImportScreen();
   await chooseFile(page, exportedFile);

@@ -4,8 +4,8 @@ import { insertTestAccount } from '../../dev/logins/createTestAccount';
 import { signInPage } from '../../dev/logins/signInPage';
 import { pullAllRows, seedWantedBooks } from '../../dev/simulation/seedRows';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
+import { chooseMenuItem, clickButton, submitSheet } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
-import { chooseMenuItem, clickButton, submitSheet } from '../support/libraryPages';
 
 let app, account, page;
 beforeAll(async () => {

@@ -5,8 +5,8 @@ import { signInPage } from '../../dev/logins/signInPage';
 import { SAMPLE_SHELF_PATH } from '../../dev/sampleShelf/shelfPath';
 import { pullAllRows, seedWantedBooks } from '../../dev/simulation/seedRows';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
+import { clickButton, submitSheet } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
-import { clickButton, submitSheet } from '../support/libraryPages';
 import { openTab } from '../support/scanScreen';
 import { createShelfPhoto, CROP, EXIF_ORIENTATIONS, TITLE_CENTERS } from '../support/shelfPhotos';
 
@@ -57,16 +57,14 @@ async function waitForReads() {
 
 /** Returns the images named `name` that lie in the viewport, which leaves out the other pages. */
 function locateImagesInView(name) {
-  return page
-    .getByRole('img', { name })
-    .evaluateAll((elements) =>
-      elements
-        .map((element) => ({
-          name: element.ariaLabel,
-          ...element.getBoundingClientRect().toJSON(),
-        }))
-        .filter(({ left, right }) => left >= 0 && right <= globalThis.innerWidth),
-    );
+  return page.getByRole('img', { name }).evaluateAll((elements) =>
+    elements
+      .map((element) => ({
+        name: element.ariaLabel,
+        ...element.getBoundingClientRect().toJSON(),
+      }))
+      .filter(({ left, right }) => left >= 0 && right <= globalThis.innerWidth),
+  );
 }
 
 async function listMatchesInView() {

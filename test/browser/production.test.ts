@@ -10,7 +10,8 @@ import { createTemporaryDatabase } from '../../dev/server/databases';
 import { spawnServerProcess } from '../../dev/server/spawnServerProcess';
 import { seedWantedBooks } from '../../dev/simulation/seedRows';
 import { launchChromium, PHONE_VIEWPORT } from '../../dev/web/startBrowserApp';
-import { expectText, getToggle } from '../support/bookListPage';
+import { getToggle } from '../support/bookListPage';
+import { expectText } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 
 const BUILD_TIMEOUT_MS = 600_000;

@@ -4,8 +4,9 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from
 import { seedLibrary, shareLibrary } from '../../dev/libraries/seedLibrary';
 import { insertTestAccount } from '../../dev/logins/createTestAccount';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
+import { clickButton, submitSheet } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
-import { clickButton, openLibraries, openLibrary, submitSheet } from '../support/libraryPages';
+import { openLibraries, openLibrary } from '../support/libraryPages';
 
 const MARKUP_TITLE = '<img src=x onerror="alert(1)"><b>Bold</b> &amp; {{name}}';
 

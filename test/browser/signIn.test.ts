@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { generateCredentials, insertTestAccount } from '../../dev/logins/createTestAccount';
 import { startBrowserApp, DESKTOP_VIEWPORT } from '../../dev/web/startBrowserApp';
+import { getButton, getField } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 import { getIncorrectCode, takeEmailCode } from '../support/takeEmailCode';
 
@@ -17,14 +18,6 @@ async function openSignIn(): Promise<Page> {
   await page.goto('/');
   await getButton(page, 'Continue with Apple').waitFor();
   return page;
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 function waitForAlert(page: Page, text: string) {

@@ -8,7 +8,8 @@ import { openDeviceWithBooks } from '../../dev/sampleShelf/openDeviceWithBooks';
 import { SAMPLE_SHELF_PATH } from '../../dev/sampleShelf/shelfPath';
 import { pullAllRows } from '../../dev/simulation/seedRows';
 import type { BrowserApp } from '../../dev/web/startBrowserApp';
-import { expectText, getButton, getField, getToggle } from '../support/bookListPage';
+import { getToggle } from '../support/bookListPage';
+import { expectText, getButton, getField } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 import { downloadReader, getMatchLabel, openTab } from '../support/scanScreen';
 

@@ -4,6 +4,7 @@ import { insertTestAccount } from '../../dev/logins/createTestAccount';
 import { signInPage } from '../../dev/logins/signInPage';
 import { seedRows, seedWantedBooks } from '../../dev/simulation/seedRows';
 import { PHONE_VIEWPORT, startBrowserApp, type BrowserApp } from '../../dev/web/startBrowserApp';
+import { getButton } from './controls';
 
 /** Starts the app for a test file, and returns a factory of accounts that have `books`. */
 export function setUpBookListTests() {
@@ -14,7 +15,7 @@ export function setUpBookListTests() {
   afterEach(() => app.closeDevices());
   afterAll(() => app.close());
 
-  return async function createReader(books = []) {
+  return async function createUser(books = []) {
     const { url } = app.server;
     const account = await insertTestAccount(app.server);
     const bookIds = await seedWantedBooks(url, account.tokens.accessToken, books);
@@ -31,21 +32,8 @@ export function setUpBookListTests() {
   };
 }
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name });
-}
-
 export function getToggle(page: Page, title: string): Locator {
   return page.getByRole('switch', { name: `Search for ${title}`, exact: true });
-}
-
-export async function expectText(page: Page, text: string | RegExp): Promise<void> {
-  const visibleMatches = page.getByText(text).filter({ visible: true });
-  await expect.poll(() => visibleMatches.count(), { message: String(text) }).toBeGreaterThan(0);
 }
 
 /** Reads the rows from top to bottom, since recycling changes their order in the document. */

@@ -1,13 +1,9 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import { signInPage } from '../../dev/logins/signInPage';
 import type { TestAccount } from '../../dev/logins/TestAccount';
 import type { BrowserApp } from '../../dev/web/startBrowserApp';
-import { getButton } from './bookListPage';
+import { clickButton, submitSheet } from './controls';
 import { openTab } from './scanScreen';
-
-export function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
-  return getButton(scope, name).click();
-}
 
 /** Signs a new device in, and opens its Libraries tab. */
 export async function openLibraries(app: BrowserApp, account: TestAccount): Promise<Page> {
@@ -21,17 +17,6 @@ export async function openLibrary(app: BrowserApp, account: TestAccount, name: s
   const page = await openLibraries(app, account);
   await clickButton(page, new RegExp(`^${name}`));
   return page;
-}
-
-export async function chooseMenuItem(page: Page, rowName: string, itemName: string) {
-  await clickButton(page, `More actions for ${rowName}`);
-  await clickButton(page.getByRole('dialog', { name: rowName, exact: true }), itemName);
-}
-
-/** Presses a button of the open sheet, and waits until the sheet has closed. */
-export async function submitSheet(page: Page, buttonName: string): Promise<void> {
-  await clickButton(page.getByRole('dialog'), buttonName);
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 export async function addOwnedBook(page: Page, shelfName: string, title: string): Promise<void> {

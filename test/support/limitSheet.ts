@@ -7,7 +7,3 @@ export function getLimitSheet(page: Page) {
 export function getWatchButton(page: Page) {
   return page.getByRole('button', { name: 'Watch an ad for +1 book (24 h)' });
 }
-
-export function waitForText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).waitFor();
-}

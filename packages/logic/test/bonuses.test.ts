@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   findBonusRefusal,
-  formatCountdown,
+  formatRemainingTime,
   getCapacity,
   getSearchEndTime,
   splitByCapacity,
@@ -22,7 +22,7 @@ describe('findBonusRefusal', () => {
   });
 });
 
-describe('formatCountdown', () => {
+describe('formatRemainingTime', () => {
   it.each([
     [86_399_999, '23:59:59'],
     [3_600_000, '01:00:00'],
@@ -30,7 +30,7 @@ describe('formatCountdown', () => {
     [999, '00:00:00'],
     [-5000, '00:00:00'],
   ])('formats %i ms as %s', (remainingMs, expected) => {
-    expect(formatCountdown(remainingMs)).toBe(expected);
+    expect(formatRemainingTime(remainingMs)).toBe(expected);
   });
 });
 

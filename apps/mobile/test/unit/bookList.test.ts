@@ -7,7 +7,7 @@ import {
   sortBooks,
 } from '../../src/features/bookList/sortBooks';
 import { searchBooks } from '../../src/features/books/searchBooks';
-import { createImportRows } from '../../src/features/listImport/importRows';
+import { createDraftRows } from '../../src/features/listImport/draftRows';
 
 const books = [
   ['The Hobbit', 'J. R. R. Tolkien'],
@@ -58,9 +58,9 @@ describe('createIncrementalSorter', () => {
   });
 });
 
-describe('createImportRows', () => {
+describe('createDraftRows', () => {
   function getActiveFlags(entries, overrides: [number, boolean][], freeCapacity: number) {
-    return createImportRows(entries, new Map(overrides), freeCapacity).map((row) => row.isActive);
+    return createDraftRows(entries, new Map(overrides), freeCapacity).map((row) => row.isActive);
   }
 
   it('activates the first books that fit', () => {

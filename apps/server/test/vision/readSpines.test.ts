@@ -4,6 +4,7 @@ import { insertTestAccount } from '../../../../dev/logins/createTestAccount';
 import { postPhoto } from '../../../../dev/photoScan/postPhoto';
 import { startTemporaryServer } from '../../../../dev/server/startTemporaryServer';
 import { seedWantedBooks } from '../../../../dev/simulation/seedRows';
+import { expectApiError } from '../../../../test/support/expectApiError';
 import {
   createBlankImage,
   createShelfPhoto,
@@ -31,11 +32,6 @@ async function matchPhoto(bytes) {
   const response = await postPhoto(account, bytes);
   expect(response.status).toBe(200);
   return matchSpineReads(await response.json(), matcher);
-}
-
-async function getRefusal(bytes) {
-  const response = await postPhoto(account, bytes);
-  return { status: response.status, code: (await response.json()).error?.code };
 }
 
 describe('reading', () => {
@@ -82,8 +78,6 @@ describe('reading', () => {
 });
 
 describe('refusals', () => {
-  const INVALID_IMAGE = { status: 400, code: 'invalid_image' };
-
   it('refuses a request without an access token', async () => {
     const response = await fetch(`${server.url}/vision/spines`, { method: 'POST', body: 'x' });
     expect(response.status).toBe(401);
@@ -97,21 +91,21 @@ describe('refusals', () => {
     ['a truncated JPEG', async () => (await createShelfPhoto()).subarray(0, 5000)],
     ['a truncated PNG', async () => (await cropShelf().png().toBuffer()).subarray(0, 5000)],
   ])('refuses %s', async (_description, createBody) => {
-    expect(await getRefusal(await createBody())).toEqual(INVALID_IMAGE);
+    await expectApiError(await postPhoto(account, await createBody()), 400, 'invalid_image');
   });
 
   it.each(['jpeg', 'png', 'webp'])('refuses a %s file over 2048 px', async (format) => {
     const bytes = await createBlankImage(8, 2049).toFormat(format).toBuffer();
-    expect(await getRefusal(bytes)).toEqual({ status: 413, code: 'image_too_large' });
+    await expectApiError(await postPhoto(account, bytes), 413, 'image_too_large');
   });
 
   it('refuses an oversized image from its header alone', async () => {
     const header = (await createBlankImage(4000, 8).png().toBuffer()).subarray(0, 33);
-    expect(await getRefusal(header)).toEqual({ status: 413, code: 'image_too_large' });
+    await expectApiError(await postPhoto(account, header), 413, 'image_too_large');
   });
 
   it('refuses a body over 10 MB', async () => {
     const bytes = Buffer.alloc(10 * 1024 * 1024 + 1);
-    expect(await getRefusal(bytes)).toEqual({ status: 413, code: 'body_too_large' });
+    await expectApiError(await postPhoto(account, bytes), 413, 'body_too_large');
   });
 });

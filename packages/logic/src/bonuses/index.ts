@@ -1,3 +1,3 @@
 export * from './bonusLimits';
-export * from './formatCountdown';
+export * from './formatRemainingTime';
 export * from './getSearchEndTime';

@@ -9,8 +9,8 @@ import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { Section } from '../../components/Section';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { ConfirmSignOutSheet } from './ConfirmSignOutSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { SignOutSheet } from './SignOutSheet';
 
 export function AccountActions() {
   const { t } = useTranslation(['account', 'common']);
@@ -39,7 +39,7 @@ export function AccountActions() {
           onPress={() => setOpenSheet('delete')}
         />
       </Panel>
-      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+      {openSheet === 'signOut' && <ConfirmSignOutSheet onClose={closeSheet} />}
       {openSheet === 'delete' && <DeleteAccountSheet onClose={closeSheet} />}
     </Section>
   );

@@ -14,7 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BookCaption } from '../books/BookCaption';
 import { BookTags } from './BookTags';
-import { SwipeToDelete } from './SwipeToDelete';
+import { DeletableRow } from './DeletableRow';
 import type { BookActions } from './useBookActions';
 
 interface Props {
@@ -58,7 +58,7 @@ export const WantedBookRow = memo(function WantedBookRow({
   const { t } = useTranslation('bookList');
   const { title, author } = book;
   return (
-    <SwipeToDelete itemId={book.id} onDelete={() => actions.deleteBook(book)}>
+    <DeletableRow itemId={book.id} onDelete={() => actions.deleteBook(book)}>
       <View style={styles.row}>
         <Touchable
           accessibilityHint={t('editBook')}
@@ -87,7 +87,7 @@ export const WantedBookRow = memo(function WantedBookRow({
           )}
         </View>
       </View>
-    </SwipeToDelete>
+    </DeletableRow>
   );
 });
 

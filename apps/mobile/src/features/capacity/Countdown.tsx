@@ -1,4 +1,4 @@
-import { formatCountdown } from '@spinehound/logic';
+import { formatRemainingTime } from '@spinehound/logic';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ interface Props {
 export function Countdown({ endTime, subject = 'generic' }: Props) {
   const { t } = useTranslation('capacity');
   const entrance = useEntranceAnimation(4);
-  const time = formatCountdown(useRemainingMs(Date.parse(endTime)));
+  const time = formatRemainingTime(useRemainingMs(Date.parse(endTime)));
   return (
     <Animated.View
       accessible

@@ -10,7 +10,7 @@ import { StatusPanel } from '../../components/StatusPanel';
 import { useLibraries } from '../../session/useRows';
 import { useSyncStatus } from '../../session/useSyncStatus';
 import { FirstSyncStatus } from '../sync/FirstSyncStatus';
-import { LibraryCard } from './LibraryCard';
+import { LibraryListItem } from './LibraryListItem';
 import { listStyles } from './listStyles';
 import type { SetSheet } from './sheets/SheetRequest';
 
@@ -31,7 +31,7 @@ export function LibraryList({ setSheet, onOpenLibrary }: Props) {
       data={sortedLibraries}
       keyExtractor={(library) => library.id}
       renderItem={({ item: library }) => (
-        <LibraryCard
+        <LibraryListItem
           library={library}
           onOpen={() => onOpenLibrary(library.id)}
           onOpenMenu={() => setSheet({ kind: 'libraryMenu', library })}

@@ -6,16 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FilterChip } from '../../components/FilterChip';
 import { LIST_PROPS } from '../../components/listProps';
+import type { DraftRow } from './draftRows';
 import { ImportPreviewRow } from './ImportPreviewRow';
-import type { ImportRow } from './importRows';
 import { ImportSummary } from './ImportSummary';
 
 const TABS = ['new', 'skipped'] as const;
 
 interface Props {
-  rows: ImportRow[];
-  onToggle: (row: ImportRow) => void;
-  onCorrect: (row: ImportRow) => void;
+  rows: DraftRow[];
+  onToggle: (row: DraftRow) => void;
+  onCorrect: (row: DraftRow) => void;
 }
 
 export function ImportPreviewList({ rows, onToggle, onCorrect }: Props) {

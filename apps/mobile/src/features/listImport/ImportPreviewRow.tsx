@@ -10,12 +10,12 @@ import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BookCaption } from '../books/BookCaption';
-import type { ImportRow } from './importRows';
+import type { DraftRow } from './draftRows';
 
 interface Props {
-  row: ImportRow;
-  onToggle: (row: ImportRow) => void;
-  onCorrect: (row: ImportRow) => void;
+  row: DraftRow;
+  onToggle: (row: DraftRow) => void;
+  onCorrect: (row: DraftRow) => void;
 }
 
 function SkipReasonTag({ reason }: { reason: SkipReason }) {

@@ -8,8 +8,8 @@ import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { Screen } from '../../components/Screen';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CorrectionSheet } from './CorrectionSheet';
+import type { DraftRow } from './draftRows';
 import { ImportPreviewList } from './ImportPreviewList';
-import type { ImportRow } from './importRows';
 import { useImportDraft } from './useImportDraft';
 import { useSaveImport } from './useSaveImport';
 
@@ -23,13 +23,13 @@ export function ImportPreviewStep({ bookList, onImported, onBack }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('listImport');
   const saveImport = useSaveImport();
-  const [correctedRow, setCorrectedRow] = useState<ImportRow | null>(null);
+  const [correctedRow, setCorrectedRow] = useState<DraftRow | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const draft = useImportDraft(bookList, isSaving);
   const selectedRows = draft.rows.filter((row) => row.isSelected);
 
-  function toggleRow(row: ImportRow): void {
+  function toggleRow(row: DraftRow): void {
     const errors = findBookErrors(row.entry);
     if (errors.title || errors.author) setCorrectedRow(row);
     else draft.setRowSelected(row.index, !row.isSelected);

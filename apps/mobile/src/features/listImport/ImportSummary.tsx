@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
 import { Tag } from '../../components/Tag';
-import type { ImportRow } from './importRows';
+import type { DraftRow } from './draftRows';
 
-export function ImportSummary({ rows }: { rows: ImportRow[] }) {
+export function ImportSummary({ rows }: { rows: DraftRow[] }) {
   const { t } = useTranslation('listImport');
   const selectedCount = rows.filter((row) => row.isSelected).length;
   const activeCount = rows.filter((row) => row.isActive).length;

@@ -4,7 +4,7 @@ import { useCapacity } from '../../session/useCapacity';
 import { useWantedBooks } from '../../session/useRows';
 import { useInventory } from '../books/useInventory';
 import { getFreeCapacity } from '../capacity/getFreeCapacity';
-import { createImportRows } from './importRows';
+import { createDraftRows } from './draftRows';
 
 /** Stops updating while `isFrozen`, or saving would turn every row into a duplicate of itself. */
 function useExistingBooks(isFrozen: boolean) {
@@ -30,7 +30,7 @@ export function useImportDraft({ entries: originalEntries, format }: BookList, i
     [entries, wantedBooks, inventory, allowRepeats],
   );
   const rows = useMemo(
-    () => createImportRows(markedEntries, selectionOverrides, freeCapacity),
+    () => createDraftRows(markedEntries, selectionOverrides, freeCapacity),
     [markedEntries, selectionOverrides, freeCapacity],
   );
 

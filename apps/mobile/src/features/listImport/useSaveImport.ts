@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSaveWithUndo } from '../../hooks/useSaveWithUndo';
 import { useSession } from '../../session/useSession';
 import { createBookChange } from '../books/createBookChange';
-import type { ImportRow } from './importRows';
+import type { DraftRow } from './draftRows';
 
 /** The returned function adds all `rows` or none, offers Undo, and resolves to whether it saved. */
-export function useSaveImport(): (rows: ImportRow[]) => Promise<boolean> {
+export function useSaveImport(): (rows: DraftRow[]) => Promise<boolean> {
   const { t } = useTranslation('listImport');
   const session = useSession();
   const saveWithUndo = useSaveWithUndo();

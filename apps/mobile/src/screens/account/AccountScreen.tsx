@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { AccountActions } from '../../features/account/AccountActions';
-import { ProfileCard } from '../../features/account/ProfileCard';
+import { AccountSummary } from '../../features/account/AccountSummary';
 import { AdChoicesSection } from '../../features/ads/AdChoicesSection';
 import { PlanSection } from '../../features/billing/PlanSection';
 import { BonusSection } from '../../features/capacity/BonusSection';
@@ -11,7 +11,7 @@ export function AccountScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('tabs.account')}>
-      <ProfileCard />
+      <AccountSummary />
       <PlanSection />
       <BonusSection />
       <OfflineScanningSection />

@@ -30,7 +30,7 @@ function DeleteBackground() {
   );
 }
 
-export function SwipeToDelete({ itemId, onDelete, children }: PropsWithChildren<Props>) {
+export function DeletableRow({ itemId, onDelete, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [swipedItemId, setSwipedItemId] = useState<string | null>(null);

@@ -1,6 +1,6 @@
 import type { ListEntry } from '@spinehound/logic';
 
-export interface ImportRow {
+export interface DraftRow {
   /** The index of the entry in the imported list. */
   index: number;
   entry: ListEntry;
@@ -12,11 +12,11 @@ export interface ImportRow {
  * Selects the entries that have no skip reason, unless `selectionOverrides` says otherwise, and
  * activates the first `freeCapacity` of them.
  */
-export function createImportRows(
+export function createDraftRows(
   entries: readonly ListEntry[],
   selectionOverrides: ReadonlyMap<number, boolean>,
   freeCapacity: number,
-): ImportRow[] {
+): DraftRow[] {
   let activeCount = 0;
   return entries.map((entry, index) => {
     const isSelected = selectionOverrides.get(index) ?? !entry.skipReason;

@@ -21,7 +21,7 @@ interface Props {
   onOpenMenu: () => void;
 }
 
-export function LibraryCard({ library, onOpen, onOpenMenu }: Props) {
+export function LibraryListItem({ library, onOpen, onOpenMenu }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('libraries');
   const { formatSummary } = useLibraryFormatters();

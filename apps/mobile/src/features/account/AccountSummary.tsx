@@ -6,7 +6,7 @@ import { Panel } from '../../components/Panel';
 import { useAccount } from '../../session/useAccount';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-export function ProfileCard() {
+export function AccountSummary() {
   const { t } = useTranslation('account');
   const styles = useStyles();
   const { email } = useAccount();

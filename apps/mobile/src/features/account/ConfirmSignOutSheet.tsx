@@ -5,7 +5,7 @@ import { useSessionManager } from '../../session/useSessionManager';
 import { useSyncStatus } from '../../session/useSyncStatus';
 import { useAuthRequest } from '../auth/useAuthRequest';
 
-export function SignOutSheet({ onClose }: { onClose: () => void }) {
+export function ConfirmSignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
   const sessionManager = useSessionManager();
   const { pendingEditCount, rejections } = useSyncStatus();
