@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from
 import { seedLibrary, shareLibrary } from '../../dev/libraries/seedLibrary';
 import { insertTestAccount } from '../../dev/logins/createTestAccount';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
-import { chooseMenuItem, clickButton, submitSheet } from '../support/controls';
+import { chooseMenuItem, clickButton, getButton, getField, submitSheet } from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 import {
   addOwnedBook,
@@ -34,11 +34,11 @@ it('builds a first library offline, which then reaches another device', async ()
   await page.context().setOffline(true);
 
   await clickButton(page, 'Create your first library');
-  await page.getByRole('textbox', { name: 'Library name' }).fill('Home');
+  await getField(page, 'Library name').fill('Home');
   await submitSheet(page, 'Create library');
   await inspectScreen(page, 'library-empty');
   await clickButton(page, 'Add shelf');
-  await page.getByRole('textbox', { name: 'Shelf name' }).fill('Hall');
+  await getField(page, 'Shelf name').fill('Hall');
   await submitSheet(page, 'Add shelf');
   await addOwnedBook(page, 'Hall', 'Emma');
   await page.context().setOffline(false);
@@ -89,12 +89,12 @@ describe('with two libraries', () => {
   it('renames a library, and refuses a blank name', async () => {
     const page = await openLibrary(app, account, 'Home');
     await chooseMenuItem(page, 'Home', 'Rename library');
-    await page.getByRole('textbox', { name: 'Library name' }).fill('  ');
+    await getField(page, 'Library name').fill('  ');
     await clickButton(page, 'Save');
     await page.getByRole('alert').getByText('Enter a name.').waitFor();
     await inspectScreen(page, 'library-rename');
 
-    await page.getByRole('textbox', { name: 'Library name' }).fill('Cottage');
+    await getField(page, 'Library name').fill('Cottage');
     await submitSheet(page, 'Save');
     await page.getByRole('heading', { name: 'Cottage' }).waitFor();
   });
@@ -113,7 +113,7 @@ describe('with two libraries', () => {
   it('renames a shelf', async () => {
     const page = await openLibrary(app, account, 'Home');
     await chooseMenuItem(page, 'Study', 'Rename shelf');
-    await page.getByRole('textbox', { name: 'Shelf name' }).fill('Attic');
+    await getField(page, 'Shelf name').fill('Attic');
     await submitSheet(page, 'Save');
     await expectRows(page, ['Hall', 'Dune', 'Emma', 'Attic']);
     await inspectScreen(page, 'library');
@@ -122,7 +122,7 @@ describe('with two libraries', () => {
   it('edits the title and the shelf of a book', async () => {
     const page = await openLibrary(app, account, 'Home');
     await clickButton(page, 'Dune');
-    await page.getByRole('textbox', { name: 'Title' }).fill('Ulysses');
+    await getField(page, 'Title').fill('Ulysses');
     await clickButton(page, 'Shelf: Home › Hall');
     await inspectScreen(page, 'library-shelf-picker');
     await clickButton(page, 'Study');
@@ -142,7 +142,7 @@ describe('with two libraries', () => {
   it('warns that a new book is already in another library', async () => {
     const page = await openLibrary(app, account, 'Home');
     await clickButton(page, 'Add book');
-    await page.getByRole('textbox', { name: 'Title' }).fill('persuasion');
+    await getField(page, 'Title').fill('persuasion');
     await page.getByText('You already own this (Office › Desk)').waitFor();
     await inspectScreen(page, 'library-add-book');
   });
@@ -150,7 +150,7 @@ describe('with two libraries', () => {
   it('adds several books without leaving the sheet', async () => {
     const page = await openLibrary(app, account, 'Home');
     await clickButton(page, 'Add a book to Study');
-    const titleInput = page.getByRole('textbox', { name: 'Title' });
+    const titleInput = getField(page, 'Title');
     await titleInput.fill('Ulysses');
     await clickButton(page, 'Save and add another');
     await expect.poll(() => titleInput.inputValue()).toBe('');
@@ -159,13 +159,53 @@ describe('with two libraries', () => {
     await expectRows(page, ['Hall', 'Dune', 'Emma', 'Study', 'Persuasion', 'Ulysses']);
   });
 
+  it('closes the sheet on Save when the last book is already added', async () => {
+    const page = await openLibrary(app, account, 'Home');
+    await clickButton(page, 'Add a book to Study');
+    await getField(page, 'Title').fill('Ulysses');
+    await clickButton(page, 'Save and add another');
+    await expect.poll(() => getField(page, 'Title').inputValue()).toBe('');
+    await submitSheet(page, 'Save');
+    await expectRows(page, ['Hall', 'Dune', 'Emma', 'Study', 'Ulysses']);
+  });
+
+  it('moves keyboard focus through the books in their visual order', async () => {
+    const page = await openLibrary(app, account, 'Home');
+    await addOwnedBook(page, 'Hall', 'Beloved');
+    await getButton(page, 'Beloved').press('Tab');
+    expect(await page.locator(':focus').allInnerTexts()).toEqual([expect.stringContaining('Dune')]);
+  });
+
+  it("asks before the browser's Back discards a typed title", async () => {
+    const page = await openLibrary(app, account, 'Home');
+    await page.waitForURL(`**/libraries/${home.libraryId}`);
+    await clickButton(page, 'Add book');
+    await getField(page, 'Title').fill('Ulysses');
+    await page.goBack();
+    await clickButton(page, 'Keep editing');
+    expect(await getField(page, 'Title').inputValue()).toBe('Ulysses');
+  });
+
+  it('asks before a reload discards a typed name', async () => {
+    const page = await openLibraries(app, account);
+    await clickButton(page, 'New library');
+    await getField(page, 'Library name').fill('Cottage');
+    const dialogTypes = [];
+    page.on('dialog', (dialog) => {
+      dialogTypes.push(dialog.type());
+      return dialog.accept();
+    });
+    await page.reload();
+    expect(dialogTypes).toEqual(['beforeunload']);
+  });
+
   it('asks before discarding a typed title', async () => {
     const page = await openLibrary(app, account, 'Home');
     await clickButton(page, 'Add book');
-    await page.getByRole('textbox', { name: 'Title' }).fill('Ulysses');
+    await getField(page, 'Title').fill('Ulysses');
     await clickButton(page, 'Close');
     await clickButton(page, 'Keep editing');
-    expect(await page.getByRole('textbox', { name: 'Title' }).inputValue()).toBe('Ulysses');
+    expect(await getField(page, 'Title').inputValue()).toBe('Ulysses');
   });
 });
 

@@ -151,6 +151,17 @@ describe('the shared page', () => {
     expect(requestedUrls.filter((url) => /\.(onnx|wasm)$/.test(url))).toEqual([]);
   });
 
+  it('hides the books on reconnecting when the link was revoked meanwhile', async () => {
+    await viewer.goto(link.url);
+    await viewer.getByText('Emma').waitFor();
+    await viewer.context().setOffline(true);
+    await viewer.waitForFunction(() => !navigator.onLine);
+    await account.request('DELETE', `/libraries/${libraryId}/share`);
+    await viewer.context().setOffline(false);
+    await viewer.getByRole('heading', { name: 'This library is no longer shared' }).waitFor();
+    expect(await viewer.getByText('Emma').count()).toBe(0);
+  });
+
   it('offers a retry after a server error, without calling the link revoked', async () => {
     await viewer
       .context()

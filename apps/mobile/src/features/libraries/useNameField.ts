@@ -1,6 +1,7 @@
 import { cleanBookText } from '@spinehound/logic';
 import { MAX_NAME_LENGTH } from '@spinehound/types';
 import { useState } from 'react';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 
 export type NameField = ReturnType<typeof useNameField>;
 
@@ -15,6 +16,8 @@ export function useNameField(initialName = '') {
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const name = cleanBookText(text);
   const error = findNameError(name);
+  const isDirty = text.trim() !== initialName;
+  useUnloadGuard(isDirty);
 
   /** Returns the cleaned name, or null after showing the error. */
   function validateName(): string | null {
@@ -31,7 +34,7 @@ export function useNameField(initialName = '') {
     text,
     setText,
     error: error === 'missing' && !wasSubmitted ? undefined : error,
-    isDirty: text.trim() !== initialName,
+    isDirty,
     validateName,
     resetField,
   } as const;

@@ -23,6 +23,7 @@ export function AddOwnedBookSheet({ initialShelfId, onClose }: Props) {
   const form = useBookForm();
   const [bookId, setBookId] = useState(createId);
   const [shelfId, setShelfId] = useState(initialShelfId);
+  const [hasAddedBook, setHasAddedBook] = useState(false);
   const location = useShelfLocations().get(shelfId);
 
   const save = usePendingAction(async (onSaved: () => void) => {
@@ -38,6 +39,12 @@ export function AddOwnedBookSheet({ initialShelfId, onClose }: Props) {
   function startNextBook() {
     form.clearFields();
     setBookId(createId());
+    setHasAddedBook(true);
+  }
+
+  function saveAndClose() {
+    if (hasAddedBook && !form.isDirty) onClose();
+    else save.run(onClose);
   }
 
   return (
@@ -48,10 +55,10 @@ export function AddOwnedBookSheet({ initialShelfId, onClose }: Props) {
       location={location}
       isDirty={form.isDirty}
       onChangeShelf={setShelfId}
-      onSubmit={() => save.run(onClose)}
+      onSubmit={saveAndClose}
       onClose={onClose}
     >
-      <Button label={t('common:save')} onPress={() => save.run(onClose)} />
+      <Button label={t('common:save')} onPress={saveAndClose} />
       <Button
         variant="secondary"
         label={t('bookList:form.saveAndAddAnother')}
