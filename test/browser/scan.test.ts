@@ -79,7 +79,7 @@ test('only active books are matched when the list changes in the middle of a sca
   const { page, account, bookIds } = await openDeviceWithBooks(app, books);
   await openTab(page, 'Scan');
   await getMatchLabel(page, 'Dune').waitFor();
-  await page.getByText('1 paused').waitFor();
+  await page.getByText('Searching 1, 1 paused').waitFor();
   expect(await getMatchLabel(page, 'Emma').count()).toBe(0);
 
   await updateBook(account, bookIds[0], { active: false });

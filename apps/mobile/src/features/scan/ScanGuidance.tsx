@@ -10,7 +10,7 @@ import type { Glyph } from '../../components/Icon';
 import { ProgressMeter } from '../../components/ProgressMeter';
 import { NoActiveBooksNotice } from './NoActiveBooksNotice';
 import type { FrameResult } from './runScanLoop';
-import { StatusPill } from './StatusPill';
+import { GuidanceBadge } from './GuidanceBadge';
 import { useBookCounts } from './useBookCounts';
 import type { CameraState } from './useCameraState';
 
@@ -33,29 +33,29 @@ export function ScanGuidance({ cameraState, result, downloadFraction }: Props) {
   const { camera, isTorchOn, toggleTorch } = cameraState;
 
   if (activeCount === 0) return <NoActiveBooksNotice pausedCount={pausedCount} />;
-  if (!camera) return <StatusPill message={t('camera.starting')} />;
+  if (!camera) return <GuidanceBadge message={t('camera.starting')} />;
   if (!result) {
     return (
-      <StatusPill message={t('reader.loading')}>
+      <GuidanceBadge message={t('reader.loading')}>
         {downloadFraction > 0 && downloadFraction < 1 && (
           <View style={styles.progress}>
             <ProgressMeter label={t('offline.downloading')} fraction={downloadFraction} />
           </View>
         )}
-      </StatusPill>
+      </GuidanceBadge>
     );
   }
   const { hint, readCount } = result;
   if (hint) {
     return (
-      <StatusPill icon={HINT_ICONS[hint]} message={t(`hints.${hint}`)}>
+      <GuidanceBadge icon={HINT_ICONS[hint]} message={t(`hints.${hint}`)}>
         {hint === 'too-dark' && camera.hasTorch && !isTorchOn && (
           <Button variant="text" label={t('hints.turnOnTorch')} onPress={toggleTorch} />
         )}
-      </StatusPill>
+      </GuidanceBadge>
     );
   }
-  return readCount === 0 ? <StatusPill icon={ScanLine} message={t('hints.start')} /> : null;
+  return readCount === 0 ? <GuidanceBadge icon={ScanLine} message={t('hints.start')} /> : null;
 }
 
 const styles = StyleSheet.create({ progress: { width: 64 } });

@@ -12,7 +12,7 @@ import { useOpenBookList } from './useOpenBookList';
 /** Names the paused books too, so that nobody takes a paused book for an absent one. */
 export function SearchSummary({ readCount }: { readCount?: number }) {
   const { t } = useTranslation('scan');
-  const { activeCount, pausedCount } = useBookCounts();
+  const counts = useBookCounts();
   const openBookList = useOpenBookList();
   return (
     <Touchable
@@ -21,12 +21,9 @@ export function SearchSummary({ readCount }: { readCount?: number }) {
       style={[floatingSurface, styles.summary]}
     >
       <View style={styles.text}>
-        <AppText variant="strong">{t('searching', { count: activeCount })}</AppText>
-        {pausedCount > 0 && (
-          <AppText variant="mono" color="accent">
-            {t('paused', { count: pausedCount })}
-          </AppText>
-        )}
+        <AppText variant="strong">
+          {t(counts.pausedCount > 0 ? 'searchingWithPaused' : 'searching', counts)}
+        </AppText>
         {readCount !== undefined && (
           <AppText variant="mono" color="muted">
             {t('spinesRead', { count: readCount })}

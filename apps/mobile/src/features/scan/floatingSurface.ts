@@ -1,7 +1,7 @@
 import { applyOpacity, palettes, radius } from '@spinehound/tokens';
 import { StyleSheet } from 'react-native';
 
-/** The ground of anything laid over the camera. Muted text keeps its contrast over a white wall. */
+/** The background of controls over the camera. Muted text keeps its contrast over a white wall. */
 export const { floatingSurface } = StyleSheet.create({
   floatingSurface: {
     borderWidth: 1,

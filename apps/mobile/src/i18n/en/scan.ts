@@ -1,7 +1,6 @@
 export const scan = {
-  searching_one: 'Searching for {{count, number}} book',
-  searching_other: 'Searching for {{count, number}} books',
-  paused: '{{count, number}} paused',
+  searching: 'Searching {{activeCount, number}}',
+  searchingWithPaused: 'Searching {{activeCount, number}}, {{pausedCount, number}} paused',
   spinesRead_one: '{{count, number}} spine read',
   spinesRead_other: '{{count, number}} spines read',
   openBookList: 'Open Book List',

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { palettes } from '@spinehound/tokens';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LiveScan } from '../../features/scan/LiveScan';
+import { LiveScanView } from '../../features/scan/LiveScanView';
 import { useIsAppVisible } from '../../features/scan/useIsAppVisible';
 import type { ScanStackParams } from '../../navigation/ScanStack';
 import { SchemeContext } from '../../theme/usePalette';
@@ -16,7 +16,7 @@ export function ScanScreen({ navigation }: NativeStackScreenProps<ScanStackParam
     <SchemeContext value="dark">
       {isFocused && <StatusBar barStyle="light-content" />}
       <View role="main" style={styles.screen}>
-        <LiveScan
+        <LiveScanView
           isActive={isFocused && isAppVisible}
           onOpenPhotoScan={() => navigation.navigate('PhotoScan')}
         />

@@ -15,19 +15,19 @@ function loadSkiaOnce({ loadSkia }: ScanServices): Promise<boolean> {
 }
 
 /** Draws with Skia, and with SVG while Skia loads or where it cannot run. */
-export function Boxes(props: BoxesProps) {
+export function Boxes({ boxes, ...sharedProps }: BoxesProps) {
   const services = useServices();
   const [isSkiaReady, setIsSkiaReady] = useState(false);
   useEffect(() => {
     void loadSkiaOnce(services).then(setIsSkiaReady);
   }, [services]);
 
-  const svgBoxes = <SvgBoxes animatedBoxes={props.animatedBoxes} />;
+  const svgBoxes = <SvgBoxes {...sharedProps} />;
   if (!isSkiaReady) return svgBoxes;
   return (
     <ErrorBoundary fallback={svgBoxes}>
       <Suspense fallback={svgBoxes}>
-        <SkiaBoxes {...props} />
+        <SkiaBoxes boxes={boxes} {...sharedProps} />
       </Suspense>
     </ErrorBoundary>
   );

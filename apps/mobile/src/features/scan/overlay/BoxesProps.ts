@@ -1,4 +1,6 @@
+import type { DerivedValue } from 'react-native-reanimated';
 import type { PreviewBox } from './previewBox';
+import type { Rect } from './previewMapping';
 import type { AnimatedBoxes } from './useAnimatedBoxes';
 
 export interface BoxesProps {
@@ -6,4 +8,7 @@ export interface BoxesProps {
   boxes: PreviewBox[];
   /** Where they are on each display frame. */
   animatedBoxes: AnimatedBoxes;
+  /** The whole picture, in points of the view. */
+  scrimRect: Rect;
+  scrimOpacity: DerivedValue<number>;
 }

@@ -13,6 +13,8 @@ import { layoutLabels, type LabelBounds, type LabelLayout, type LabelSizes } fro
 import type { Size } from './previewMapping';
 import type { AnimatedBoxes } from './useAnimatedBoxes';
 
+const POINTER_SIZE = 10;
+
 interface MatchLabelProps {
   id: number;
   match: TitleMatch;
@@ -29,6 +31,10 @@ function MatchLabel({ id, match, layouts, onResize }: MatchLabelProps) {
       transform: [{ translateX: layout?.x ?? 0 }, { translateY: layout?.y ?? 0 }],
     };
   });
+  const pointerPosition = useAnimatedStyle(() => {
+    const layout = layouts.get().find((candidate) => candidate.id === id);
+    return { transform: [{ translateX: layout?.pointerX ?? 0 }, { rotate: '45deg' }] };
+  });
   return (
     <Animated.View
       accessible
@@ -39,6 +45,7 @@ function MatchLabel({ id, match, layouts, onResize }: MatchLabelProps) {
       }
       style={[styles.label, position]}
     >
+      <Animated.View style={[styles.pointer, pointerPosition]} />
       <AppText variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
         {match.title}
       </AppText>
@@ -96,5 +103,13 @@ const styles = StyleSheet.create({
     borderColor: palettes.dark.onMatch,
     backgroundColor: palettes.dark.match,
   },
-  title: { color: palettes.dark.onMatch, textAlign: 'center' },
+  pointer: {
+    position: 'absolute',
+    left: -POINTER_SIZE / 2,
+    bottom: -POINTER_SIZE / 2,
+    width: POINTER_SIZE,
+    height: POINTER_SIZE,
+    backgroundColor: palettes.dark.match,
+  },
+  title: { color: palettes.dark.onMatch },
 });

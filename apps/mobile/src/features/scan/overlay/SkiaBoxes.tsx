@@ -1,4 +1,11 @@
-import { Canvas, DashPathEffect, Group, Points, RoundedRect } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  DashPathEffect,
+  Group,
+  Points,
+  Rect,
+  RoundedRect,
+} from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { BoxesProps } from './BoxesProps';
@@ -6,6 +13,7 @@ import {
   MATCH_CORNER_RADIUS,
   MATCH_FILL_COLOR,
   MATCH_STROKES,
+  SCRIM_COLOR,
   UNMATCHED_STROKE,
   type Stroke,
 } from './boxStyle';
@@ -50,7 +58,8 @@ function MatchBox({ id, strokes, animatedBoxes }: MatchBoxProps) {
   });
   return (
     <Group transform={transform}>
-      <RoundedRect rect={useRoundedRect(rectangle, 0)} color={MATCH_FILL_COLOR} />
+      {/* This blend mode replaces the scrim. */}
+      <RoundedRect rect={useRoundedRect(rectangle, 0)} color={MATCH_FILL_COLOR} blendMode="src" />
       {strokes.map((stroke) => (
         <Outline key={stroke.width} rectangle={rectangle} stroke={stroke} />
       ))}
@@ -59,7 +68,7 @@ function MatchBox({ id, strokes, animatedBoxes }: MatchBoxProps) {
 }
 
 /** Draws from plain numbers: an SkPath built per frame would leak CanvasKit's memory in a browser. */
-export function SkiaBoxes({ boxes, animatedBoxes }: BoxesProps) {
+export function SkiaBoxes({ boxes, animatedBoxes, scrimRect, scrimOpacity }: BoxesProps) {
   const edgeEndpoints = useDerivedValue(() =>
     animatedBoxes
       .get()
@@ -68,6 +77,7 @@ export function SkiaBoxes({ boxes, animatedBoxes }: BoxesProps) {
   );
   return (
     <Canvas style={StyleSheet.absoluteFill}>
+      <Rect {...scrimRect} color={SCRIM_COLOR} opacity={scrimOpacity} />
       <Points
         points={edgeEndpoints}
         mode="lines"

@@ -3,11 +3,12 @@ import type { Point } from '@spinehound/types';
 import type { TrackedSpine } from '@spinehound/vision';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { Boxes } from './Boxes';
 import { MatchLabels } from './MatchLabels';
 import { mapCorners, type BoxKind } from './previewBox';
 import {
+  mapFrameToPreview,
   mapPointToPreview,
   mapVectorToPreview,
   type PreviewLayout,
@@ -50,9 +51,10 @@ export function SpineOverlay({
 }: Props) {
   const [viewSize, setViewSize] = useState<Size>({ width: 0, height: 0 });
 
+  const { width, height } = frameSize;
   const layout = useMemo(
-    () => ({ frameSize, viewSize, rotationDegrees, resizeMode }),
-    [frameSize, viewSize, rotationDegrees, resizeMode],
+    () => ({ frameSize: { width, height }, viewSize, rotationDegrees, resizeMode }),
+    [width, height, viewSize, rotationDegrees, resizeMode],
   );
 
   // These positions are fixed to the scene, so they change only when the reader corrects them.
@@ -69,7 +71,12 @@ export function SpineOverlay({
   const offset = useDerivedValue(() =>
     mapVectorToPreview(animatedShift?.get() ?? NO_SHIFT, layout),
   );
-  const animatedBoxes = useAnimatedBoxes(boxes, offset);
+  const animatedBoxes = useAnimatedBoxes(boxes, offset, viewSize);
+  const hasMatchInView = useDerivedValue(() =>
+    animatedBoxes.get().some(({ kind }) => kind !== 'unmatched'),
+  );
+  const scrimRect = useMemo(() => mapFrameToPreview(layout), [layout]);
+  const scrimOpacity = useDerivedValue<number>(() => withTiming(hasMatchInView.get() ? 1 : 0));
 
   const labelBounds = useMemo(
     () => ({
@@ -88,7 +95,12 @@ export function SpineOverlay({
   return (
     <View style={styles.overlay} onLayout={updateViewSize}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Boxes boxes={boxes} animatedBoxes={animatedBoxes} />
+        <Boxes
+          boxes={boxes}
+          animatedBoxes={animatedBoxes}
+          scrimRect={scrimRect}
+          scrimOpacity={scrimOpacity}
+        />
       </View>
       <MatchLabels spines={spines} animatedBoxes={animatedBoxes} bounds={labelBounds} />
     </View>

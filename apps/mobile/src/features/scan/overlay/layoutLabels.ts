@@ -1,8 +1,10 @@
-import type { Corners, Point } from '@spinehound/types';
+import type { Point } from '@spinehound/types';
 import type { PreviewBox } from './previewBox';
 import type { Size } from './previewMapping';
 
-const LABEL_GAP = 6;
+const LABEL_GAP = 12;
+/** Keeps the pointer clear of the label's rounded corners. */
+const POINTER_MARGIN = 14;
 
 export interface LabelBounds {
   left: number;
@@ -15,6 +17,8 @@ export type LabelSizes = Record<number, Size>;
 
 export interface LabelLayout extends Point, Size {
   id: number;
+  /** The distance from the label's left edge to the tip of its pointer. */
+  pointerX: number;
 }
 
 function clamp(value: number, min: number, max: number): number {
@@ -32,19 +36,9 @@ function isOverlapping(label: LabelLayout, other: LabelLayout): boolean {
   );
 }
 
-function isInView(corners: Corners, bounds: LabelBounds): boolean {
-  'worklet';
-  return (
-    corners.some(({ x }) => x > bounds.left) &&
-    corners.some(({ x }) => x < bounds.right) &&
-    corners.some(({ y }) => y > 0) &&
-    corners.some(({ y }) => y < bounds.bottom)
-  );
-}
-
 /**
- * Centres a label above each match in view that has an entry in `sizes`, keeps it inside `bounds`,
- * and moves it down past any earlier label that it would cover.
+ * Centres a label above each match that has an entry in `sizes`, keeps it inside `bounds`, and moves
+ * it down past any earlier label that it would cover.
  */
 export function layoutLabels(
   boxes: PreviewBox[],
@@ -55,15 +49,17 @@ export function layoutLabels(
   const labels: LabelLayout[] = [];
   for (const { id, kind, corners } of boxes) {
     const size = sizes[id];
-    if (!size || kind === 'unmatched' || !isInView(corners, bounds)) continue;
+    if (!size || kind === 'unmatched') continue;
     const [topLeft, topRight] = corners;
-    const preferredX = (topLeft.x + topRight.x - size.width) / 2;
+    const spineX = (topLeft.x + topRight.x) / 2;
+    const x = clamp(spineX - size.width / 2, bounds.left, bounds.right - size.width);
     const preferredY = Math.min(topLeft.y, topRight.y) - size.height - LABEL_GAP;
     const label = {
       id,
       ...size,
-      x: clamp(preferredX, bounds.left, bounds.right - size.width),
+      x,
       y: clamp(preferredY, bounds.top, bounds.bottom - size.height),
+      pointerX: clamp(spineX - x, POINTER_MARGIN, size.width - POINTER_MARGIN),
     };
     for (const other of labels) {
       if (isOverlapping(label, other)) label.y = other.y + other.height + LABEL_GAP;

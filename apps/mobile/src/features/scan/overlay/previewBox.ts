@@ -1,4 +1,5 @@
 import type { Corners, Point } from '@spinehound/types';
+import type { Size } from './previewMapping';
 
 export type BoxKind = 'unmatched' | 'match' | 'doubtfulMatch';
 
@@ -46,4 +47,14 @@ export function fitRectangle([topLeft, topRight, bottomRight, bottomLeft]: Corne
     height: measureDistance(top, bottom),
     angle: Math.atan2(top.x - bottom.x, bottom.y - top.y),
   };
+}
+
+export function isInView({ corners }: PreviewBox, { width, height }: Size): boolean {
+  'worklet';
+  return (
+    corners.some(({ x }) => x > 0) &&
+    corners.some(({ x }) => x < width) &&
+    corners.some(({ y }) => y > 0) &&
+    corners.some(({ y }) => y < height)
+  );
 }

@@ -5,6 +5,8 @@ export interface Size {
   height: number;
 }
 
+export type Rect = Point & Size;
+
 export interface PreviewLayout {
   frameSize: Size;
   viewSize: Size;
@@ -36,4 +38,13 @@ export function mapVectorToPreview(vector: Point, layout: PreviewLayout): Point 
 export function mapPointToPreview(point: Point, layout: PreviewLayout): Point {
   const offset = mapVectorToPreview({ x: point.x - 0.5, y: point.y - 0.5 }, layout);
   return { x: layout.viewSize.width / 2 + offset.x, y: layout.viewSize.height / 2 + offset.y };
+}
+
+/** The bounds of the whole frame, in points of the view. */
+export function mapFrameToPreview(layout: PreviewLayout): Rect {
+  const diagonal = mapVectorToPreview({ x: 1, y: 1 }, layout);
+  const width = Math.abs(diagonal.x);
+  const height = Math.abs(diagonal.y);
+  const { viewSize } = layout;
+  return { x: (viewSize.width - width) / 2, y: (viewSize.height - height) / 2, width, height };
 }

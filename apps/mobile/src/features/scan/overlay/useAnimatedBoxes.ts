@@ -8,16 +8,18 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { locateBoxes, needsAnimation, planTransitions, type BoxTransition } from './boxMotion';
-import type { PreviewBox } from './previewBox';
+import { isInView, type PreviewBox } from './previewBox';
+import type { Size } from './previewMapping';
 
 const TRANSITION_DURATION_MS = 160;
 
 export type AnimatedBoxes = DerivedValue<PreviewBox[]>;
 
-/** On the UI thread, eases each box to its measured position and adds `offset` to it. */
+/** The boxes in view. The UI thread eases each to its measured position and adds `offset` to it. */
 export function useAnimatedBoxes(
   measuredBoxes: PreviewBox[],
   offset: DerivedValue<Point>,
+  viewSize: Size,
 ): AnimatedBoxes {
   const transitions = useSharedValue<BoxTransition[]>([]);
   const progress = useSharedValue(0);
@@ -34,5 +36,9 @@ export function useAnimatedBoxes(
     });
   }, [measuredBoxes, transitions, progress]);
 
-  return useDerivedValue(() => locateBoxes(transitions.get(), progress.get(), offset.get()));
+  return useDerivedValue(() =>
+    locateBoxes(transitions.get(), progress.get(), offset.get()).filter((box) =>
+      isInView(box, viewSize),
+    ),
+  );
 }

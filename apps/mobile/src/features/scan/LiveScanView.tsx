@@ -2,7 +2,7 @@ import type { TitleMatch } from '@spinehound/logic';
 import { space } from '@spinehound/tokens';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useScreenPadding } from '../../components/useScreenPadding';
 import { useServices } from '../../services/useServices';
 import { useCapacity } from '../../session/useCapacity';
@@ -24,10 +24,12 @@ interface Props {
   onOpenPhotoScan: () => void;
 }
 
-export function LiveScan({ isActive, onOpenPhotoScan }: Props) {
+export function LiveScanView({ isActive, onOpenPhotoScan }: Props) {
   const { t } = useTranslation('scan');
   const { vibrate, keepScreenAwake } = useServices();
   const padding = useScreenPadding();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const [headerBottom, setHeaderBottom] = useState(0);
   const cameraState = useCameraState();
   const { camera } = cameraState;
@@ -88,12 +90,16 @@ export function LiveScan({ isActive, onOpenPhotoScan }: Props) {
                 />
               )}
             </View>
-            <MatchStrip matches={session.matches} inset={space.md} />
-            <CameraControls
-              cameraState={cameraState}
-              onOpenPhotoScan={onOpenPhotoScan}
-              onStartNewScan={session.matches.length > 0 ? session.startNewSession : undefined}
-            />
+            <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+              <View style={isLandscape && styles.landscapeStrip}>
+                <MatchStrip matches={session.matches} inset={space.md} />
+              </View>
+              <CameraControls
+                cameraState={cameraState}
+                onOpenPhotoScan={onOpenPhotoScan}
+                onStartNewScan={session.matches.length > 0 ? session.startNewSession : undefined}
+              />
+            </View>
           </View>
         )}
       </View>
@@ -106,5 +112,8 @@ const styles = StyleSheet.create({
   layer: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   header: { padding: space.md, paddingBottom: 0, pointerEvents: 'box-none' },
   footer: { gap: space.sm, paddingBottom: space.md, pointerEvents: 'box-none' },
+  actions: { rowGap: space.sm, pointerEvents: 'box-none' },
+  landscapeActions: { flexDirection: 'row', alignItems: 'flex-end' },
+  landscapeStrip: { flex: 1 },
   guidance: { alignItems: 'center', paddingHorizontal: space.md, pointerEvents: 'box-none' },
 });

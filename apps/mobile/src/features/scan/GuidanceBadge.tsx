@@ -13,7 +13,7 @@ interface Props {
   icon?: Glyph;
 }
 
-export function StatusPill({ message, icon, children }: PropsWithChildren<Props>) {
+export function GuidanceBadge({ message, icon, children }: PropsWithChildren<Props>) {
   const { accent } = usePalette();
   useAnnouncement(message);
   return (
