@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AppNavigation } from './navigation/AppNavigation';
-import { CrashScreen } from './screens/CrashScreen';
+import { FatalErrorScreen } from './screens/FatalErrorScreen';
 import { useServices } from './services/useServices';
 import { SessionProvider } from './session/SessionProvider';
 
@@ -15,7 +15,7 @@ export function AppContent() {
   }
 
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onError={handleError}>
+    <ErrorBoundary FallbackComponent={FatalErrorScreen} onError={handleError}>
       <SessionProvider>
         {/* After a crash the current link may be its cause. */}
         <AppNavigation ignoreInitialLink={hasCrashed} />

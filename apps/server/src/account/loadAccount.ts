@@ -3,13 +3,13 @@ import type { Account } from '@spinehound/types';
 import { and, eq, gt } from 'drizzle-orm';
 import { bonuses } from '../ads/schema';
 import type { ServerContext } from '../context';
-import { ApiError } from '../http/ApiError';
+import { createMissingAccountError } from '../users/lockUser';
 import { users } from '../users/schema';
 
 /** Builds the response of `GET /me`. */
 export async function loadAccount({ db, clock }: ServerContext, userId: string): Promise<Account> {
   const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!user) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+  if (!user) throw createMissingAccountError();
 
   const now = new Date(clock.now());
   const unexpiredBonuses = await db

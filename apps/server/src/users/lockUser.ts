@@ -5,6 +5,11 @@ import { users } from './schema';
 
 export type User = typeof users.$inferSelect;
 
+/** The account can be deleted after a request's access token has been checked. */
+export function createMissingAccountError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'The account no longer exists.');
+}
+
 /** Locks the user's row until `transaction` ends, which serialises all writes to one account. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
   const [user] = await transaction
@@ -12,6 +17,6 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
-  if (!user) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+  if (!user) throw createMissingAccountError();
   return user;
 }

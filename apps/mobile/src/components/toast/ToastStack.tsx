@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useIsKeyboardVisible } from '../../responsive/useIsKeyboardVisible';
-import { ToastCard } from './ToastCard';
+import { ToastMessage } from './ToastMessage';
 import { useToastOffset } from './toastOffset';
 import { useToastQueue } from './toastQueue';
 
-const TAB_BAR_CLEARANCE = 76;
+const TAB_BAR_OFFSET = 76;
 
 const useMountedStacks = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -31,10 +31,10 @@ export function ToastStack({ isOverSheet }: { isOverSheet?: boolean }) {
   const insets = useSafeAreaInsets();
   const footerHeight = useToastOffset();
   const edge = useIsKeyboardVisible() || isOverSheet ? 'top' : 'bottom';
-  const margin = edge === 'top' ? space.md : TAB_BAR_CLEARANCE + footerHeight;
+  const margin = edge === 'top' ? space.md : TAB_BAR_OFFSET + footerHeight;
   return (
     <View role="log" style={[styles.stack, { [edge]: insets[edge] + margin }]}>
-      {isTopStack && toasts.map((toast) => <ToastCard key={toast.id} toast={toast} />)}
+      {isTopStack && toasts.map((toast) => <ToastMessage key={toast.id} toast={toast} />)}
     </View>
   );
 }

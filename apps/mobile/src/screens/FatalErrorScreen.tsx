@@ -7,7 +7,7 @@ import { Screen } from '../components/Screen';
 import { StatusPanel } from '../components/StatusPanel';
 import { useServices } from '../services/useServices';
 
-export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+export function FatalErrorScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const { hideSplashScreen } = useServices();
   useEffect(() => hideSplashScreen(), [hideSplashScreen]);

@@ -12,7 +12,7 @@ import { useAnnouncement } from '../useAnnouncement';
 import { useEntranceAnimation } from '../useEntranceAnimation';
 import { dismissToast, type QueuedToast } from './toastQueue';
 
-export function ToastCard({ toast }: { toast: QueuedToast }) {
+export function ToastMessage({ toast }: { toast: QueuedToast }) {
   const { id, message, tone = 'neutral', action } = toast;
   const styles = useStyles();
   const { t } = useTranslation();
