@@ -1,4 +1,5 @@
 export * from './bonuses';
+export * from './bookValues';
 export * from './capacity';
 export * from './compareStrings';
 export * from './crashReports';

@@ -1,5 +1,4 @@
 export { BookListError, type BookListProblem } from './BookListError';
-export { cleanBookText, findBookErrors, type BookError, type BookValues } from './bookValues';
 export { exportBookList } from './exportBookList';
 export { assertImportSize } from './limits';
 export type { ListEntry, SkipReason } from './listEntry';

@@ -1,6 +1,6 @@
 import { MAX_AUTHOR_LENGTH } from '@spinehound/types';
+import { cleanBookText, findBookErrors, type BookError, type BookValues } from '../bookValues';
 import type { ShelfLocation } from '../libraries';
-import { cleanBookText, findBookErrors, type BookError, type BookValues } from './bookValues';
 
 /** Far above the length of any valid book. Truncating bounds the cost of parsing and showing it. */
 export const MAX_ENTRY_LENGTH = 1000;

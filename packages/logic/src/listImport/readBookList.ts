@@ -1,12 +1,7 @@
 import { ensureString } from 'ensure-string';
-import {
-  assertHasBooks,
-  assertLegibleText,
-  assertLinesAreTitles,
-  assertNotTable,
-  assertPlainText,
-  isTypedList,
-} from './inputChecks';
+import { assertPlainText } from './assertPlainText';
+import { assertHasBooks, assertLegibleText, assertLinesAreTitles } from './entryChecks';
+import { assertNotTable, isTypedList } from './layoutChecks';
 import { assertImportSize, assertLineCount } from './limits';
 import { createHeadingEntry, markInvalidEntry, type ListEntry } from './listEntry';
 import { readLines } from './readLines';
