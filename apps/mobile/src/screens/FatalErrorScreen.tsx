@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { MessagePanel } from '../components/MessagePanel';
 import { Screen } from '../components/Screen';
-import { StatusPanel } from '../components/StatusPanel';
 import { useServices } from '../services/useServices';
 
 export function FatalErrorScreen({ resetErrorBoundary }: FallbackProps) {
@@ -13,14 +13,14 @@ export function FatalErrorScreen({ resetErrorBoundary }: FallbackProps) {
   useEffect(() => hideSplashScreen(), [hideSplashScreen]);
   return (
     <Screen layout="form" title={t('appName')}>
-      <StatusPanel
+      <MessagePanel
         tone="danger"
         icon={CircleAlert}
         title={t('crash.title')}
         message={t('crash.message')}
       >
         <Button label={t('crash.restart')} onPress={() => resetErrorBoundary()} />
-      </StatusPanel>
+      </MessagePanel>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import { useSyncStatus } from '../../session/useSyncStatus';
 import { FirstSyncStatus } from '../sync/FirstSyncStatus';
 
@@ -20,9 +20,9 @@ export function EmptyBookList({ onAdd, onImport }: Props) {
 
   if (!hasSynced) return <FirstSyncStatus namespace="bookList">{addButton}</FirstSyncStatus>;
   return (
-    <StatusPanel icon={BookOpen} title={t('empty.title')} message={t('empty.message')}>
+    <MessagePanel icon={BookOpen} title={t('empty.title')} message={t('empty.message')}>
       {addButton}
       <Button variant="secondary" icon={ListPlus} label={t('menu.import')} onPress={onImport} />
-    </StatusPanel>
+    </MessagePanel>
   );
 }

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import type { BookFilter } from './filterBooks';
 
 interface Props {
@@ -16,7 +16,7 @@ export function NoMatchingBooks({ filter, hasQuery, onAddQuery, onClearFilter }:
   const { t } = useTranslation('bookList');
   const cause = hasQuery && filter !== 'all' ? 'filteredQuery' : filter;
   return (
-    <StatusPanel
+    <MessagePanel
       icon={SearchX}
       tone="muted"
       title={t(`noResults.${cause}.title`)}
@@ -27,6 +27,6 @@ export function NoMatchingBooks({ filter, hasQuery, onAddQuery, onClearFilter }:
       ) : (
         <Button variant="secondary" label={t('noResults.showAll')} onPress={onClearFilter} />
       )}
-    </StatusPanel>
+    </MessagePanel>
   );
 }

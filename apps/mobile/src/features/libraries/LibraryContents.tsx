@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconAction } from '../../components/IconAction';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import { useOwnedBooks } from '../../session/useRows';
 import { listStyles } from './listStyles';
 import type { SetSheet } from './sheets/SheetRequest';
@@ -37,13 +37,13 @@ export function LibraryContents({
   if (!lastShelf) {
     return (
       <ScrollView contentContainerStyle={listStyles.content}>
-        <StatusPanel
+        <MessagePanel
           icon={LibraryIcon}
           title={t('library.empty.title')}
           message={t('library.empty.message')}
         >
           <Button icon={Plus} label={t('shelf.add')} onPress={addShelf} />
-        </StatusPanel>
+        </MessagePanel>
       </ScrollView>
     );
   }

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LIST_PROPS } from '../../components/listProps';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import { useLibraries } from '../../session/useRows';
 import { useSyncStatus } from '../../session/useSyncStatus';
 import { FirstSyncStatus } from '../sync/FirstSyncStatus';
@@ -39,13 +39,13 @@ export function LibraryList({ setSheet, onOpenLibrary }: Props) {
       )}
       ListEmptyComponent={
         hasSynced ? (
-          <StatusPanel icon={LibraryBig} title={t('empty.title')} message={t('empty.message')}>
+          <MessagePanel icon={LibraryBig} title={t('empty.title')} message={t('empty.message')}>
             <Button
               icon={Plus}
               label={t('empty.action')}
               onPress={() => setSheet({ kind: 'newLibrary' })}
             />
-          </StatusPanel>
+          </MessagePanel>
         ) : (
           <FirstSyncStatus namespace="libraries" />
         )

@@ -3,7 +3,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import { useSyncStatus } from '../../session/useSyncStatus';
 import { FirstSyncStatus } from '../sync/FirstSyncStatus';
 import { listStyles } from './listStyles';
@@ -17,9 +17,9 @@ export function MissingLibrary({ onBack }: { onBack: () => void }) {
   return (
     <ScrollView contentContainerStyle={listStyles.content}>
       {hasSynced ? (
-        <StatusPanel icon={LibraryBig} tone="muted" title={t('title')} message={t('message')}>
+        <MessagePanel icon={LibraryBig} tone="muted" title={t('title')} message={t('message')}>
           <Button label={t('action')} onPress={onBack} />
-        </StatusPanel>
+        </MessagePanel>
       ) : (
         <FirstSyncStatus namespace="libraries" />
       )}

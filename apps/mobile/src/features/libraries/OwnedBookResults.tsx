@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { LIST_PROPS } from '../../components/listProps';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useOwnedBooks } from '../../session/useRows';
 import { searchBooks } from '../books/searchBooks';
@@ -61,7 +61,7 @@ export function OwnedBookResults({ query, setSheet }: { query: string; setSheet:
               {answer}
             </AppText>
           ) : (
-            <StatusPanel
+            <MessagePanel
               icon={SearchX}
               tone="muted"
               title={answer}

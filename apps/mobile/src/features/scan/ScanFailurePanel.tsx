@@ -6,8 +6,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { MessagePanel } from '../../components/MessagePanel';
 import { Notice } from '../../components/Notice';
-import { StatusPanel } from '../../components/StatusPanel';
 import type { CameraFailure } from '../../services/scan';
 import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../../session/useIsOnline';
@@ -35,7 +35,7 @@ export function ScanFailurePanel({ failure, onRetry, onOpenPhotoScan }: Props) {
   const isDenied = failure === 'denied';
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <StatusPanel
+      <MessagePanel
         icon={icon}
         tone={tone}
         title={t(`${textKey}.title`)}
@@ -53,7 +53,7 @@ export function ScanFailurePanel({ failure, onRetry, onOpenPhotoScan }: Props) {
           label={t('common:screens.photoScan')}
           onPress={onOpenPhotoScan}
         />
-      </StatusPanel>
+      </MessagePanel>
     </ScrollView>
   );
 }

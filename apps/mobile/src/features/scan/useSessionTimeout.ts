@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@spinehound/logic';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 /** A scan outlasts a look at the Book List or a locked screen, but not the walk to the next shop. */
-const SESSION_TIMEOUT_MS = 5 * 60_000;
+const SESSION_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Calls `onTimeout` when `isActive` becomes true after more than `SESSION_TIMEOUT_MS`. */
 export function useSessionTimeout(isActive: boolean, onTimeout: () => void): void {

@@ -1,6 +1,6 @@
+import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useSession } from '../../session/useSession';
-import { createBookChange } from '../bookList/createBookChange';
-import { useSaveChanges } from '../books/useSaveChanges';
+import { createBookChange } from '../books/createBookChange';
 
 /** Returns a function that sets `lastFoundAt` to now or null, and resolves with whether it saved. */
 export function useSetFound() {

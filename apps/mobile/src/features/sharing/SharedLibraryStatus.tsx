@@ -7,7 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LoadingRows } from '../../components/LoadingRows';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import { useIsOnline } from '../../session/useIsOnline';
 
 const PANELS = {
@@ -36,12 +36,12 @@ export function SharedLibraryStatus({ isLoaded, error, onRetry }: Props) {
   const state = getViewState(isLoaded, error, useIsOnline());
   if (state === 'loading') return <LoadingRows rowCount={6} />;
   return (
-    <StatusPanel
+    <MessagePanel
       {...PANELS[state]}
       title={t(`view.${state}.title`)}
       message={t(`view.${state}.message`)}
     >
       {state === 'failed' && <Button label={t('common:retry')} onPress={onRetry} />}
-    </StatusPanel>
+    </MessagePanel>
   );
 }

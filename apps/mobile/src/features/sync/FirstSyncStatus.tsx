@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LoadingRows } from '../../components/LoadingRows';
-import { StatusPanel } from '../../components/StatusPanel';
+import { MessagePanel } from '../../components/MessagePanel';
 import { useIsOnline } from '../../session/useIsOnline';
 import { useSession } from '../../session/useSession';
 import { useSyncStatus } from '../../session/useSyncStatus';
@@ -21,7 +21,7 @@ export function FirstSyncStatus({ namespace, children }: PropsWithChildren<Props
   const isOnline = useIsOnline();
   if (isOnline && !failure) return <LoadingRows rowCount={6} />;
   return (
-    <StatusPanel
+    <MessagePanel
       icon={CloudOff}
       tone="muted"
       title={t(`${namespace}:notLoaded.title`)}
@@ -29,6 +29,6 @@ export function FirstSyncStatus({ namespace, children }: PropsWithChildren<Props
     >
       <Button variant="secondary" label={t('retry')} disabled={!isOnline} onPress={retrySync} />
       {children}
-    </StatusPanel>
+    </MessagePanel>
   );
 }

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { MessagePanel } from '../../components/MessagePanel';
 import { Screen } from '../../components/Screen';
-import { StatusPanel } from '../../components/StatusPanel';
 import { showToast } from '../../components/toast/toastQueue';
 import { useServices } from '../../services/useServices';
 import { useSessionManager } from '../../session/useSessionManager';
@@ -27,7 +27,7 @@ export function StorageFailureScreen() {
 
   return (
     <Screen layout="form" title={t('common:appName')}>
-      <StatusPanel
+      <MessagePanel
         icon={HardDrive}
         tone="danger"
         title={t('storageFailure.title')}
@@ -39,7 +39,7 @@ export function StorageFailureScreen() {
           label={t('storageFailure.signOut')}
           onPress={() => setIsConfirming(true)}
         />
-      </StatusPanel>
+      </MessagePanel>
       {isConfirming && (
         <ConfirmationSheet
           title={t('storageFailure.confirmTitle')}

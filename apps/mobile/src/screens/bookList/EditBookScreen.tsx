@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LoadingRows } from '../../components/LoadingRows';
+import { MessagePanel } from '../../components/MessagePanel';
 import { Screen } from '../../components/Screen';
-import { StatusPanel } from '../../components/StatusPanel';
 import { EditBookForm } from '../../features/bookList/EditBookForm';
 import type { BooksScreenProps } from '../../navigation/BooksStack';
 import { useWantedBooks } from '../../session/useRows';
@@ -26,14 +26,14 @@ export function EditBookScreen({ navigation, route }: BooksScreenProps<'EditBook
       )}
       {!lastKnownBook && isCatchingUp && <LoadingRows rowCount={1} />}
       {!lastKnownBook && !isCatchingUp && (
-        <StatusPanel
+        <MessagePanel
           icon={BookX}
           tone="muted"
           title={t('missing.title')}
           message={t('missing.message')}
         >
           <Button label={t('missing.action')} onPress={goBack} />
-        </StatusPanel>
+        </MessagePanel>
       )}
     </Screen>
   );

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The empty, offline or failed state of a view. `children` are the buttons for the next step. */
-export function StatusPanel({
+export function MessagePanel({
   icon,
   tone = 'accent',
   title,

@@ -1,1 +1,0 @@
-export { createBookChange } from '../books/createBookChange';

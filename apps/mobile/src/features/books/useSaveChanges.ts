@@ -1,1 +1,0 @@
-export { useSaveChanges } from '../../hooks/useSaveChanges';
