@@ -2,12 +2,12 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { ServerContext } from '../context';
+import { getConnectionConfig } from '../db/database';
 
 /** The payload of a notification on this channel is a user id. */
 export const CHANGE_CHANNEL = 'account_changed';
 
 const RECONNECT_DELAY_MS = 500;
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Relays PostgreSQL notifications to all long polls of this process over one connection. */
 export class ChangeListener {
@@ -49,13 +49,7 @@ export class ChangeListener {
   }
 
   private async listenUntilDisconnect(): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.context.settings.DATABASE_URL,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      // The connection sends nothing, so only TCP keep-alive detects a vanished server.
-      keepAlive: true,
-      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    });
+    const client = new pg.Client(getConnectionConfig(this.context.settings));
     // An 'error' event without a listener ends the process. The awaits below report the error.
     client.on('error', () => {});
     client.on('notification', ({ payload = '' }) => this.emitter.emit(payload));

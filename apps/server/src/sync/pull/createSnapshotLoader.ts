@@ -3,7 +3,7 @@ import type { SyncedRow } from '@spinehound/types';
 import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { createBatchLoader } from '../../db/createBatchLoader';
-import { ApiError } from '../../http/ApiError';
+import { createMissingAccountError } from '../../users/lockUser';
 import type { Cursor } from '../cursor';
 import { HEAD_CURSOR } from '../epoch';
 
@@ -75,7 +75,7 @@ export function createSnapshotLoader(
     const batchedSnapshot = await loadInBatch(request);
     const isTruncated = batchedSnapshot?.rows.length === MAX_BATCHED_ROW_COUNT;
     const [snapshot] = isTruncated ? await runQuery(singleQuery, request) : [batchedSnapshot];
-    if (!snapshot) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+    if (!snapshot) throw createMissingAccountError();
     return snapshot;
   };
 }

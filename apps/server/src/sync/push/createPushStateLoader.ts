@@ -1,7 +1,7 @@
 import type { RejectionCode, RowReference, SyncedRow } from '@spinehound/types';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { ApiError } from '../../http/ApiError';
+import { createMissingAccountError } from '../../users/lockUser';
 import { users } from '../../users/schema';
 import type { Cursor } from '../cursor';
 import { HEAD_CURSOR } from '../epoch';
@@ -56,7 +56,7 @@ export function createPushStateLoader(db: Database): LoadPushState {
       editIds: JSON.stringify(editIds),
       rowKeys: JSON.stringify(references.map(({ entity, entityId }) => ({ entity, entityId }))),
     });
-    if (!state) throw new ApiError(401, 'unauthorized', 'The account no longer exists.');
+    if (!state) throw createMissingAccountError();
     return {
       ...state,
       rows: state.rows.filter((row) => row !== null),
