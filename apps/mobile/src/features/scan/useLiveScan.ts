@@ -11,7 +11,7 @@ interface LiveScanOptions {
   /** Null while the camera is off. */
   camera: RunningCamera | null;
   titles: readonly WantedTitle[];
-  /** Tracking and the count of spines start again when this changes. */
+  /** Tracking and the count of spines start again when this or `camera` changes. */
   sessionId: string;
   /** Called for each frame, with the matches in view. */
   onMatches: (matches: TitleMatch[]) => void;
@@ -48,9 +48,10 @@ export function useLiveScan({
     onMatches(frameResult.spines.flatMap(({ match }) => match ?? []));
   });
 
+  // A restarted camera shows another scene, on which the previous boxes must not appear.
   useEffect(() => {
-    scanner?.reset().catch((error: Error) => handleError(error));
-  }, [scanner, sessionId]);
+    if (camera) scanner?.reset().catch((error: Error) => handleError(error));
+  }, [camera, scanner, sessionId]);
 
   // Waits for the camera, so that editing the Book List does not index the titles on each edit.
   useEffect(() => {

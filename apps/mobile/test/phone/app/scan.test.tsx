@@ -36,7 +36,7 @@ const scanner = {
     spines: [{ id: 1, corners: CORNERS, match: scanner.match }],
     readCount: 1,
   })),
-  reset: async () => {},
+  reset: jest.fn(async () => {}),
   dispose: async () => {},
 };
 
@@ -103,6 +103,17 @@ it.each([
   await scanSeveralFrames();
 
   expect(trigger).toHaveBeenCalledTimes(expectedVibrationCount);
+});
+
+it('discards the tracked spines when the camera restarts', async () => {
+  await renderAppWithCamera();
+  await scanSeveralFrames();
+  await pressControl('tab', 'Book List');
+  scanner.reset.mockClear();
+
+  await scanSeveralFrames();
+
+  expect(scanner.reset).toHaveBeenCalledTimes(1);
 });
 
 it('keeps the screen awake only while scanning', async () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  mapFrameToPreview,
   mapPointToPreview,
   mapVectorToPreview,
   type PreviewLayout,
@@ -57,4 +58,14 @@ test('mapVectorToPreview gives the difference between two mapped points', () => 
     },
   );
   fc.assert(property, { seed: 1 });
+});
+
+test('a contained frame leaves margins in a taller view', () => {
+  const rect = mapFrameToPreview({
+    frameSize: { width: 2000, height: 1000 },
+    viewSize: { width: 400, height: 600 },
+    rotationDegrees: 0,
+    resizeMode: 'contain',
+  });
+  expect(rect).toEqual({ x: 0, y: 200, width: 400, height: 200 });
 });
