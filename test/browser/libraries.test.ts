@@ -1,8 +1,16 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { seedLibrary, shareLibrary } from '../../dev/libraries/seedLibrary';
 import { insertTestAccount } from '../../dev/logins/createTestAccount';
+import { signInPage } from '../../dev/logins/signInPage';
 import { startBrowserApp } from '../../dev/web/startBrowserApp';
-import { chooseMenuItem, clickButton, getButton, getField, submitSheet } from '../support/controls';
+import {
+  chooseMenuItem,
+  clickButton,
+  expectText,
+  getButton,
+  getField,
+  submitSheet,
+} from '../support/controls';
 import { inspectScreen } from '../support/inspectScreen';
 import {
   addOwnedBook,
@@ -10,6 +18,7 @@ import {
   openLibraries,
   openLibrary,
 } from '../support/libraryPages';
+import { openTab } from '../support/scanScreen';
 
 const ROW_TEXTS = ['Hall', 'Study', 'Attic', 'Dune', 'Emma', 'Persuasion', 'Ulysses'];
 
@@ -44,6 +53,16 @@ it('builds a first library offline, which then reaches another device', async ()
   await page.context().setOffline(false);
 
   await expectRows(await openLibrary(app, account, 'Home'), ['Hall', 'Emma']);
+});
+
+it('offers a retry, not an empty state, when the first sync fails', async () => {
+  const page = await app.openDevice();
+  await page.context().route(/\/sync\?/, (route) => route.fulfill({ status: 500 }));
+  await signInPage(page, account);
+  await openTab(page, 'Libraries');
+  await expectText(page, "Your libraries haven't reached this device yet");
+  expect(await getButton(page, 'Try again').isEnabled()).toBe(true);
+  await inspectScreen(page, 'libraries-not-loaded');
 });
 
 it('mounts only the rows in view of a long library', async () => {
