@@ -1,6 +1,9 @@
 import type { OfflineReader } from '@spinehound/mobile/Services';
-import { fetchReaderFiles, READER_SIZE_BYTES, READER_URLS } from '../scan/readerFiles';
+import readerWorkerUrl from '../scan/reader.worker?worker&url';
+import { fetchReaderFiles, READER_FILE_URLS, READER_SIZE_BYTES } from '../scan/readerFiles';
 import { completeReaderCache, findUncachedUrls } from './readerCache';
+
+const READER_URLS = [readerWorkerUrl, ...READER_FILE_URLS];
 
 async function findRegistration(): Promise<ServiceWorkerRegistration | undefined> {
   return 'serviceWorker' in navigator ? navigator.serviceWorker.getRegistration() : undefined;

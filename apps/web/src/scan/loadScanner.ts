@@ -1,16 +1,15 @@
 import type { DownloadProgressListener } from '@spinehound/mobile/Services';
 import type { LiveScanner } from '@spinehound/vision';
-import { transfer } from 'comlink';
+import { proxy, transfer } from 'comlink';
 import type { ReaderWorker } from './reader.worker';
-import { fetchReaderFiles } from './readerFiles';
+import readerWorkerUrl from './reader.worker?worker&url';
 import { startWorker } from './startWorker';
 
 /** Runs the scanner in a worker. `push` takes ownership of the frame's pixels. */
 export async function loadScanner(onProgress: DownloadProgressListener): Promise<LiveScanner> {
-  const files = await fetchReaderFiles(onProgress);
-  const { call, terminate } = startWorker<ReaderWorker>(files.workerUrl);
+  const { call, terminate } = startWorker<ReaderWorker>(readerWorkerUrl);
   try {
-    const scanner = await call((api) => api.createScanner(files));
+    const scanner = await call((api) => api.createScanner(proxy(onProgress)));
     return {
       setTitles: (titles) => call(() => scanner.setTitles(titles)),
       push: (frame, timestampMs) =>
