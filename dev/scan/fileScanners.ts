@@ -19,9 +19,9 @@ export async function createPhotoFileScanner(
   const matcher = new TitleMatcher(titles);
   return {
     async prepare(imagePath) {
-      const frame = await decodeImage(await readFile(imagePath));
+      const bytes = await readFile(imagePath);
       return async () => {
-        const spines = await reader.read(frame, titles);
+        const spines = await reader.read(await decodeImage(bytes), titles);
         return { spines, matches: matchSpineReads(spines, matcher) };
       };
     },
@@ -43,9 +43,9 @@ export async function createLiveFileScanner(
       if (dirname(imagePath) !== scanDirectory) await scanner.reset();
       scanDirectory = dirname(imagePath);
       timestampMs += FRAME_INTERVAL_MS;
-      const frame = await decodeImage(await readFile(imagePath));
+      const bytes = await readFile(imagePath);
       return async () => {
-        const { spines, hint } = await scanner.push(frame, timestampMs);
+        const { spines, hint } = await scanner.push(await decodeImage(bytes), timestampMs);
         const matches = spines.flatMap(({ match, box, corners }) =>
           match ? [{ ...match, box, corners }] : [],
         );

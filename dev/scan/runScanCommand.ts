@@ -10,7 +10,7 @@ export interface ScanResult {
 }
 
 export interface FileScanner {
-  /** Decodes an image, and returns the part of its scan that is timed. */
+  /** Does any set-up for an image, and returns the part of its scan that is timed. */
   prepare(imagePath: string): Promise<() => Promise<ScanResult>>;
   dispose(): Promise<void>;
 }
@@ -41,15 +41,15 @@ async function scanImages(createScanner: FileScannerFactory): Promise<void> {
   if (!options.list || imagePaths.length === 0) throw new Error(USAGE);
 
   const scanner = await createScanner(
-    parseList(await readFile(options.list, 'utf8')),
+    parseTitleList(new TextDecoder().decode(await readFile(options.list))),
     options.live,
   );
   for (const image of imagePaths) {
-    const scan = await scanner.prepare(image).catch((cause: Error) => {
+    const scan = await scanner.prepare(image);
+    const startTime = performance.now();
+    const result = await scan().catch((cause: Error) => {
       throw new Error(`${image}: ${cause.message}`, { cause });
     });
-    const startTime = performance.now();
-    const result = await scan();
     const ms = Math.round(performance.now() - startTime);
     console.log(JSON.stringify({ image, ms, ...result }));
     if (options.draw) await drawScan(image, result, options.draw);
@@ -58,7 +58,7 @@ async function scanImages(createScanner: FileScannerFactory): Promise<void> {
 }
 
 /** Parses one `title<TAB>author` a line. */
-function parseList(text: string): WantedTitle[] {
+function parseTitleList(text: string): WantedTitle[] {
   return text.split(/\r?\n/).flatMap((line, index) => {
     const [title = '', author] = line.split('\t');
     return title.trim() ? [{ id: String(index + 1), title, author }] : [];

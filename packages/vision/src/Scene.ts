@@ -1,6 +1,6 @@
 import { detectLines, getInputSize, type DetectionPass } from './detection/detectLines';
 import type { Frame } from './frame';
-import { isVertical, type OrientedBox } from './geometry';
+import type { OrientedBox } from './geometry';
 import type { Lexicon } from './lexicon/Lexicon';
 import { cropLine } from './lines/cropLine';
 import { findStackedLetters } from './lines/findStackedLetters';
@@ -8,18 +8,18 @@ import { LineSet } from './lines/LineSet';
 import { planInspection } from './lines/planInspection';
 import { planReading } from './lines/planReading';
 import { getProminence } from './lines/prominence';
-import { isLegible, isWellRead, type ReadingMethod, type TextLine } from './lines/textLine';
+import { isLegible, type ReadingMethod, type TextLine } from './lines/textLine';
 import type { Models } from './models';
 import { recognizeLine } from './recognition/recognizeLine';
 import { extendSpine } from './spines/extendSpine';
 import { findBookEdges } from './spines/findBookEdges';
 import { findShelfEdges } from './spines/findEdges';
 import { isOnSpine, SpineAssembler, type Spine } from './spines/SpineAssembler';
-import type { Task } from './task';
+import { splitAtBookEdges } from './spines/splitAtBookEdges';
+import { createRecognitionTask, type Task } from './task';
 
-const INSPECTION_PRIORITIES = { nearMiss: 0.5, illegibleLine: 0.15 };
-/** A line that stays below this confidence both ways round is probably two lines in one box. */
-const INSPECTION_CONFIDENCE = 0.8;
+/** Below a large unread line, and above small print. */
+const INSPECTION_PRIORITY = 0.5;
 
 /** What is known of the books in view, and the tasks that add to it. Photos and frames share it. */
 export class Scene {
@@ -27,6 +27,7 @@ export class Scene {
   /** As of the last `assembleSpines`. */
   spines: Spine[] = [];
   private readonly assembler = new SpineAssembler();
+  private readonly shelfEdges = new WeakMap<Frame, OrientedBox[]>();
   private assembled: { revision: number; lexicon: Lexicon } | undefined;
 
   constructor(private readonly models: Models) {}
@@ -35,7 +36,8 @@ export class Scene {
   async assembleSpines(frame: Frame, lexicon: Lexicon): Promise<void> {
     if (this.assembled?.revision === this.lineSet.revision && this.assembled.lexicon === lexicon)
       return;
-    const shelfEdges = await findShelfEdges(this.models, frame);
+    const shelfEdges = this.shelfEdges.get(frame) ?? (await findShelfEdges(this.models, frame));
+    this.shelfEdges.set(frame, shelfEdges);
     this.spines = this.assembler
       .assemble(this.lineSet, shelfEdges, lexicon)
       .map((spine) => ({ ...spine, box: extendSpine(frame, spine.box) }));
@@ -56,9 +58,9 @@ export class Scene {
       threshold = task.priority;
     };
 
-    for (const { isNearMiss, box, lines } of this.spines) {
-      if (isNearMiss)
-        offerTask(this.createInspectionTask(frame, box, lines, INSPECTION_PRIORITIES.nearMiss));
+    for (const spine of this.spines) {
+      if (spine.isNearMiss && INSPECTION_PRIORITY > threshold)
+        offerTask(this.createInspectionTask(frame, spine));
     }
     for (const line of this.lineSet.lines) {
       const prominence = getProminence(line, frame);
@@ -66,14 +68,6 @@ export class Scene {
       const plan = planReading(line, this.lineSet.readsUpwards());
       if (plan && prominence * plan.expectedGain > threshold) {
         offerTask(this.createReadingTask(frame, line, plan, prominence * plan.expectedGain));
-      }
-      if (
-        line.readings.length > 1 &&
-        line.interest === 'normal' &&
-        !isWellRead(line, INSPECTION_CONFIDENCE)
-      ) {
-        const priority = prominence * INSPECTION_PRIORITIES.illegibleLine;
-        offerTask(this.createInspectionTask(frame, line.box, [line], priority));
       }
     }
     return best;
@@ -95,19 +89,20 @@ export class Scene {
     return { kind: 'detection', pixelCount: width * height, priority, run };
   }
 
-  private createInspectionTask(
-    frame: Frame,
-    box: OrientedBox,
-    lines: TextLine[],
-    priority: number,
-  ): Task | undefined {
-    const [longestLine] = lines;
-    if (!longestLine || lines.some((line) => line.isInspected)) return undefined;
-    const pass = planInspection(box, isVertical(longestLine.box), frame);
-    return this.createDetectionTask(frame, pass, priority, (foundLines) => {
-      for (const line of lines) line.isInspected = true;
-      for (const line of foundLines) line.isInspected ||= isOnSpine(line.box, box);
-    });
+  private createInspectionTask(frame: Frame, { box, lines }: Spine): Task | undefined {
+    const plan = planInspection(box, lines, frame);
+    if (!plan) return undefined;
+    return this.createDetectionTask(
+      frame,
+      plan.pass,
+      INSPECTION_PRIORITY * plan.expectedGain,
+      (foundLines) => {
+        const stretchedLines = this.lineSet.addDetections([plan.stretchedLine], frame);
+        const spineLines = foundLines.filter((line) => isOnSpine(line.box, box));
+        for (const line of [...lines, ...stretchedLines, ...spineLines])
+          line.inspectionCount = plan.count;
+      },
+    );
   }
 
   private createReadingTask(
@@ -117,13 +112,21 @@ export class Scene {
     priority: number,
   ): Task {
     const crop = cropLine(line, method, frame);
-    const run = async () => {
-      const reading = await recognizeLine(this.models, frame, crop);
-      this.lineSet.addReading(line, { ...reading, ...method });
-      if (line.readings.length === 1) line.stackedLetters = findStackedLetters(frame, line);
+    return createRecognitionTask(crop, priority, async () => {
+      const reading = { ...(await recognizeLine(this.models, frame, crop)), ...method };
       if (isLegible(reading)) line.edges ??= await findBookEdges(this.models, frame, line.box);
-    };
-    const pixelCount = crop.cells.length * crop.cellSize.width * crop.cellSize.height;
-    return { kind: 'recognition', pixelCount, priority, run };
+      const parts = line.readings.length === 0 ? splitAtBookEdges(line, reading) : [];
+      if (parts.length > 1) {
+        // The line stays, unread, so that detecting it again does not add it again.
+        line.novelty = 0;
+        this.lineSet.addDetections(
+          parts.map((box) => ({ box, score: line.detectionScore })),
+          frame,
+        );
+        return;
+      }
+      this.lineSet.addReading(line, reading);
+      if (line.readings.length === 1) line.stackedLetters = findStackedLetters(frame, line);
+    });
   }
 }

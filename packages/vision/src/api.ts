@@ -1,8 +1,8 @@
 import type { TitleMatch, WantedTitle } from '@spinehound/logic';
-import type { Point, SpineRead } from '@spinehound/types';
+import type { SpineRead } from '@spinehound/types';
 import type { Frame } from './frame';
 
-/** Reads one picture at full effort, and keeps no state between pictures. */
+/** Reads one image at full effort, and keeps no state between images. */
 export interface SpineReader {
   /** `titles` direct re-reading, and settle letters that the model itself finds doubtful. */
   read(frame: Frame, titles?: readonly WantedTitle[]): Promise<SpineRead[]>;
@@ -19,11 +19,7 @@ export interface TrackedSpine extends SpineRead {
 export type ScanHint = 'move-closer' | 'slow-down' | 'too-dark';
 
 export interface LiveResult {
-  /** The `timestampMs` of the frame in which the spines are located. */
-  timestampMs: number;
   spines: TrackedSpine[];
-  /** How fast the books move across the frame, in frame widths and heights per second. */
-  velocity: Point;
   hint: ScanHint | null;
   /** How many spines this scan has read so far. */
   readCount: number;
@@ -34,7 +30,7 @@ export interface LiveScanner {
   setTitles(titles: readonly WantedTitle[]): Promise<void>;
   /**
    * Reads a frame captured at `timestampMs` on any monotonic clock. Never queue frames: await the
-   * result, then push the newest one, at most every `FRAME_INTERVAL_MS`. The pixels are not kept.
+   * result, then push the newest one, on average every `FRAME_INTERVAL_MS`. The pixels are not kept.
    */
   push(frame: Frame, timestampMs: number): Promise<LiveResult>;
   /** Starts a new scan with the same titles and models. */

@@ -1,7 +1,7 @@
 /** The order of a pixel's four bytes. Alpha is ignored, so RGBX is RGBA. */
 export type ChannelOrder = 'RGBA' | 'BGRA' | 'ARGB' | 'ABGR';
 
-/** An upright picture of any size and aspect ratio. */
+/** An upright image of any size and aspect ratio. */
 export interface Frame {
   /** `width × height × 4` tightly packed bytes. */
   pixels: Uint8Array;
@@ -10,12 +10,12 @@ export interface Frame {
   channelOrder: ChannelOrder;
 }
 
-/** Validates `frame`, and returns it with pixels that start at the start of their buffer. */
+/** Validates `frame`, and returns a new object whose pixels start their buffer. */
 export function prepareFrame(frame: Frame): Frame {
   const { pixels, width, height } = frame;
   if (!(width > 0 && height > 0) || pixels.length !== width * height * 4) {
     throw new RangeError(`Expected ${width}×${height}×4 bytes of pixels, got ${pixels.length}`);
   }
   // onnxruntime-react-native ignores a tensor's byteOffset.
-  return pixels.byteOffset === 0 ? frame : { ...frame, pixels: new Uint8Array(pixels) };
+  return { ...frame, pixels: pixels.byteOffset === 0 ? pixels : new Uint8Array(pixels) };
 }

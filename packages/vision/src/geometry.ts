@@ -75,7 +75,7 @@ export function clipRegion(region: Region, { width, height }: Size): Region {
   return { left, top, right, bottom: clamp(Math.ceil(region.bottom), top + 1, height) };
 }
 
-/** Returns the pixels between two shares of the frame's width (`axis` x) or height (`axis` y). */
+/** Returns the pixels between two fractions of the frame's width (`axis` x) or height (`axis` y). */
 export function getBandRegion(frame: Size, axis: keyof Vector, { start, end }: Interval): Region {
   const { width, height } = frame;
   return clipRegion(
@@ -126,7 +126,7 @@ export function getUnion(first: Extent, second: Extent): Extent {
   return { along: unite('along'), across: unite('across') };
 }
 
-/** Returns the same rectangle, described from a direction a quarter turn clockwise. */
+/** Returns the same rectangle, with its direction rotated 90° clockwise. */
 export function swapAxes(box: OrientedBox): OrientedBox {
   return { ...box, length: box.thickness, thickness: box.length, angle: box.angle + Math.PI / 2 };
 }

@@ -1,3 +1,5 @@
+import type { Crop } from './graphs/samplingGrid';
+
 /** One run of a network, whose duration is proportional to its input. */
 export interface Task {
   kind: 'detection' | 'recognition';
@@ -9,6 +11,19 @@ export interface Task {
 
 /** How long the recognizer takes for a pixel, relative to the detector. */
 const RECOGNITION_COST = 7;
+
+export function createRecognitionTask(
+  { cells, cellSize }: Crop,
+  priority: number,
+  run: Task['run'],
+): Task {
+  return {
+    kind: 'recognition',
+    pixelCount: cells.length * cellSize.width * cellSize.height,
+    priority,
+    run,
+  };
+}
 
 /** Returns the duration of `task` in units of the detector's time for one pixel. */
 export function getCost({ kind, pixelCount }: Task): number {

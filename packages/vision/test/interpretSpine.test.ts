@@ -40,7 +40,7 @@ function interpretLine(texts: string[], titles: string[], author?: string) {
 }
 
 describe('interpretSpine', () => {
-  it('settles a doubtful letter in favour of a wanted title', () => {
+  it('resolves a doubtful letter in favour of a wanted title', () => {
     expect(interpretLine(['middlemar[ec]h'], ['Middlemarch']).phrases).toEqual(['middlemarch']);
   });
 
@@ -56,10 +56,17 @@ describe('interpretSpine', () => {
     expect(interpretLine(['dun[fe] herbert'], ['Dune'], 'Frank Herbert').match?.title).toBe('Dune');
   });
 
+  it('does not change a numeral', () => {
+    expect(
+      interpretLine(['richard i[vi] shakespeare'], ['Richard II'], 'Shakespeare').match,
+    ).toBeNull();
+  });
+
   it('pools the words of several readings', () => {
-    expect(interpretLine(['dark mxxter', 'dxxk matter'], ['Dark Matter']).match?.title).toBe(
-      'Dark Matter',
-    );
+    expect(
+      interpretLine(['dark m[xy][xy][tf]ter', 'd[xy][xy][kh] matter'], ['Dark Matter']).match
+        ?.title,
+    ).toBe('Dark Matter');
   });
 
   it('does not count one word twice because it was read twice', () => {

@@ -46,6 +46,7 @@ describe('reading', () => {
     ['set letter over letter', { title: 'BELOVED', layout: 'stacked' }],
     ['on a leaning book', { title: 'Middlemarch', x: 400, lean: 20 }],
     ['on a book that lies flat', { title: 'Middlemarch', x: 360, y: 290, lean: -90 }],
+    ['on a book that lies upside down', { title: 'Madame Bovary', x: 360, y: 290, lean: 90 }],
     ['with accents', { title: 'Les Misérables' }],
   ])('finds a title %s', async (_, book) => {
     expect(await findTitles([COOKING, book], [book.title])).toEqual([book.title]);
@@ -111,7 +112,7 @@ describe('false matches', () => {
     expect(await findTitles(books, ['Silent Spring'])).toEqual([]);
   });
 
-  it('does not bend clear letters towards a wanted title', async () => {
+  it('does not replace confident letters', async () => {
     expect(
       await findTitles([{ title: 'DUNK' }, { title: 'DUNEDIN' }, COOKING], ['Dune', 'It']),
     ).toEqual([]);
@@ -124,7 +125,7 @@ describe('unusual input', () => {
     [2048, 3],
     [3, 2048],
     [640, 480],
-  ])('finds nothing in a blank %i×%i picture', async (width, height) => {
+  ])('finds nothing in a blank %i×%i image', async (width, height) => {
     const pixels = new Uint8Array(width * height * 4).fill(200);
 
     expect(await reader.read({ pixels, width, height, channelOrder: 'RGBA' })).toEqual([]);

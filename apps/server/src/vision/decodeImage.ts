@@ -5,7 +5,10 @@ import sharp from 'sharp';
 /** A small file can decompress to gigabytes, so larger images are refused from their header. */
 const MAX_INPUT_PIXELS = 52_000_000;
 /** sharp reports AVIF as "heif". It also renders SVG, whose cost has no bound. */
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
+const DECODABLE_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
+
+// libvips would keep recent photos in memory, and no photo is decoded twice.
+sharp.cache(false);
 
 export class ImageDecodeError extends Error {
   override name = 'ImageDecodeError';
@@ -24,7 +27,8 @@ export async function decodeImage(bytes: Uint8Array): Promise<Frame> {
       failOn: 'error',
     });
     const { format } = await image.metadata();
-    if (!PHOTO_FORMATS.includes(format)) throw new Error(`Unsupported image format "${format}"`);
+    if (!DECODABLE_FORMATS.includes(format))
+      throw new Error(`Unsupported image format "${format}"`);
     const { data, info } = await image
       .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })

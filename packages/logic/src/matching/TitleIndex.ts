@@ -23,7 +23,9 @@ export class TitleIndex {
       createTitlePatterns(book.title).map((pattern) => ({ book, pattern })),
     );
     const frequencies = new Map<string, number>();
-    const getFrequency = (token: string) => frequencies.get(token) ?? 0;
+    // A short token occurs inside the words of most spines, however rare it is in the list.
+    const getFrequency = (token: string) =>
+      frequencies.get(token) ?? Math.max(0, KEY_LENGTH - token.length) * entries.length;
     for (const { pattern } of entries) {
       for (const token of pattern.significantTokens) {
         frequencies.set(token, getFrequency(token) + 1);
@@ -44,30 +46,41 @@ export class TitleIndex {
 
   findCandidates(lines: SpineLine[]): Set<IndexedPattern> {
     const tokens = new Set<string>();
-    const addToken = (token: string) => tokens.add(token);
     for (const line of lines) {
-      for (const key of getLineKeys(line)) this.tokensByKey.get(key)?.forEach(addToken);
-    }
-
-    const candidates = new Set<IndexedPattern>();
-    for (const token of tokens) {
-      for (const entry of this.patternsByToken.get(token) ?? []) {
-        const { significantTokens, requiredCount } = entry.pattern;
-        const isCandidate =
-          significantTokens.length === 1
-            ? lines.some((line) => line.letters.includes(token))
-            : significantTokens.filter((other) => tokens.has(other)).length >= requiredCount;
-        if (isCandidate) candidates.add(entry);
+      for (const key of getLineKeys(line)) {
+        this.tokensByKey.get(key)?.forEach((token) => tokens.add(token));
       }
     }
+
+    const letters = lines.map((line) => line.letters).join(' ');
+    const candidates = new Set<IndexedPattern>();
+    const addIfPossible = (entry: IndexedPattern) => {
+      if (mayMatch(entry.pattern, tokens, letters)) candidates.add(entry);
+    };
+    tokens.forEach((token) => this.patternsByToken.get(token)?.forEach(addIfPossible));
     return candidates;
   }
 }
 
+function mayMatch(
+  { significantTokens, requiredCount }: TitlePattern,
+  spineTokens: Set<string>,
+  letters: string,
+): boolean {
+  let allowedMissCount = significantTokens.length - requiredCount;
+  for (let index = 0; index < significantTokens.length && allowedMissCount >= 0; index++) {
+    const token = significantTokens[index]!;
+    const isPossible = requiredCount === 1 ? letters.includes(token) : spineTokens.has(token);
+    if (!isPossible) allowedMissCount--;
+  }
+  return allowedMissCount >= 0;
+}
+
 /** The keys cover separate parts of `token`, so one of them survives the allowed edits. */
 function getTokenKeys(token: string): string[] {
-  if (token.length <= KEY_LENGTH) return [token];
-  const keys = getDeletions(token.slice(0, PREFIX_LENGTH));
+  if (token.length < KEY_LENGTH) return [token];
+  if (token.length === KEY_LENGTH) return [token, `^${token}`];
+  const keys = [token.slice(0, KEY_LENGTH), ...getPrefixKeys(token.slice(0, PREFIX_LENGTH))];
   if (token.length >= TWO_EDIT_LENGTH) {
     const suffixLength = Math.max(KEY_LENGTH, token.length - PREFIX_LENGTH);
     keys.push(token.slice(-Math.min(suffixLength, MAX_SUFFIX_LENGTH)));
@@ -88,7 +101,8 @@ function getLineKeys({ letters, boundaries }: SpineLine): string[] {
   }
   for (const boundary of boundaries) {
     const prefix = letters.slice(boundary, boundary + PREFIX_LENGTH);
-    if (prefix.length === PREFIX_LENGTH) keys.push(...getDeletions(prefix));
+    if (prefix.length === PREFIX_LENGTH) keys.push(...getPrefixKeys(prefix));
+    else keys.push(`^${prefix}`);
     for (let length = KEY_LENGTH + 1; length <= Math.min(boundary, MAX_SUFFIX_LENGTH); length++) {
       keys.push(letters.slice(boundary - length, boundary));
     }
@@ -96,13 +110,13 @@ function getLineKeys({ letters, boundaries }: SpineLine): string[] {
   return keys;
 }
 
-/** Two strings that are one edit apart share a deletion. */
-function getDeletions(text: string): string[] {
-  const deletions: string[] = [];
-  for (let index = 0; index < text.length; index++) {
-    deletions.push(text.slice(0, index) + text.slice(index + 1));
+/** Two prefixes that are one edit apart share a deletion. "^" confines the key to word starts. */
+function getPrefixKeys(prefix: string): string[] {
+  const keys: string[] = [];
+  for (let index = 0; index < prefix.length; index++) {
+    keys.push(`^${prefix.slice(0, index)}${prefix.slice(index + 1)}`);
   }
-  return deletions;
+  return keys;
 }
 
 function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {

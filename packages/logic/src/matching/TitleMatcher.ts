@@ -1,3 +1,4 @@
+import { parseAuthorName, type AuthorName } from './authorNames';
 import { matchPattern, type PatternMatch } from './matchPattern';
 import { parseSpineLine } from './spineLines';
 import { TitleIndex } from './TitleIndex';
@@ -18,6 +19,7 @@ const MAX_CACHE_SIZE = 2000;
 /** Matches spines against a fixed list of titles. Create a new one when the list changes. */
 export class TitleMatcher {
   private readonly index: TitleIndex;
+  private readonly authorNames = new Map<WantedTitle, AuthorName>();
   private readonly cache = new Map<string, TitleMatch | null>();
 
   constructor(books: readonly WantedTitle[]) {
@@ -36,11 +38,17 @@ export class TitleMatcher {
     return match;
   }
 
+  private getAuthorName(book: WantedTitle): AuthorName {
+    const name = this.authorNames.get(book) ?? parseAuthorName(book.author ?? '');
+    this.authorNames.set(book, name);
+    return name;
+  }
+
   private findBestMatch(texts: readonly string[]): TitleMatch | null {
     const lines = texts.map(parseSpineLine);
     const [best] = [...this.index.findCandidates(lines)]
       .flatMap(({ book, pattern }) => {
-        const match = matchPattern(pattern, book.author ?? '', lines);
+        const match = matchPattern(pattern, this.getAuthorName(book), lines);
         return match ? [{ ...match, book }] : [];
       })
       .sort(compareMatches);
@@ -53,7 +61,8 @@ export class TitleMatcher {
 function compareMatches(left: PatternMatch, right: PatternMatch): number {
   return (
     right.explainedWeight - left.explainedWeight ||
-    right.confidence - left.confidence ||
-    Number(left.doubtful) - Number(right.doubtful)
+    Number(left.doubtful) - Number(right.doubtful) ||
+    Number(left.isMainTitle) - Number(right.isMainTitle) ||
+    Number(right.hasAuthor) - Number(left.hasAuthor)
   );
 }

@@ -5,6 +5,15 @@ const PARENTHESES = /\([^)]*\)/g;
 const NAME_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv', 'phd', 'md', 'et', 'al']);
 const IDEOGRAPHIC_NAME = /^[\u3400-\u9fff]{2,}$/;
 
+export interface AuthorName {
+  tokens: string[];
+  surnames: string[];
+}
+
+export function parseAuthorName(author: string): AuthorName {
+  return { tokens: splitTokens(author), surnames: getSurnames(author) };
+}
+
 /** Returns the surnames in "Frank Herbert", "Herbert, Frank" or a list of such names. */
 export function getSurnames(author: string): string[] {
   return author

@@ -3,6 +3,7 @@ const REMOVED_CHARACTERS = /['‘’ʼ`´＇™\p{Cf}]/gu;
 /** In other scripts a combining mark is part of the letter, as in й or が. */
 const ACCENTS = /([a-zæøα-ω])[\u0300-\u036f]+/g;
 const SEPARATORS = /(?:[^\p{L}\p{N}\p{M}]\p{M}*)+/gu;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const LEADING_ARTICLE = /^(?:the|an?) /;
 const IDEOGRAPHS = /[\u3400-\u9fff]/g;
 
@@ -22,6 +23,15 @@ const RESPELLED_CHARACTERS = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join(''
 
 /** Lowercases `text`, strips its accents and punctuation, and collapses its spaces. */
 export function normalizeText(text: string): string {
+  // Most text is ASCII, for which the Unicode steps below are costly and change nothing.
+  if (PRINTABLE_ASCII.test(text)) {
+    return text
+      .toLowerCase()
+      .replace(/['`]/g, '')
+      .replace(/&/g, ' and ')
+      .replace(/[^a-z0-9]+/g, ' ')
+      .trim();
+  }
   return text
     .replace(REMOVED_CHARACTERS, '')
     .normalize('NFKD')

@@ -5,8 +5,10 @@ import { addBoundaries, findOffsets, type SpineLine } from './spineLines';
 const MIN_ALIGNMENT_SIMILARITY = 0.5;
 /** Shorter words occur inside other words by chance. */
 const MIN_EVIDENCE_LENGTH = 4;
-/** "King" must not be found in "Thinking". */
-const MIN_EMBEDDED_NAME_LENGTH = 5;
+/** A shorter phrase may be the start of a longer word, as "Fire Star" is of "Firestarter". */
+const MIN_EMBEDDED_PHRASE_LENGTH = 11;
+/** "Smith" must not be found in "Smithsonian". */
+const MIN_EMBEDDED_NAME_LENGTH = 6;
 
 interface AlignedToken {
   /** Where the token ends, in the direction of the alignment. */
@@ -17,9 +19,10 @@ interface AlignedToken {
 
 /**
  * Adds the boundaries that `line` lost between consecutive `tokens`, as in "THEGREATGATSBY".
- * A token alone inside a longer word ("Dune" in "Dunedin") gets none.
+ * A token alone inside a longer word ("Dune" in "Dunedin") gets none. Up to `maxNoiseLength` other
+ * letters may lie between two tokens.
  */
-export function restoreSpaces(line: SpineLine, tokens: string[]): SpineLine {
+export function restoreSpaces(line: SpineLine, tokens: string[], maxNoiseLength = 0): SpineLine {
   const isBoundary = (offset: number) => line.boundaries.includes(offset);
   const completesWord = (origin: number, aligned: AlignedToken[]) => {
     const last = aligned.find(({ offset, similarity }) => similarity < 1 || isBoundary(offset));
@@ -30,20 +33,24 @@ export function restoreSpaces(line: SpineLine, tokens: string[]): SpineLine {
   tokens.forEach((token, index) => {
     for (const start of findOffsets(line.letters, token)) {
       const end = start + token.length;
-      if (isBoundary(start) && isBoundary(end)) continue;
-      const before = alignTokens(line.letters, start, tokens.slice(0, index).reverse(), -1);
-      const after = alignTokens(line.letters, end, tokens.slice(index + 1), 1);
+      if (isBoundary(start) ? isBoundary(end) : token.length < MIN_EVIDENCE_LENGTH) continue;
+      const before = alignTokens(line, start, tokens.slice(0, index).reverse(), -1, maxNoiseLength);
+      const after = alignTokens(line, end, tokens.slice(index + 1), 1, maxNoiseLength);
       const neighbours = [...before, ...after];
       const chain = [start, end, ...neighbours.map(({ offset }) => offset)].sort(
         (left, right) => left - right,
       );
-      // Only a phrase that has lost a space inside may also have lost those at its ends.
+      const innerOffsets = chain.slice(1, -1);
+      const evidenceLength = getEvidenceLength(neighbours);
       const isRunTogether =
-        !chain.slice(1, -1).every(isBoundary) &&
-        Math.min(token.length, getEvidenceLength(neighbours)) >= MIN_EVIDENCE_LENGTH;
-      if (isRunTogether) offsets.push(...chain);
-      else if (completesWord(start, before) && completesWord(end, after))
-        offsets.push(...chain.slice(1, -1));
+        !innerOffsets.every(isBoundary) &&
+        Math.min(token.length, evidenceLength) >= MIN_EVIDENCE_LENGTH;
+      // Only a phrase that has lost a space inside may also have lost those at its ends.
+      if (isRunTogether && token.length + evidenceLength >= MIN_EMBEDDED_PHRASE_LENGTH) {
+        offsets.push(...chain);
+      } else if (isRunTogether || (completesWord(start, before) && completesWord(end, after))) {
+        offsets.push(...innerOffsets);
+      }
     }
   });
   return addBoundaries(line, offsets);
@@ -56,32 +63,59 @@ export function isolateName(line: SpineLine, name: string): SpineLine {
   return addBoundaries(line, [...starts, ...starts.map((start) => start + name.length)]);
 }
 
-/** Follows `tokens` through `letters`, from `origin` in `direction`, until one is not there. */
+/** Follows `tokens` through `line`, from `origin` in `direction`, until one is not there. */
 function alignTokens(
-  letters: string,
+  line: SpineLine,
   origin: number,
   tokens: string[],
   direction: 1 | -1,
+  maxNoiseLength: number,
 ): AlignedToken[] {
   const aligned: AlignedToken[] = [];
   let offset = origin;
   for (const token of tokens) {
-    let best = { offset, length: token.length, similarity: 0 };
-    for (const length of [token.length, token.length - 1, token.length + 1]) {
-      const next = offset + direction * length;
-      if (next < 0 || next > letters.length || best.similarity === 1) continue;
-      const similarity = getSimilarity(
-        letters.substring(offset, next),
-        token,
-        MIN_ALIGNMENT_SIMILARITY,
-      );
-      if (similarity > best.similarity) best = { offset: next, length, similarity };
-    }
-    if (best.similarity === 0) break;
-    aligned.push(best);
-    offset = best.offset;
+    const start = skipNoise(line, offset, token, direction, maxNoiseLength);
+    const next = alignToken(line.letters, start, token, direction);
+    if (next.similarity === 0) break;
+    if (start !== offset) aligned.push({ offset: start, length: 0, similarity: 0 });
+    aligned.push(next);
+    offset = next.offset;
   }
   return aligned;
+}
+
+/** Returns where an exact `token` starts, if it is in the same word and only a few letters away. */
+function skipNoise(
+  { letters, boundaries }: SpineLine,
+  origin: number,
+  token: string,
+  direction: 1 | -1,
+  maxNoiseLength: number,
+): number {
+  if (token.length < MIN_EVIDENCE_LENGTH) return origin;
+  for (let skipped = 0; skipped <= maxNoiseLength; skipped++) {
+    const offset = origin + direction * skipped;
+    if (boundaries.includes(offset)) break;
+    if (letters.substring(offset, offset + direction * token.length) === token) return offset;
+  }
+  return origin;
+}
+
+function alignToken(
+  letters: string,
+  origin: number,
+  token: string,
+  direction: 1 | -1,
+): AlignedToken {
+  let best = { offset: origin, length: 0, similarity: 0 };
+  for (const length of [token.length, token.length - 1, token.length + 1]) {
+    const candidate = letters.substring(origin, origin + direction * length);
+    const similarity = getSimilarity(candidate, token, MIN_ALIGNMENT_SIMILARITY);
+    if (similarity > best.similarity)
+      best = { offset: origin + direction * candidate.length, length, similarity };
+    if (similarity === 1) break;
+  }
+  return best;
 }
 
 function getEvidenceLength(aligned: AlignedToken[]): number {

@@ -7,6 +7,10 @@ export function getSimilarity(left: string, right: string, minimum: number): num
   const longerLength = Math.max(left.length, right.length);
   const maxDistance = longerLength - Math.ceil(longerLength * minimum);
   if (maxDistance === 0 || Math.abs(left.length - right.length) > maxDistance) return 0;
+  // One edit cannot change both ends, which rules out most pairs at once.
+  const differAtBothEnds =
+    left[0] !== right[0] && left[left.length - 1] !== right[right.length - 1];
+  if (maxDistance === 1 && differAtBothEnds) return 0;
   const distance = getEditDistance(left, right, maxDistance);
   return distance > maxDistance ? 0 : (longerLength - distance) / longerLength;
 }

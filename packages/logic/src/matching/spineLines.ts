@@ -10,10 +10,13 @@ export interface SpineLine {
   boundaries: number[];
 }
 
+/** A lost space, as in "GeorgeWashington" but not "MacBeth". */
+const CASE_CHANGE = /([a-z]{3})([A-Z])/g;
+
 export function parseSpineLine(text: string): SpineLine {
   let letters = '';
   const boundaries = [0];
-  for (const token of splitTokens(text)) {
+  for (const token of splitTokens(text.replace(CASE_CHANGE, '$1 $2'))) {
     letters += token;
     boundaries.push(letters.length);
   }
@@ -22,7 +25,11 @@ export function parseSpineLine(text: string): SpineLine {
 
 export function addBoundaries(line: SpineLine, offsets: number[]): SpineLine {
   if (offsets.length === 0) return line;
-  const boundaries = [...new Set([...line.boundaries, ...offsets])];
+  const splitsNumber = (offset: number) =>
+    /^\d\d$/.test(line.letters.slice(offset - 1, offset + 1));
+  const boundaries = [
+    ...new Set([...line.boundaries, ...offsets.filter((offset) => !splitsNumber(offset))]),
+  ];
   return { letters: line.letters, boundaries: boundaries.sort((left, right) => left - right) };
 }
 

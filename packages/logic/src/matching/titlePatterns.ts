@@ -8,7 +8,7 @@ export interface WantedTitle {
 
 /** One form in which a title can appear on a spine. */
 export interface TitlePattern {
-  /** The leading article, which matching ignores unless the spine has lost the space after it. */
+  /** The leading article, if any, which a spine need not have. */
   article: string;
   /** The tokens of the normalized title, in order. */
   tokens: string[];
@@ -17,6 +17,8 @@ export interface TitlePattern {
   requiredCount: number;
   /** Whether the pattern omits a subtitle. */
   isMainTitle: boolean;
+  /** Whether the tokens are so short that they count only side by side and in order. */
+  mustBeContiguous: boolean;
 }
 
 const REQUIRED_TOKEN_PERCENT = 80;
@@ -28,8 +30,11 @@ export const STOPWORDS = new Set([
   // French, German, Italian and Spanish, except words that are significant in English ("die").
   ...'de del der des du el en et il la las le les los und y'.split(' '),
 ]);
-const TRAILING_PARENTHESES = /\s\([^()]*(?:\([^()]*\)[^()]*)*\)\s*$/;
-const SUBTITLE_SEPARATOR = /[:：](?!\d)/;
+/** Trailing parentheses with a number. Without one they may be a part of the title. */
+const SERIES = /[(（](?=.*\d)[^()（）]*(?:\([^()]*\)[^()]*)*[)）]$/;
+const SUBTITLE_SEPARATOR = /[:：](?!\d)|[(（](?=.*[)）]$)/;
+/** So few ideographs occur scattered over many spines. */
+const SHORT_CHINESE_TITLE = /^[\u3400-\u9fff]{2,3}$/;
 
 /** Returns the patterns of `title`: none when it is too short to ever match. */
 export function createTitlePatterns(title: string): TitlePattern[] {
@@ -41,8 +46,8 @@ export function createTitlePatterns(title: string): TitlePattern[] {
 }
 
 function removeSeries(title: string): string {
-  const shortened = title.trim().replace(TRAILING_PARENTHESES, '');
-  return shortened === title ? title : removeSeries(shortened);
+  const shortened = title.trim().replace(SERIES, '');
+  return shortened === title || shortened === '' ? title : removeSeries(shortened);
 }
 
 function createPattern(title: string, isMainTitle: boolean): TitlePattern {
@@ -54,11 +59,14 @@ function createPattern(title: string, isMainTitle: boolean): TitlePattern {
   // "On War" keeps its stopword, because "war" alone could never match.
   const significantTokens = isDistinctive(contentTokens) ? contentTokens : tokens;
   return {
-    article: hasArticle ? firstWord : 'the',
+    article: hasArticle ? firstWord : '',
     tokens,
     significantTokens,
     requiredCount: Math.ceil((significantTokens.length * REQUIRED_TOKEN_PERCENT) / 100),
     isMainTitle,
+    mustBeContiguous:
+      (contentTokens.length === 1 && significantTokens.length > 1) ||
+      SHORT_CHINESE_TITLE.test(tokens.join('')),
   };
 }
 

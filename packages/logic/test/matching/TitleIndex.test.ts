@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TitleMatcher } from '../../src';
+import { parseAuthorName } from '../../src/matching/authorNames';
 import { matchPattern } from '../../src/matching/matchPattern';
 import { parseSpineLine } from '../../src/matching/spineLines';
 import { createTitlePatterns } from '../../src/matching/titlePatterns';
@@ -25,7 +26,7 @@ it('finds every title that the match rule accepts', () => {
         }
         const text = characters.join('');
         const isAccepted = createTitlePatterns(title).some((pattern) =>
-          matchPattern(pattern, '', [parseSpineLine(text)]),
+          matchPattern(pattern, parseAuthorName(''), [parseSpineLine(text)]),
         );
 
         expect(new TitleMatcher([{ id: '1', title }]).matchSpine([text]) !== null).toBe(isAccepted);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { TitleMatcher } from '../../src';
 
-function matchTitle(title: string, lines: string[], author?: string) {
+function matchOneTitle(title: string, lines: string[], author?: string) {
   return new TitleMatcher([{ id: '1', title, author }]).matchSpine(lines);
 }
 
@@ -22,7 +22,7 @@ describe('the match rule', () => {
     ['by its main title', 'Sapiens: A Brief History of Humankind', ['SAPIENS']],
     ['in Chinese, inside a longer line', '模型检测', ['模型检测克拉克著']],
   ])('matches a title %s', (_, title, lines) => {
-    expect(matchTitle(title, lines)).toMatchObject({ wantedBookId: '1', title });
+    expect(matchOneTitle(title, lines)).toMatchObject({ wantedBookId: '1', title });
   });
 
   it.each([
@@ -38,9 +38,14 @@ describe('the match rule', () => {
     ['the series alone', 'Catching Fire (The Hunger Games, #2)', ['THE HUNGER GAMES']],
     ['tokens inside unrelated words', 'Night Watch', ['KNIGHTS OF THE WATCHTOWER']],
     ['a last word that only starts alike', 'Dark Tower', ['DARK TOWERING']],
+    ['a first word that only starts alike', 'A Brief History', ['A BRIEFER HISTORY']],
+    ['a word that only seems to start with an article', 'A Wake', ['AWAKE']],
+    ['a short phrase at the start of a word', 'Fire Star', ['FIRESTARTER']],
+    ['a part of a number', 'Saga Volume 1', ['SAGAVOLUME12']],
+    ['two ideographs on different lines', '三体', ['第三版', '人体解剖学']],
     ['an empty spine', 'Dune', []],
   ])('rejects %s', (_, title, lines) => {
-    expect(matchTitle(title, lines)).toBeNull();
+    expect(matchOneTitle(title, lines)).toBeNull();
   });
 });
 
@@ -49,32 +54,38 @@ describe('repairing spaces', () => {
     ['The Great Gatsby', 'THEGREATGATSBY'],
     ['The Great Gatsby', 'THEGREATGATSBVPENGUIN'],
     ['The Great Gatsby', 'THE GRE AT GAT SBY'],
+    ['Emma', 'EmmaPenguin'],
     ['The Hobbit', 'THEHOBBIT'],
     ['Dune', 'D U N E'],
     ['Catch-22', 'CATCH22'],
     ['Rites of Spring', 'RITESSPRING'],
+    ['The Myth of the Great War', 'THEMYTHPEGREATWAR'],
     ['History of the World', 'HISTORYOETHEWORLD'],
   ])('finds "%s" in "%s"', (title, line) => {
-    expect(matchTitle(title, [line])).not.toBeNull();
+    expect(matchOneTitle(title, [line])).not.toBeNull();
+  });
+
+  it('does not split one word into a title and a surname', () => {
+    expect(matchOneTitle('House', ['GREENHOUSE'], 'John Green')).toBeNull();
   });
 
   it('separates a one-word title from its author', () => {
-    expect(matchTitle('Dune', ['DUNEFRANKHERBERT'], 'Frank Herbert')?.doubtful).toBe(false);
+    expect(matchOneTitle('Dune', ['DUNEFRANKHERBERT'], 'Frank Herbert')?.doubtful).toBe(false);
   });
 });
 
 describe('confidence', () => {
   it('is the mean similarity of the significant tokens', () => {
-    expect(matchTitle('The Great Gatsby', ['GREAX GATSBY'])?.confidence).toBeCloseTo(0.9);
+    expect(matchOneTitle('The Great Gatsby', ['GREAX GATSBY'])?.confidence).toBeCloseTo(0.9);
   });
 
   it("gains 0.1 from the author's surname", () => {
-    const match = matchTitle('Brave World', ['BRAVX WORLX', 'HUXLEY'], 'Aldous Huxley');
+    const match = matchOneTitle('Brave World', ['BRAVX WORLX', 'HUXLEY'], 'Aldous Huxley');
     expect(match?.confidence).toBeCloseTo(0.9);
   });
 
   it('is at most 1', () => {
-    expect(matchTitle('Dune', ['DUNE', 'HERBERT'], 'Frank Herbert')?.confidence).toBe(1);
+    expect(matchOneTitle('Dune', ['DUNE', 'HERBERT'], 'Frank Herbert')?.confidence).toBe(1);
   });
 });
 
@@ -82,9 +93,10 @@ describe('doubt', () => {
   it.each([
     ['only a main title matched', 'Sapiens: A Brief History', ['SAPIENS'], undefined],
     ['a short title is inside a longer line', 'Night', ['Last Night in Twisted River'], undefined],
+    ['words in parentheses are missing', 'Love (and Other Disasters)', ['LOVE'], undefined],
     ['a short title is beside another author', 'Speak', ['JOHN GREEN', 'speak'], 'Laurie Anderson'],
   ])('is shown when %s', (_, title, lines, author) => {
-    expect(matchTitle(title, lines, author)?.doubtful).toBe(true);
+    expect(matchOneTitle(title, lines, author)?.doubtful).toBe(true);
   });
 
   it.each([
@@ -99,13 +111,21 @@ describe('doubt', () => {
       undefined,
     ],
   ])('is not shown when %s', (_, title, lines, author) => {
-    expect(matchTitle(title, lines, author)?.doubtful).toBe(false);
+    expect(matchOneTitle(title, lines, author)?.doubtful).toBe(false);
   });
 });
 
 describe('two titles on one spine', () => {
   it('prefers the title that explains more of the spine', () => {
     expect(findWinner(['Dune', 'Dune Messiah'], ['DUNE MESSIAH'])).toBe('Dune Messiah');
+  });
+
+  it('prefers a longer title to a shorter one with its author', () => {
+    const matcher = new TitleMatcher([
+      { id: '1', title: 'Dune', author: 'Frank Herbert' },
+      { id: '2', title: 'Dune Messiah' },
+    ]);
+    expect(matcher.matchSpine(['DUNE MESSIAH', 'FRANK HERBERT'])?.title).toBe('Dune Messiah');
   });
 
   it('prefers a whole title to an equal main title', () => {

@@ -19,13 +19,15 @@ export interface DetectionPass {
   /** Whole pixels of the frame. */
   region: Region;
   scale: number;
-  /** The detector is best at horizontal text, so standing books need a quarter turn. */
+  /** The detector is best at horizontal text, so standing books need a 90° rotation. */
   isRotated: boolean;
 }
 
 /** The detector's input sides are multiples of this. */
 const SIZE_STEP = 32;
 const MIN_SCORE = 0.5;
+/** Lines that stand on end in the detector's view are often several merged into one. */
+const PERPENDICULAR_SCORE_FACTOR = 0.25;
 /** In the detector's pixels. Anything smaller is noise. */
 const MIN_CORE = { length: 5, thickness: 2 };
 /** In frame pixels. Thinner text has too few pixels to be read. */
@@ -66,7 +68,10 @@ export async function detectLines(
     .filter(({ score }) => score >= MIN_SCORE)
     .map(({ box, score }) => ({ box: mapBox(unclipBox(box), toFrame), score }))
     .filter(({ box }) => box.thickness >= MIN_THICKNESS && !touchesInnerBorder(box, region, frame))
-    .map(({ box, score }) => ({ box, score: isVertical(box) === isRotated ? score : score / 2 }));
+    .map(({ box, score }) => ({
+      box,
+      score: isVertical(box) === isRotated ? score : score * PERPENDICULAR_SCORE_FACTOR,
+    }));
 }
 
 /** A line that the region cuts, and the frame does not, is a fragment. */

@@ -8,7 +8,7 @@ const CHANNEL_SHAPE = [1, 3, 1, 1];
 /** The probability above which a pixel belongs to a line of text. */
 const TEXT_THRESHOLD = 0.3;
 
-/** A region of a frame → the detector's `image`, optionally a quarter turn anticlockwise. */
+/** A region of a frame → the detector's `image`, optionally rotated 90° anticlockwise. */
 export function buildDetectorInputGraph(isRotated: boolean): GraphBuilder {
   const graph = new GraphBuilder();
   let planes = toPlanes(graph, resizePixels(graph, sliceRegion(graph, addPixelsInput(graph))));

@@ -12,8 +12,10 @@ export const DIFFERENCE_SPAN = 2;
 const MAX_DRIFT = 4;
 /** Breaks ties between slopes in favour of the grid's own direction. */
 const DRIFT_PENALTY = 0.005;
-/** The difference, in grey levels, at which an edge counts in full. */
-const FULL_CONTRAST = 10;
+/** Contrast is relative, so a crease on a pale spine is weaker than a gap between dark ones. */
+const FULL_CONTRAST = 0.08;
+/** Added to each grey level, so that noise in the dark is not a high relative contrast. */
+const BLACK_LEVEL = 60;
 /** The feet of a row of letters line up too, but their edge keeps breaking off. */
 const ROUGHNESS_PENALTY = 0.6;
 
@@ -26,7 +28,11 @@ const ROUGHNESS_PENALTY = 0.6;
 export function buildEdgeProfileGraph(): GraphBuilder {
   const graph = new GraphBuilder();
   const samples = toPlanes(graph, sampleNearest(graph, addPixelsInput(graph)));
-  const differences = graph.differentiate(samples, 2, DIFFERENCE_SPAN);
+  const differences = graph.differentiate(
+    graph.apply('Log', [graph.apply('Add', [samples, BLACK_LEVEL])]),
+    2,
+    DIFFERENCE_SPAN,
+  );
   const clipped = graph.apply('Clip', [graph.apply('Div', [differences, FULL_CONTRAST]), -1, 1]);
   const sections = graph.apply('Reshape', [
     clipped,

@@ -21,8 +21,8 @@ export function buildThumbnailGraph(): GraphBuilder {
     });
   const planes = toPlanes(graph, resizePixels(graph, addPixelsInput(graph)));
   const grey = graph.apply('ReduceMean', [planes, [1]]);
-  const fine = average(grey, OVERSAMPLING, 0);
-  // The windows overlap, or thin spines would look different at each sub-pixel shift.
+  // The windows overlap, or thin lines would look different at each sub-pixel shift.
+  const fine = average(grey, OVERSAMPLING, OVERSAMPLING / 2);
   const coarse = average(fine, COARSE_FACTOR, COARSE_FACTOR / 2);
   const background = average(coarse, 1, BACKGROUND_RADIUS);
   const scales = graph.addFloats([1, 1, COARSE_FACTOR, COARSE_FACTOR]);

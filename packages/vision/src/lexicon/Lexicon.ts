@@ -34,10 +34,12 @@ const MAX_RESULT_COUNT = 4;
 /** The wanted titles, indexed by trigram so that garbled text still finds them. */
 export class Lexicon {
   readonly matcher: TitleMatcher;
+  readonly bookIds: Set<string>;
   private readonly postingsByGram = new Map<string, Posting[]>();
 
   constructor(books: readonly WantedTitle[]) {
     this.matcher = new TitleMatcher(books);
+    this.bookIds = new Set(books.map(({ id }) => id));
     for (const { id, title, author } of books) {
       const surnames = getSurnames(author ?? '');
       for (const { significantTokens, tokens } of createTitlePatterns(title)) {

@@ -2,7 +2,7 @@ import { createTitlePatterns, type TitleMatch } from '@spinehound/logic';
 import type { TextLine } from '../lines/textLine';
 import { findPhrases } from '../spines/findPhrases';
 import type { Lexicon, LexiconEntry } from './Lexicon';
-import { settleTitle } from './settleTitle';
+import { resolveAmbiguousLetters } from './resolveAmbiguousLetters';
 
 export interface Interpretation {
   phrases: string[];
@@ -11,51 +11,75 @@ export interface Interpretation {
   isNearMiss: boolean;
 }
 
-const NEAR_MISS_RESEMBLANCE = 0.4;
+/** Half of a title, or its author. */
+const NEAR_MISS_RESEMBLANCE = 0.5;
 
 /**
- * Decides what a spine says. `rivals` are the lines that lost to `lines` as readings of the same
- * pixels, and may still have read a word better.
+ * Decides what a spine says. `alternativeLines` cover the same pixels as `lines` with less
+ * evidence, and may still have read a word better.
  */
 export function interpretSpine(
   lines: TextLine[],
-  rivals: TextLine[],
+  alternativeLines: TextLine[],
   lexicon: Lexicon,
 ): Interpretation {
-  const allLines = [...lines, ...rivals];
+  const allLines = [...lines, ...alternativeLines];
   const lineGroups = findPhrases(lines);
-  const interpret = (texts: Map<TextLine, string>) => {
-    const getText = (line: TextLine) => texts.get(line) ?? line.readings[0]?.text;
-    const phrases = lineGroups.map((group) => group.map(getText).join(' '));
-    phrases.push(...rivals.flatMap((line) => texts.get(line) ?? []));
-    return { phrases, match: lexicon.matcher.matchSpine(phrases) };
+  const plainTexts = lines.map((line) => [line, line.readings[0]?.text ?? ''] as const);
+  const interpret = (overrides: Iterable<readonly [TextLine, string]>) => {
+    const texts = new Map([...plainTexts, ...overrides]);
+    const phrases = [...lineGroups, ...alternativeLines.map((line) => [line])]
+      .map((group) =>
+        group
+          .map((line) => texts.get(line))
+          .join(' ')
+          .trim(),
+      )
+      .filter(Boolean);
+    return { texts, phrases, match: lexicon.matcher.matchSpine(phrases) };
   };
 
-  let best = interpret(new Map());
+  let best = interpret([]);
   const entries = lexicon.findSimilar(
     allLines.flatMap((line) => line.readings.map(({ letters }) => letters)),
   );
   for (const entry of entries) {
     if (best.match && !best.match.doubtful && !extendsTitle(entry, best.match)) continue;
-    // A rival may be a fragment, and a fragment of "Dunedin" must not pass for "Dune".
-    const texts = settleTitle(entry, entry.tokens.length > 1 ? allLines : lines);
-    const settled = interpret(texts);
-    if (settled.match?.wantedBookId !== entry.bookId) continue;
-    // Short words can be found here and there on any spine, so thin evidence must be in one line.
-    if (!settled.match.doubtful || (!best.match && texts.size === 1)) best = settled;
+    // An alternative may be a fragment, and a fragment of "Dunedin" must not match "Dune".
+    const texts = resolveAmbiguousLetters(entry, entry.tokens.length > 1 ? allLines : lines);
+    const resolved = interpret(texts);
+    if (resolved.match?.wantedBookId !== entry.bookId) continue;
+    // Short words can be found by chance on any spine, so weak evidence must be in one line.
+    if (!resolved.match.doubtful || (!best.match && texts.size === 1)) best = resolved;
   }
+  // A word that the frame cuts may be longer than it appears, and one-word titles must be exact.
+  if (best.match && getTokenLists(best.match).every((tokens) => tokens.length === 1)) {
+    best = interpret([...best.texts].map(([line, text]) => [line, removeCutWords(line, text)]));
+  }
+
+  const { phrases, match } = best;
   const isNearMiss =
-    (!best.match || best.match.doubtful) &&
+    (!match || match.doubtful) &&
     entries.some(({ resemblance }) => resemblance >= NEAR_MISS_RESEMBLANCE);
-  return { ...best, isNearMiss };
+  return { phrases, match, isNearMiss };
 }
 
 /** Whether `entry` is another title that contains the matched one, as "Dune Messiah" does "Dune". */
 function extendsTitle(entry: LexiconEntry, match: TitleMatch): boolean {
   return (
     entry.bookId !== match.wantedBookId &&
-    createTitlePatterns(match.title).some(({ significantTokens }) =>
-      significantTokens.every((token) => entry.tokens.includes(token)),
-    )
+    getTokenLists(match).some((tokens) => tokens.every((token) => entry.tokens.includes(token)))
   );
+}
+
+function getTokenLists({ title }: TitleMatch): string[][] {
+  return createTitlePatterns(title).map(({ significantTokens }) => significantTokens);
+}
+
+function removeCutWords({ cutEnds, readings }: TextLine, text: string): string {
+  const sign = readings[0]?.direction === 'backward' ? -1 : 1;
+  const words = text.split(' ');
+  if (cutEnds.includes(-sign)) words.shift();
+  if (cutEnds.includes(sign)) words.pop();
+  return words.join(' ');
 }

@@ -1,7 +1,6 @@
 import type { Detection } from '../detection/textComponents';
 import {
   getArea,
-  getCorners,
   getIntersectionArea,
   getOverlap,
   isVertical,
@@ -10,14 +9,15 @@ import {
   type Size,
 } from '../geometry';
 import { getGrams } from '../lexicon/Lexicon';
+import { crossesBorder, findCutEnds } from './frameBorder';
 import { getEvidence, isLegible, isWellRead, type LineReading, type TextLine } from './textLine';
 
 /** Two detections are one line if they overlap this much, and their ends agree. */
 const MIN_INTERSECTION_OVER_UNION = 0.6;
 /** In line thicknesses: less than a letter. */
 const MAX_END_OFFSET = 0.6;
-/** A line is a duplicate when better lines cover this share of it. */
-const MAX_COVERED_SHARE = 0.55;
+/** A line is a duplicate when better lines cover this fraction of it. */
+const MAX_COVERED_FRACTION = 0.55;
 /** A line this confident explains its pixels, and is kept if it adds words to a line it overlaps. */
 const RELIABLE_CONFIDENCE = 0.9;
 /** Two crops of one line never read quite alike, so some novelty always remains. */
@@ -28,8 +28,8 @@ const TWO_LINE_THICKNESS_RATIO = 1.6;
 const DIRECTION_HISTORY_WEIGHT = 0.9;
 /** Ordinary capitals can be read one by one too, so a stacked reading must be clearly better. */
 const STACKED_EVIDENCE_WEIGHT = 0.8;
-/** The padding of a box, in thicknesses, which may cross the frame's border without harm. */
-const PADDING = { length: 0.5, thickness: 0.2 };
+/** A line adds words if less than this fraction of its trigrams is in the lines that cover it. */
+const MAX_KNOWN_GRAM_FRACTION = 1 / 3;
 
 /** The lines of one scene, pooled from detection passes that overlap and disagree. */
 export class LineSet {
@@ -67,9 +67,13 @@ export class LineSet {
         edges: null,
         stackedLetters: null,
         isCut,
-        isInspected: false,
+        cutEnds: findCutEnds(box, frame),
+        age: 0,
+        drift: 0,
+        nextVerificationAge: 0,
+        inspectionCount: 0,
         novelty: 1,
-        interest: 'normal',
+        matchState: 'normal',
       };
       for (const other of reliableLines) reduceNovelty(line, other);
       this.lines.push(line);
@@ -91,6 +95,13 @@ export class LineSet {
     for (const other of this.lines) if (other !== line) reduceNovelty(other, line);
   }
 
+  replaceReadings(line: TextLine, reading: LineReading): void {
+    // Interpretations are cached by the line's id.
+    line.id = this.nextId++;
+    line.readings = [];
+    this.addReading(line, reading);
+  }
+
   retainLines(shouldRetain: (line: TextLine) => boolean): void {
     const retained = this.lines.filter(shouldRetain);
     if (retained.length < this.lines.length) this.revision++;
@@ -109,7 +120,7 @@ export class LineSet {
         coveredArea += area;
         if (area > 0) coveringLetters += readings[0]?.letters;
       }
-      const isCovered = coveredArea >= MAX_COVERED_SHARE * getArea(line.box);
+      const isCovered = coveredArea >= MAX_COVERED_FRACTION * getArea(line.box);
       if (!isCovered || addsWords(line, coveringLetters)) selected.push(line);
     }
     return selected;
@@ -123,16 +134,19 @@ function isReliable(line: TextLine): boolean {
 function reduceNovelty(line: TextLine, reliable: TextLine): void {
   const { box } = line;
   const area = getIntersectionArea(box, reliable.box);
-  if (area < MAX_COVERED_SHARE * Math.min(getArea(box), getArea(reliable.box))) return;
+  if (area < MAX_COVERED_FRACTION * Math.min(getArea(box), getArea(reliable.box))) return;
   if (reliable.box.thickness > TWO_LINE_THICKNESS_RATIO * box.thickness) return;
-  const coveredShare = getOverlap(projectBox(reliable.box, box).along, box.length) / box.length;
-  line.novelty = Math.max(MIN_NOVELTY, line.novelty - coveredShare);
+  const coveredFraction = getOverlap(projectBox(reliable.box, box).along, box.length) / box.length;
+  line.novelty = Math.max(Math.min(MIN_NOVELTY, line.novelty), line.novelty - coveredFraction);
 }
 
 function addsWords(line: TextLine, knownLetters: string): boolean {
   if (!isReliable(line)) return false;
   const grams = getGrams(line.readings[0]?.letters ?? '');
-  return grams.filter((gram) => knownLetters.includes(gram)).length < grams.length / 3;
+  return (
+    grams.filter((gram) => knownLetters.includes(gram)).length <
+    MAX_KNOWN_GRAM_FRACTION * grams.length
+  );
 }
 
 function isSameLine(first: OrientedBox, second: OrientedBox): boolean {
@@ -146,13 +160,4 @@ function isSameLine(first: OrientedBox, second: OrientedBox): boolean {
     Math.cos(first.angle - second.angle) > Math.SQRT1_2 &&
     endOffsets.every((offset) => Math.abs(offset) < MAX_END_OFFSET * first.thickness)
   );
-}
-
-function crossesBorder(box: OrientedBox, { width, height }: Size): boolean {
-  const letters = {
-    ...box,
-    length: box.length - PADDING.length * box.thickness,
-    thickness: box.thickness * (1 - PADDING.thickness),
-  };
-  return getCorners(letters).some(({ x, y }) => x < 0 || y < 0 || x > width || y > height);
 }

@@ -8,15 +8,16 @@ import type { ReadingMethod, StackedLetters, TextLine } from './textLine';
  * line for each thickness of it, and the paddings are in thicknesses.
  */
 export const CROP_STYLES = [
-  { height: 32, resolution: 36, endPadding: 0.15, sidePadding: 0 },
-  { height: 48, resolution: 60, endPadding: 0.5, sidePadding: 0.1 },
-  { height: 32, resolution: 50, endPadding: 1.5, sidePadding: -0.08 },
+  { height: 32, resolution: 40, endPadding: 0.15, sidePadding: 0 },
+  { height: 48, resolution: 54, endPadding: 0.5, sidePadding: 0.1 },
+  { height: 32, resolution: 76, endPadding: 0.3, sidePadding: -0.08 },
+  { height: 48, resolution: 40, endPadding: 0.7, sidePadding: 0.25 },
 ] as const;
 
 type CropStyle = (typeof CROP_STYLES)[number];
 
 /** Large type is often condensed to fit the spine, and gets up to this much more resolution. */
-const MAX_STRETCH = 1.5;
+const MAX_STRETCH = 1.35;
 /** The recognizer emits one time step for each 8 pixels. */
 const STEP_WIDTH = 8;
 const STEP_COUNT = { minimum: 4, maximum: 160 };

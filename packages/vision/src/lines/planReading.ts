@@ -20,9 +20,8 @@ const SIDEWAYS_CONFIDENCE = 0.98;
 const EXPECTED_GAINS = {
   stacked: 0.5,
   flip: 0.45,
-  unlikelyFlip: 0.06,
-  restyle: 0.25,
-  confirm: 0.03,
+  restyle: 0.2,
+  confirm: 0.05,
 };
 
 /** Returns the next way to read `line`, if one is left. */
@@ -35,14 +34,9 @@ export function planReading(line: TextLine, prefersUpwards: boolean): ReadingPla
   const wasRead = (direction: ReadingDirection) =>
     readings.some((reading) => reading.direction === direction);
   const flipped = wasRead('forward') ? 'backward' : 'forward';
-  if (!wasRead(flipped) && !isWellRead(line, UPSIDE_DOWN_CONFIDENCE.highest)) {
-    // Books rarely lie upside down, so a flat line gets a better crop before it gets a flip.
-    if (isVertical(box) && !isWellRead(line, UPSIDE_DOWN_CONFIDENCE.usual)) {
-      return { direction: flipped, styleIndex: 0, expectedGain: EXPECTED_GAINS.flip };
-    }
-    if (readings.length > 1) {
-      return { direction: flipped, styleIndex: 0, expectedGain: EXPECTED_GAINS.unlikelyFlip };
-    }
+  const minConfidence = UPSIDE_DOWN_CONFIDENCE[readings.length === 1 ? 'usual' : 'highest'];
+  if (!wasRead(flipped) && !isWellRead(line, minConfidence)) {
+    return { direction: flipped, styleIndex: 0, expectedGain: EXPECTED_GAINS.flip };
   }
   if (line.stackedLetters && !wasRead('stacked') && !isWellRead(line, SIDEWAYS_CONFIDENCE)) {
     return { direction: 'stacked', styleIndex: 0, expectedGain: EXPECTED_GAINS.stacked };
@@ -53,6 +47,6 @@ export function planReading(line: TextLine, prefersUpwards: boolean): ReadingPla
   return {
     direction: isLegible(best) ? best.direction : preferred,
     styleIndex,
-    expectedGain: isWellRead(line) ? EXPECTED_GAINS.confirm : EXPECTED_GAINS.restyle ** styleIndex,
+    expectedGain: isWellRead(line) ? EXPECTED_GAINS.confirm : EXPECTED_GAINS.restyle / styleIndex,
   };
 }

@@ -13,7 +13,7 @@ export interface ReadingMethod {
 
 export type LineReading = Reading & ReadingMethod;
 
-/** Upright letters set one above the other. Lengths are shares of their line's length. */
+/** Upright letters set one above the other. Lengths are fractions of their line's length. */
 export interface StackedLetters {
   /** Offsets from the line's centre. */
   centres: number[];
@@ -32,18 +32,25 @@ export interface TextLine {
   stackedLetters: StackedLetters | null;
   /** Whether the frame's border cut the line when it was detected. */
   isCut: boolean;
-  /** Whether the detector has had a close look at it. */
-  isInspected: boolean;
-  /** The share of it that no other line has read well. */
+  /** The ends that were then outside the frame: −1 for its start, 1 for its end. */
+  cutEnds: number[];
+  /** In live frames. */
+  age: number;
+  /** How much its pixels have changed since it was last verified. */
+  drift: number;
+  nextVerificationAge: number;
+  /** How many high-resolution passes have covered it. */
+  inspectionCount: number;
+  /** The fraction of it that no other line has read well. */
   novelty: number;
   /** How its spine compares with the wanted titles. */
-  interest: 'normal' | 'nearMiss' | 'matched';
+  matchState: 'normal' | 'nearMiss' | 'matched';
 }
 
 /** Below these, a reading is an ornament, a logo or text that is upside down. */
 const LEGIBLE = { confidence: 0.55, evidence: 0.9 };
 /** From this confidence on, reading a line again rarely changes it. */
-const SETTLED_CONFIDENCE = 0.95;
+const WELL_READ_CONFIDENCE = 0.95;
 /** A sparser reading has skipped most of its line. In letters per line thickness. */
 const MIN_LETTER_DENSITY = 0.6;
 
@@ -58,7 +65,7 @@ export function getEvidence(line: TextLine): number {
 }
 
 /** Whether the best reading has at least `minConfidence` and accounts for the whole line. */
-export function isWellRead(line: TextLine, minConfidence = SETTLED_CONFIDENCE): boolean {
+export function isWellRead(line: TextLine, minConfidence = WELL_READ_CONFIDENCE): boolean {
   const { length, thickness } = line.box;
   return (
     (line.readings[0]?.confidence ?? 0) >= minConfidence &&

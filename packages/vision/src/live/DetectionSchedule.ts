@@ -6,11 +6,11 @@ interface PassKind {
   /** The detector's resolution, as the pixel count of a whole frame. */
   resolution: number;
   isRotated: boolean;
-  /** The share of the frame that is searched, across the text or at the front of a sweep. */
+  /** The fraction of the frame that is searched, across the text or at the front of a sweep. */
   band: Interval | 'leading';
   /** On the scale of `Task.priority`. */
   priority: number;
-  /** The share of the view that must change before the pass has that priority again. */
+  /** The fraction of the view that must change before the pass has that priority again. */
   interval: number;
 }
 
@@ -18,7 +18,7 @@ interface PassKind {
 interface PassState {
   kind: PassKind;
   motion: Motion;
-  /** Change that motion does not explain, as a share of the view. */
+  /** Change that motion does not explain, as a fraction of the view. */
   otherChange: number;
 }
 
@@ -37,7 +37,7 @@ const HALVES = [
   { start: 0.44, end: 1 },
 ];
 const PASS_KINDS: PassKind[] = [
-  { resolution: COARSE, isRotated: true, band: WHOLE, priority: 0.7, interval: 0.2 },
+  { resolution: COARSE, isRotated: true, band: WHOLE, priority: 0.7, interval: 0.35 },
   { resolution: COARSE, isRotated: false, band: WHOLE, priority: 0.35, interval: 0.25 },
   { resolution: FINE, isRotated: true, band: 'leading', priority: 0.9, interval: 0.06 },
   { resolution: FINE, isRotated: false, band: 'leading', priority: 0.3, interval: 0.15 },
@@ -52,7 +52,7 @@ const MAX_URGENCY = 2;
 const MIN_VIEW_CHANGE = 0.05;
 /** The leading band reaches this far back into known view, to hold the lines that were cut. */
 const LEADING_OVERLAP = 0.2;
-/** A local change, such as a book put on the shelf, counts as this share of the view. */
+/** A local change, such as a book put on the shelf, counts as this fraction of the view. */
 const LOCAL_CHANGE = 0.1;
 
 /** Alternates the detector's directions and scales, and repeats each as the view changes. */
@@ -103,6 +103,6 @@ function planDetection(state: PassState, frame: Size): DetectionPlan | null {
 
 /** When the books move left, new ones enter on the right. */
 function getLeadingBand(sweep: number): Interval {
-  const share = Math.min(0.5, Math.abs(sweep) + LEADING_OVERLAP);
-  return sweep < 0 ? { start: 1 - share, end: 1 } : { start: 0, end: share };
+  const fraction = Math.min(0.5, Math.abs(sweep) + LEADING_OVERLAP);
+  return sweep < 0 ? { start: 1 - fraction, end: 1 } : { start: 0, end: fraction };
 }

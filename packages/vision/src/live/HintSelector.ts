@@ -13,10 +13,10 @@ interface ViewConditions {
 const MIN_HIGHLIGHT = 45;
 /** Any faster, and a book leaves the view before it has been read and confirmed. */
 const MAX_SPEED = 0.9;
-/** As a share of the frame's long side. The live detector misses most thinner lines. */
+/** As a fraction of the frame's long side. The live detector misses most thinner lines. */
 const MIN_LINE_THICKNESS = 0.012;
 /** Even close up most lines are small print, so only a lack of large ones shows distance. */
-const MIN_LARGE_SHARE = 0.25;
+const MIN_LARGE_FRACTION = 0.25;
 /** A hint appears or disappears after this many frames in a row, so that it does not flicker. */
 const STABLE_FRAME_COUNT = 3;
 
@@ -40,5 +40,7 @@ function findHint({ thumbnail, speed, lines }: ViewConditions): ScanHint | null 
   const { width, height } = thumbnail.frameSize;
   const minThickness = MIN_LINE_THICKNESS * Math.max(width, height);
   const largeCount = lines.filter(({ box }) => box.thickness >= minThickness).length;
-  return !thumbnail.isBlank && largeCount <= MIN_LARGE_SHARE * lines.length ? 'move-closer' : null;
+  return !thumbnail.isBlank && largeCount <= MIN_LARGE_FRACTION * lines.length
+    ? 'move-closer'
+    : null;
 }

@@ -14,15 +14,16 @@ import { HintSelector } from './HintSelector';
 import { getCentreShift, NO_MOTION, type Motion } from './motion';
 import { SpineTracker } from './SpineTracker';
 import { createThumbnail, type Thumbnail } from './thumbnail';
+import { planVerifications } from './verifyMatches';
 
-/** Once no task is above this, all is read, and a still picture costs only its thumbnail. */
+/** Once no task is above this, all is read, and a still image costs only its thumbnail. */
 const MIN_PRIORITY = 0.06;
-/** Readings above this go before any detection pass while reading is owed its share of the time. */
+/** Readings above this go before any detection pass while there is reading credit. */
 const PROMISING_PRIORITY = 0.4;
 /** When sharpness rises by this factor, what was read badly is read again. */
 const FOCUS_GAIN = 1.25;
 /** Noise and perspective change less of the view than this. */
-const MAX_CHANGED_SHARE = 0.03;
+const MAX_CHANGED_FRACTION = 0.03;
 
 /** The state of one scan, from the first frame until the camera stops. */
 export class LiveScan {
@@ -32,7 +33,7 @@ export class LiveScan {
   private readonly hints = new HintSelector();
   private previous: { thumbnail: Thumbnail; timestampMs: number } | undefined;
   private lowestSharpness = Infinity;
-  /** Reading is owed as much work as the last detection pass took, so a slow device does both. */
+  /** The cost of the last detection pass is reserved for reading, so a slow device does both. */
   private readingCredit = 0;
 
   constructor(
@@ -53,22 +54,22 @@ export class LiveScan {
 
     await this.spendBudget(frame);
     await this.scene.assembleSpines(frame, lexicon);
+    this.tracker.retainMatches(lexicon.bookIds);
     const tracks = this.tracker.update(this.scene.spines, motion ?? NO_MOTION);
 
     const shift = getCentreShift(motion ?? NO_MOTION, frame);
-    const frameRate = elapsedMs > 0 ? 1000 / elapsedMs : 0;
-    const velocity = { x: shift.x * frameRate, y: shift.y * frameRate };
     const { lines } = this.scene.lineSet;
     // A bare wall cannot be followed either, however slowly the camera moves.
-    const speed = !motion && lines.length > 0 ? Infinity : Math.hypot(velocity.x, velocity.y);
+    const speed =
+      !motion && lines.length > 0
+        ? Infinity
+        : (1000 * Math.hypot(shift.x, shift.y)) / Math.max(1, elapsedMs);
     return {
-      timestampMs,
       spines: tracks.map((track) => ({
         ...toSpineRead(track, frame, 'onDevice'),
         id: track.id,
         match: track.match,
       })),
-      velocity,
       hint: this.hints.update({ thumbnail, speed, lines }),
       readCount: this.tracker.getSpineCount(),
     };
@@ -80,39 +81,41 @@ export class LiveScan {
     const alignment = await estimateMotion(this.models, earlier, later);
     if (!alignment) {
       lineSet.retainLines(() => false);
-      this.searchAfresh();
+      this.restartDetection();
       return null;
     }
 
-    followScene(this.scene, earlier.fine, later.fine, alignment.motion);
+    const hasRevealedText = followScene(this.scene, earlier, later, alignment.motion);
     this.schedule.addMotion(alignment.motion);
     this.lowestSharpness = Math.min(this.lowestSharpness, earlier.sharpness);
     if (later.sharpness > FOCUS_GAIN * this.lowestSharpness) {
-      lineSet.retainLines((line) => line.interest === 'matched' || isWellRead(line));
-      this.searchAfresh();
-    } else if (alignment.changedShare > MAX_CHANGED_SHARE) {
+      lineSet.retainLines((line) => line.matchState === 'matched' || isWellRead(line));
+      this.restartDetection();
+    } else if (hasRevealedText || alignment.changedFraction > MAX_CHANGED_FRACTION) {
       this.schedule.addChange();
     }
     return alignment.motion;
   }
 
-  private searchAfresh(): void {
+  private restartDetection(): void {
     this.schedule.reset();
     this.lowestSharpness = Infinity;
   }
 
   private async spendBudget(frame: Frame): Promise<void> {
-    let passes = this.schedule
+    const passes = this.schedule
       .planDetections(frame)
-      .filter(({ priority }) => priority > MIN_PRIORITY)
       .map(({ pass, priority, markDone }) =>
         this.scene.createDetectionTask(frame, pass, priority, markDone),
       );
+    let queue = [...passes, ...planVerifications(this.models, this.scene, frame)]
+      .filter(({ priority }) => priority > MIN_PRIORITY)
+      .sort((left, right) => right.priority - left.priority);
     const findTask = (isAllowed: (task: Task) => boolean) => {
-      const pass = passes.find(isAllowed);
+      const queued = queue.find(isAllowed);
       const maxThreshold = this.readingCredit > 0 ? PROMISING_PRIORITY : Infinity;
-      const threshold = Math.min(pass?.priority ?? MIN_PRIORITY, maxThreshold);
-      return this.scene.findTask(frame, threshold, isAllowed) ?? pass;
+      const threshold = Math.min(queued?.priority ?? MIN_PRIORITY, maxThreshold);
+      return this.scene.findTask(frame, threshold, isAllowed) ?? queued;
     };
 
     // The most urgent task always runs, so that a slow device still makes progress.
@@ -122,7 +125,7 @@ export class LiveScan {
       this.readingCredit = passes.includes(task)
         ? getCost(task)
         : this.readingCredit - getCost(task);
-      passes = passes.filter((pass) => pass !== task);
+      queue = queue.filter((queued) => queued !== task);
       task = findTask((candidate) => this.budget.canAfford(candidate));
     }
   }

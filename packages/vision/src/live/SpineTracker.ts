@@ -16,9 +16,16 @@ interface TrackState extends Track {
   previousBookId: string | undefined;
   /** Consecutive frames that lacked the shown match. */
   missCount: number;
+  /** The frames that had the spine, and the consecutive frames that did not. */
+  seenCount: number;
+  absentCount: number;
 }
 
 const MAX_MISS_COUNT = 1;
+/** A spine is counted once it has been in this many frames. */
+const MIN_SEEN_COUNT = 2;
+/** A spine that returns within this many frames keeps its id, and is not counted again. */
+const MAX_ABSENT_COUNT = 20;
 /** A spine continues a track when they share this much of the smaller one. */
 const MIN_OVERLAP = 0.5;
 
@@ -26,11 +33,18 @@ const MIN_OVERLAP = 0.5;
 export class SpineTracker {
   private tracks: TrackState[] = [];
   private nextId = 1;
-  private mergedCount = 0;
+  private spineCount = 0;
 
   /** How many different spines have been seen. */
   getSpineCount(): number {
-    return this.nextId - 1 - this.mergedCount;
+    return this.spineCount;
+  }
+
+  /** Removes at once the matches of books that are no longer wanted. */
+  retainMatches(bookIds: Set<string>): void {
+    for (const track of this.tracks) {
+      if (track.match && !bookIds.has(track.match.wantedBookId)) track.match = null;
+    }
   }
 
   /** `motion` leads from the previous frame to this one. */
@@ -43,17 +57,23 @@ export class SpineTracker {
       if (!trackBySpine.has(spine) && unpaired.delete(track)) trackBySpine.set(spine, track);
     }
     // A track that another one's spine has absorbed was a part of that book.
-    for (const { track } of pairs) if (unpaired.delete(track)) this.mergedCount++;
+    for (const { track } of pairs) {
+      if (unpaired.delete(track) && track.seenCount >= MIN_SEEN_COUNT) this.spineCount--;
+    }
 
-    this.tracks = [
-      ...spines.map((spine) =>
-        advanceTrack(trackBySpine.get(spine) ?? this.createTrack(spine), spine),
-      ),
-      ...[...unpaired]
-        .map((track) => advanceTrack(track, { ...track, match: null }))
-        .filter((track) => track.match),
-    ];
-    return this.tracks;
+    const present = spines.map((spine) => {
+      const track = trackBySpine.get(spine) ?? this.createTrack(spine);
+      return { ...advanceTrack(track, spine), seenCount: track.seenCount + 1, absentCount: 0 };
+    });
+    const absent = [...unpaired]
+      .filter(({ absentCount }) => absentCount < MAX_ABSENT_COUNT)
+      .map((track) => ({
+        ...advanceTrack(track, { ...track, match: null }),
+        absentCount: track.absentCount + 1,
+      }));
+    this.spineCount += present.filter(({ seenCount }) => seenCount === MIN_SEEN_COUNT).length;
+    this.tracks = [...present, ...absent];
+    return [...present, ...absent.filter(({ match }) => match)];
   }
 
   private createTrack({ box, phrases }: Spine): TrackState {
@@ -64,6 +84,8 @@ export class SpineTracker {
       match: null,
       previousBookId: undefined,
       missCount: 0,
+      seenCount: 0,
+      absentCount: 0,
     };
   }
 }
@@ -91,7 +113,7 @@ function advanceTrack(track: TrackState, { box, phrases, match }: Spine): TrackS
   const missCount = isConfirmed ? 0 : track.missCount + 1;
   const survivingMatch = missCount <= MAX_MISS_COUNT ? track.match : null;
   return {
-    id: track.id,
+    ...track,
     box,
     phrases,
     match: isConfirmed ? match : survivingMatch,

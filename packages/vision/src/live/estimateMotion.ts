@@ -8,8 +8,8 @@ import { sampleImage, type GreyImage, type Thumbnail } from './thumbnail';
 
 interface Alignment {
   motion: Motion;
-  /** The share of the view that differs even after alignment, as when a book is pulled out. */
-  changedShare: number;
+  /** The fraction of the view that differs even after alignment, as when a book is pulled out. */
+  changedFraction: number;
 }
 
 /** Aligned images that correlate less than this show different scenes. */
@@ -25,7 +25,7 @@ export async function estimateMotion(
 ): Promise<Alignment | null> {
   const { width, height } = earlier.frameSize;
   if (width !== later.frameSize.width || height !== later.frameSize.height) return null;
-  if (earlier.isBlank && later.isBlank) return { motion: NO_MOTION, changedShare: 0 };
+  if (earlier.isBlank && later.isBlank) return { motion: NO_MOTION, changedFraction: 0 };
 
   const coarseFeatures = selectFeatures(earlier.coarse);
   const shift = await findShift(models, earlier.coarse, later.coarse);
@@ -35,7 +35,10 @@ export async function estimateMotion(
 
   const fineFeatures = selectFeatures(earlier.fine);
   const motion = refineMotion(fineFeatures, later.fine, coarseMotion);
-  return { motion, changedShare: compareFeatures(fineFeatures, later.fine, motion).changedShare };
+  return {
+    motion,
+    changedFraction: compareFeatures(fineFeatures, later.fine, motion).changedFraction,
+  };
 }
 
 async function findShift(models: Models, earlier: GreyImage, later: GreyImage): Promise<Motion> {
@@ -69,6 +72,6 @@ function compareFeatures(features: Feature[], image: GreyImage, { a, b, shiftX, 
   }
   return {
     correlation: product / Math.sqrt(earlierEnergy * laterEnergy) || 0,
-    changedShare: changedCount / features.length,
+    changedFraction: changedCount / features.length,
   };
 }

@@ -6,7 +6,7 @@ const SAMPLE_COUNT = 20;
 /** A line that is mostly out of view cannot be followed. */
 const MIN_VISIBLE_SAMPLE_COUNT = 6;
 /** In grey levels. Small print blurs to a flat band in a thumbnail, which must match itself. */
-const NOISE_LEVEL = 5;
+const NOISE_LEVEL = 4;
 /** 0 for identical samples, and about 1 for unrelated ones. */
 const MAX_MISMATCH = 0.35;
 /** Perspective moves a line a little off the scene's motion. In thumbnail pixels, nearest first. */
@@ -27,15 +27,14 @@ const CORRECTIONS = [
 ] as const;
 
 /**
- * Returns the motion of one line, or null if its pixels have changed or left the view. A reading is
- * kept only while the pixels that it came from are still there.
+ * Returns the motion of one line, or null if its pixels have left the view or clearly changed.
  */
 export function followLine(
   box: OrientedBox,
   earlier: GreyImage,
   later: GreyImage,
   sceneMotion: Motion,
-): Motion | null {
+): { motion: Motion; mismatch: number } | null {
   for (const [columns, rows] of CORRECTIONS) {
     const motion = {
       ...sceneMotion,
@@ -43,7 +42,7 @@ export function followLine(
       shiftY: sceneMotion.shiftY + rows * later.pixelSize.y,
     };
     const mismatch = getMismatch(box, earlier, later, motion);
-    if (mismatch <= MAX_MISMATCH) return motion;
+    if (mismatch <= MAX_MISMATCH) return { motion, mismatch };
     if (mismatch === Infinity) break;
   }
   return null;
@@ -61,17 +60,17 @@ function getMismatch(
   const movedEnd = movePoint(end, motion);
   let [count, sumBefore, sumAfter, energy, product] = [0, 0, 0, 0, 0];
   for (let index = 0; index < SAMPLE_COUNT; index++) {
-    const share = (index + 0.5) / SAMPLE_COUNT;
-    const rest = 1 - share;
+    const fraction = (index + 0.5) / SAMPLE_COUNT;
+    const rest = 1 - fraction;
     const before = sampleImage(
       earlier,
-      start.x * rest + end.x * share,
-      start.y * rest + end.y * share,
+      start.x * rest + end.x * fraction,
+      start.y * rest + end.y * fraction,
     );
     const after = sampleImage(
       later,
-      movedStart.x * rest + movedEnd.x * share,
-      movedStart.y * rest + movedEnd.y * share,
+      movedStart.x * rest + movedEnd.x * fraction,
+      movedStart.y * rest + movedEnd.y * fraction,
     );
     if (Number.isNaN(before + after)) continue;
     count++;

@@ -27,7 +27,7 @@ export function getCentreShift(motion: Motion, { width, height }: Size): Vector 
   return { x: x / width - 0.5, y: y / height - 0.5 };
 }
 
-/** Returns about what share of the view `motion` replaces, by panning, zooming and turning. */
+/** Returns about what fraction of the view `motion` replaces, by panning, zooming and turning. */
 export function getViewChange(motion: Motion, frame: Size): number {
   const { x, y } = getCentreShift(motion, frame);
   return Math.abs(x) + Math.abs(y) + Math.hypot(motion.a - 1, motion.b);

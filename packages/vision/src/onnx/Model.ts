@@ -1,10 +1,18 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-common';
-import type { NetworkName, VisionRuntime } from '../runtime';
+import type { ModelDefinition, NetworkName, VisionRuntime } from '../runtime';
 import type { GraphBuilder } from './GraphBuilder';
 import { NETWORK_VERSION, optimizeNetwork } from './optimizeNetwork';
 
-const NETWORK_THREAD_COUNT = 2;
-const ERROR_SEVERITY = 3;
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  intraOpNumThreads: 2,
+  // Errors only.
+  logSeverityLevel: 3,
+  // Otherwise the runtime keeps a memory plan for each input size.
+  enableMemPattern: false,
+  // Otherwise each session's idle threads spin, which takes cores from the next session.
+  // onnxruntime-react-native ignores this option.
+  extra: { session: { force_spinning_stop: '1' } },
+};
 
 /** A plain array is fed as a list of int32. */
 export type ModelInputs = Record<
@@ -19,33 +27,22 @@ export class Model {
     private readonly session: InferenceSession,
   ) {}
 
-  static async loadNetwork(runtime: VisionRuntime, name: NetworkName): Promise<Model> {
-    const session = await runtime.createSession(
-      {
-        id: `${name}-${NETWORK_VERSION}`,
-        build: async () => optimizeNetwork(await runtime.readNetwork(name)),
-      },
-      {
-        intraOpNumThreads: NETWORK_THREAD_COUNT,
-        logSeverityLevel: ERROR_SEVERITY,
-        // The runtime would keep a memory plan for each input size.
-        enableMemPattern: false,
-        // Otherwise each network's idle threads spin, which drains the battery and slows the other.
-        extra: { session: { force_spinning_stop: '1' } },
-      },
-    );
-    return new Model(runtime, session);
+  static loadNetwork(runtime: VisionRuntime, name: NetworkName): Promise<Model> {
+    return Model.load(runtime, {
+      id: `${name}-${NETWORK_VERSION}`,
+      build: async () => optimizeNetwork(await runtime.readNetwork(name)),
+    });
   }
 
-  static async loadGraph(runtime: VisionRuntime, graph: GraphBuilder): Promise<Model> {
+  static loadGraph(runtime: VisionRuntime, graph: GraphBuilder): Promise<Model> {
     // Small messages are views of a pooled buffer.
     const bytes = graph.encode().slice();
     const checksum = bytes.reduce((hash, byte) => (Math.imul(hash, 31) + byte) >>> 0, 0);
-    const session = await runtime.createSession(
-      { id: `graph-${checksum}`, build: () => Promise.resolve(bytes) },
-      { intraOpNumThreads: 1, logSeverityLevel: ERROR_SEVERITY, enableMemPattern: false },
-    );
-    return new Model(runtime, session);
+    return Model.load(runtime, { id: `graph-${checksum}`, build: () => Promise.resolve(bytes) });
+  }
+
+  private static async load(runtime: VisionRuntime, definition: ModelDefinition): Promise<Model> {
+    return new Model(runtime, await runtime.createSession(definition, SESSION_OPTIONS));
   }
 
   run(inputs: ModelInputs): Promise<InferenceSession.ReturnType> {

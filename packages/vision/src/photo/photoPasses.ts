@@ -1,44 +1,54 @@
 import type { DetectionPass } from '../detection/detectLines';
-import { getBandRegion, isVertical, type Size } from '../geometry';
+import { getBandRegion, type Size } from '../geometry';
 import type { TextLine } from '../lines/textLine';
 
+/** The detector's resolutions, as pixel counts of the whole image. */
+const RESOLUTIONS = { coarse: 640 * 480, standard: 1152 * 864, fine: 1856 * 1392 };
 /** The most pixels that the detector gets at once, which sets the reader's peak memory. */
-const MAX_PASS_PIXEL_COUNT = 1280 * 960;
-/** Enlarging a picture further shows the detector nothing new. */
+const MAX_TILE_PIXEL_COUNT = 1_000_000;
+/** The fraction of the image by which tiles overlap: more than a leaning line is wide. */
+const TILE_OVERLAP = 0.06;
+/** Enlarging an image further shows the detector nothing new. */
 const MAX_SCALE = 2.2;
-/** In the detector's pixels. Where such lines are common, it has merged or missed thinner ones. */
-const SMALL_THICKNESS = 15;
-const MIN_SMALL_SHARE = 0.5;
-/** The second scale, relative to the overview's, for small and for large type. */
-const SCALE_FACTORS = { small: 1.6, large: 0.6 };
-/** The share of the picture by which tiles overlap: more than a line's thickness. */
-const TILE_OVERLAP = 0.03;
+/** In pixels at the standard resolution. Beyond these, the detector misses or breaks up lines. */
+const SUITABLE_THICKNESS = { minimum: 14.5, maximum: 34 };
 
-/** Plans a search of the whole picture in both directions. */
+/** Plans a search of the whole image in both directions. */
 export function planOverviewPasses(frame: Size): DetectionPass[] {
-  return [true, false].flatMap((isRotated) => planTiles(frame, getOverviewScale(frame), isRotated));
+  return planBothDirections(frame, RESOLUTIONS.standard);
 }
 
-/** Plans another search in the main direction of the `lines` found, at a scale that suits them. */
+/** Plans another search, at a scale that suits the `lines` so far. */
 export function planSecondScalePasses(frame: Size, lines: TextLine[]): DetectionPass[] {
-  const getLength = (subset: TextLine[]) =>
-    subset.reduce((total, { box }) => total + box.length, 0);
-  const overviewScale = getOverviewScale(frame);
-  const smallLines = lines.filter(({ box }) => box.thickness * overviewScale < SMALL_THICKNESS);
-  const typeSize = getLength(smallLines) > MIN_SMALL_SHARE * getLength(lines) ? 'small' : 'large';
-  const isRotated = getLength(lines.filter(({ box }) => isVertical(box))) >= getLength(lines) / 2;
-  return planTiles(frame, Math.min(MAX_SCALE, overviewScale * SCALE_FACTORS[typeSize]), isRotated);
+  const thickness = getTypicalThickness(lines) * getScale(frame, RESOLUTIONS.standard);
+  if (thickness < SUITABLE_THICKNESS.minimum) return planBothDirections(frame, RESOLUTIONS.fine);
+  if (thickness > SUITABLE_THICKNESS.maximum) return planBothDirections(frame, RESOLUTIONS.coarse);
+  return planTiles(frame, RESOLUTIONS.coarse, true);
 }
 
-function getOverviewScale({ width, height }: Size): number {
-  return Math.min(MAX_SCALE, Math.sqrt(MAX_PASS_PIXEL_COUNT / (width * height)));
+/** Returns the median by length. With no lines, the type may be too large to have been found. */
+function getTypicalThickness(lines: TextLine[]): number {
+  const boxes = lines.map(({ box }) => box).sort((left, right) => left.thickness - right.thickness);
+  let remainingLength = boxes.reduce((total, { length }) => total + length, 0) / 2;
+  for (const { length, thickness } of boxes) {
+    remainingLength -= length;
+    if (remainingLength <= 0) return thickness;
+  }
+  return Infinity;
+}
+
+function planBothDirections(frame: Size, resolution: number): DetectionPass[] {
+  return [...planTiles(frame, resolution, true), ...planTiles(frame, resolution, false)];
+}
+
+function getScale({ width, height }: Size, resolution: number): number {
+  return Math.min(MAX_SCALE, Math.sqrt(resolution / (width * height)));
 }
 
 /** Tiles run the way the text does, so that they cut no line in two. */
-function planTiles(frame: Size, scale: number, isRotated: boolean): DetectionPass[] {
-  const count = Math.ceil(
-    Math.round(frame.width * frame.height * scale ** 2) / MAX_PASS_PIXEL_COUNT,
-  );
+function planTiles(frame: Size, resolution: number, isRotated: boolean): DetectionPass[] {
+  const scale = getScale(frame, resolution);
+  const count = Math.ceil((frame.width * frame.height * scale ** 2) / MAX_TILE_PIXEL_COUNT);
   return Array.from({ length: count }, (_, index) => {
     const band = {
       start: index / count - TILE_OVERLAP / 2,

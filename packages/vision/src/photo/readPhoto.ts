@@ -8,13 +8,12 @@ import { toSpineRead } from '../spines/toSpineRead';
 import { getCost } from '../task';
 import { planOverviewPasses, planSecondScalePasses } from './photoPasses';
 
-/** After each pass only promising lines are read, as a later pass may frame the others better. */
-const PASS_MIN_PRIORITY = 0.3;
-const FINAL_MIN_PRIORITY = 0.12;
+/** Tasks below this find about one more title in a hundred, for a quarter more time. */
+const MIN_PRIORITY = 0.19;
 /** Bounds the time spent on a page of print: about 600 typical lines. */
 const MAX_READING_COST = 35_000_000;
 /** Matches and near misses steer the tasks, so spines are reassembled after this many. */
-const ASSEMBLY_INTERVAL = 8;
+const ASSEMBLY_INTERVAL = 5;
 
 /** The effort depends only on the pixels and titles, so every machine returns the same reads. */
 export async function readPhoto(
@@ -25,12 +24,12 @@ export async function readPhoto(
   const scene = new Scene(models);
   let cost = 0;
 
-  const runTasks = async (minPriority: number) => {
+  const runTasks = async () => {
     let taskCount: number;
     do {
       await scene.assembleSpines(frame, lexicon);
       for (taskCount = 0; taskCount < ASSEMBLY_INTERVAL && cost < MAX_READING_COST; taskCount++) {
-        const task = scene.findTask(frame, minPriority);
+        const task = scene.findTask(frame, MIN_PRIORITY);
         if (!task) break;
         cost += getCost(task);
         await task.run();
@@ -40,7 +39,7 @@ export async function readPhoto(
   const runPasses = async (passes: DetectionPass[]) => {
     for (const pass of passes) {
       await scene.detect(frame, pass);
-      await runTasks(PASS_MIN_PRIORITY);
+      await runTasks();
     }
   };
 
@@ -51,6 +50,5 @@ export async function readPhoto(
       scene.spines.flatMap(({ lines }) => lines),
     ),
   );
-  await runTasks(FINAL_MIN_PRIORITY);
   return scene.spines.map((spine) => toSpineRead(spine, frame, 'cloud'));
 }

@@ -18,7 +18,7 @@ export interface Reading {
   plausibleLetters: Set<string>;
   /** The mean probability of the letters and digits. */
   confidence: number;
-  /** About how many letters were read with certainty. Ranks rival readings of the same pixels. */
+  /** About how many letters were read with certainty. Ranks alternative readings of the same pixels. */
   evidence: number;
   /** The plausible characters of each time step, likeliest first. */
   steps: Candidate[][];

@@ -22,17 +22,17 @@ export class SpineAssembler {
 
     const selected = lineSet.selectLines();
     const others = lineSet.lines.filter((line) => !selected.includes(line));
-    for (const line of others) line.interest = 'normal';
+    for (const line of others) line.matchState = 'normal';
     return groupLines(selected, shelfEdges).map(({ lines, box }) => {
       const book = extendToBook(box);
-      const rivals = others.filter((line) => isMostlyInside(line.box, book));
-      const members = [...lines, ...rivals];
+      const alternativeLines = others.filter((line) => isMostlyInside(line.box, book));
+      const members = [...lines, ...alternativeLines];
       const key = members
         .map(({ id, readings }) => (readings.length > 0 ? `${id}:${readings.length},` : ''))
         .join('');
-      const interpretation = known?.get(key) ?? interpretSpine(lines, rivals, lexicon);
+      const interpretation = known?.get(key) ?? interpretSpine(lines, alternativeLines, lexicon);
       this.interpretations.set(key, interpretation);
-      for (const line of members) line.interest = getInterest(interpretation);
+      for (const line of members) line.matchState = getMatchState(interpretation, lines);
       return { lines, box, ...interpretation };
     });
   }
@@ -50,7 +50,11 @@ function isMostlyInside(inner: OrientedBox, outer: OrientedBox): boolean {
   return getIntersectionArea(inner, outer) > getArea(inner) / 2;
 }
 
-function getInterest({ isNearMiss, match }: Interpretation): TextLine['interest'] {
+function getMatchState(
+  { isNearMiss, match }: Interpretation,
+  lines: TextLine[],
+): TextLine['matchState'] {
   if (isNearMiss) return 'nearMiss';
-  return match ? 'matched' : 'normal';
+  // One line that matches may be the start of a longer title.
+  return match && lines.length > 1 ? 'matched' : 'normal';
 }

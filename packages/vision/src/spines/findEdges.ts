@@ -13,7 +13,7 @@ export interface Edge extends OrientedBox {
 
 const MAX_ROW_COUNT = 128;
 const MIN_EDGE_STRENGTH = 0.45;
-/** Shelves are sought in bands wider than any book, as a share of the frame's long side. */
+/** Shelves are sought in bands wider than any book, as a fraction of the frame's long side. */
 const SHELF_BAND_WIDTH = 0.2;
 /** A row of library labels makes a weaker edge than this. */
 const MIN_SHELF_STRENGTH = 0.65;

@@ -17,19 +17,19 @@ export interface Strip {
   sides: Interval;
 }
 
-/** The share of a line's thickness that is padding around its letters. */
-const PADDING_SHARE = 0.2;
+/** The fraction of a line's thickness that is padding around its letters. */
+const PADDING_FRACTION = 0.2;
 /** The tops or feet of a row of letters make an edge too, but never one this strong. */
-const UNBROKEN_EDGE_STRENGTH = 0.8;
+const UNBROKEN_EDGE_STRENGTH = 0.75;
 /** How far from a line's middle its letters and their halo make edges, in its thicknesses. */
-const TEXT_EDGE_REACH = 0.62;
+const TEXT_EDGE_REACH = 0.5;
 /** The strength that noise adds to any edge. */
 const NOISE_STRENGTH = 0.1;
 
 /** Takes the nearest edge on each side of `line` that is not made by any of `lines`. */
 export function findStrip(line: TextLine, lines: TextLine[]): Strip {
   const axis = line.edges?.isCrosswise ? swapAxes(line.box) : line.box;
-  const clearance = (axis.thickness - PADDING_SHARE * line.box.thickness) / 2;
+  const clearance = (axis.thickness - PADDING_FRACTION * line.box.thickness) / 2;
   const sides = { start: -Infinity, end: Infinity };
   const angles = { start: axis.angle, end: axis.angle };
   for (const edge of line.edges?.edges ?? []) {

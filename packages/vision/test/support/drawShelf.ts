@@ -20,7 +20,7 @@ export const BOOK_SIZE = { width: 110, height: 560 };
 
 const COVERS = ['#7a1f2b', '#1f3f7a', '#2f6b4f', '#8a5a1c', '#4b2a6b'];
 
-/** Returns the default centre of the book at `index`, in fractions of the picture. */
+/** Returns the default centre of the book at `index`, in fractions of the image. */
 export function getBookCentre(index: number) {
   return { x: (130 + index * (BOOK_SIZE.width + 4)) / SHELF_SIZE.width, y: 0.5 };
 }

@@ -1,7 +1,7 @@
 import { normalizeCharacter, type Reading } from '../recognition/reading';
 
 /** A stretch of a reading's time steps that can spell a token. */
-export interface Spot {
+export interface TokenAlignment {
   start: number;
   /** The characters that replace those of the reading's path, from `start` on. */
   path: string[];
@@ -9,7 +9,7 @@ export interface Spot {
   cost: number;
 }
 
-interface Hypothesis extends Spot {
+interface Hypothesis extends TokenAlignment {
   /** CTC's state: 2i while on the token's letter i, and 2i + 1 in the gap after it. */
   state: number;
 }
@@ -18,21 +18,21 @@ interface Hypothesis extends Spot {
 const MAX_COST = 11;
 
 /** A spine is reinterpreted whenever one of its lines is read, so most searches recur. */
-const spotsByReading = new WeakMap<Reading, Map<string, Spot[]>>();
+const alignmentsByReading = new WeakMap<Reading, Map<string, TokenAlignment[]>>();
 
 /** Finds where `token` can be spelled with only the characters that the model found plausible. */
-export function spotToken(reading: Reading, token: string): Spot[] {
+export function alignToken(reading: Reading, token: string): TokenAlignment[] {
   for (const letter of token) if (!reading.plausibleLetters.has(letter)) return [];
-  const spotsByToken = spotsByReading.get(reading) ?? new Map<string, Spot[]>();
-  const spots = spotsByToken.get(token) ?? searchSteps(reading, token);
-  spotsByReading.set(reading, spotsByToken.set(token, spots));
-  return spots;
+  const alignmentsByToken = alignmentsByReading.get(reading) ?? new Map<string, TokenAlignment[]>();
+  const alignments = alignmentsByToken.get(token) ?? searchSteps(reading, token);
+  alignmentsByReading.set(reading, alignmentsByToken.set(token, alignments));
+  return alignments;
 }
 
 /** A Viterbi search that may start at any step. */
-function searchSteps({ steps, path }: Reading, token: string): Spot[] {
+function searchSteps({ steps, path }: Reading, token: string): TokenAlignment[] {
   const finalState = 2 * (token.length - 1);
-  const spots: Spot[] = [];
+  const alignments: TokenAlignment[] = [];
   let hypotheses: Hypothesis[] = [];
 
   steps.forEach((candidates, step) => {
@@ -57,9 +57,9 @@ function searchSteps({ steps, path }: Reading, token: string): Spot[] {
     }
     hypotheses = [...survivors.values()];
     const complete = survivors.get(finalState);
-    if (complete) spots.push(complete);
+    if (complete) alignments.push(complete);
   });
-  return spots;
+  return alignments;
 }
 
 /** Returns −1 if `letter`, which is empty for a gap, cannot follow `state`. */

@@ -1,11 +1,11 @@
 import { getTokenWeight } from '@spinehound/logic';
 import { createBox, getArea, getIntersectionArea, type OrientedBox } from '../geometry';
-import type { LineReading, TextLine } from '../lines/textLine';
+import { isWellRead, type LineReading, type TextLine } from '../lines/textLine';
 import { collapsePath, normalizeCharacter, type Reading } from '../recognition/reading';
 import type { LexiconEntry } from './Lexicon';
-import { spotToken, type Spot } from './spotToken';
+import { alignToken, type TokenAlignment } from './alignToken';
 
-interface Placement extends Spot {
+interface Placement extends TokenAlignment {
   token: string;
   line: TextLine;
   reading: LineReading;
@@ -25,14 +25,19 @@ interface WordEnd {
  * chance resemblance less likely, so long titles, and titles with their author, may spend more.
  */
 const COST_ALLOWANCE = { perLetter: 0.8, freeLetterCount: 5 };
+/** One letter of these tells two books apart, so the title's other tokens cannot pay for them. */
+const MAX_TOKEN_COSTS = { numeral: 0.7, oneWordTitlePerLetter: 0.6 };
+const NUMERAL = /^(?:\d+|[ivx]+)$/;
+/** Tokens from different readings that overlap more than this are the same printed word. */
+const MAX_TOKEN_OVERLAP = 0.7;
 const MIN_SPACE_PROBABILITY = 0.01;
 const RANK_PENALTIES = { insideWord: 2, otherReading: 0.5 };
 
 /**
- * Settles the letters that the model found doubtful in favour of a wanted title. Returns the new
+ * Resolves the letters that the model found doubtful in favour of a wanted title. Returns the new
  * text of each line that holds a part of the title. The matcher still has to accept the result.
  */
-export function settleTitle(
+export function resolveAmbiguousLetters(
   { tokens, surnames }: LexiconEntry,
   lines: TextLine[],
 ): Map<TextLine, string> {
@@ -40,7 +45,9 @@ export function settleTitle(
   // Long tokens go first, because short ones also fit inside them.
   for (const token of [...tokens, ...surnames].sort((left, right) => right.length - left.length)) {
     const placement = findPlacements(token, lines, placements).find(
-      (candidate) => !placements.some((other) => sharePixels(candidate, other)),
+      (candidate) =>
+        candidate.cost <= getMaxCost(token, tokens) &&
+        !placements.some((other) => areOverlapping(candidate, other)),
     );
     if (placement) placements.push(placement);
   }
@@ -54,25 +61,32 @@ export function settleTitle(
   return rewriteLines(affordable);
 }
 
+function getMaxCost(token: string, titleTokens: string[]): number {
+  if (NUMERAL.test(token)) return MAX_TOKEN_COSTS.numeral;
+  const isWholeTitle = titleTokens.length === 1 && titleTokens[0] === token;
+  return isWholeTitle ? MAX_TOKEN_COSTS.oneWordTitlePerLetter * token.length : Infinity;
+}
+
 function getSurplus({ token, cost }: Placement): number {
   return COST_ALLOWANCE.perLetter * getTokenWeight(token) - cost;
 }
 
 function findPlacements(token: string, lines: TextLine[], earlier: Placement[]): Placement[] {
   const placements = lines.flatMap((line) =>
-    line.readings.flatMap((reading) =>
-      spotToken(reading, token).map((spot) => {
+    // A confident reading disproves the others.
+    line.readings.slice(0, isWellRead(line) ? 1 : undefined).flatMap((reading) =>
+      alignToken(reading, token).map((alignment) => {
         const wordEnds = [
-          ...findWordEnd(reading, spot.start, -1),
-          ...findWordEnd(reading, spot.start + spot.path.length - 1, 1),
+          ...findWordEnd(reading, alignment.start, -1),
+          ...findWordEnd(reading, alignment.start + alignment.path.length - 1, 1),
         ];
         const spaceSteps = wordEnds.map(({ step }) => step);
-        const cost = wordEnds.reduce((total, wordEnd) => total + wordEnd.cost, spot.cost);
+        const cost = wordEnds.reduce((total, wordEnd) => total + wordEnd.cost, alignment.cost);
         const rank =
           cost +
           RANK_PENALTIES.insideWord * (2 - spaceSteps.length) +
           (earlier.some((other) => other.reading === reading) ? 0 : RANK_PENALTIES.otherReading);
-        return { ...spot, cost, token, line, reading, spaceSteps, rank };
+        return { ...alignment, cost, token, line, reading, spaceSteps, rank };
       }),
     ),
   );
@@ -97,7 +111,7 @@ function findWordEnd({ path, steps }: Reading, lastStep: number, direction: 1 | 
     : [];
 }
 
-function sharePixels(first: Placement, second: Placement): boolean {
+function areOverlapping(first: Placement, second: Placement): boolean {
   if (first.reading === second.reading) {
     return (
       first.start < second.start + second.path.length &&
@@ -106,7 +120,8 @@ function sharePixels(first: Placement, second: Placement): boolean {
   }
   const [firstBox, secondBox] = [getBox(first), getBox(second)];
   return (
-    getIntersectionArea(firstBox, secondBox) > 0.7 * Math.min(getArea(firstBox), getArea(secondBox))
+    getIntersectionArea(firstBox, secondBox) >
+    MAX_TOKEN_OVERLAP * Math.min(getArea(firstBox), getArea(secondBox))
   );
 }
 
