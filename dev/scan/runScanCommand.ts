@@ -15,7 +15,7 @@ export interface FileScanner {
   dispose(): Promise<void>;
 }
 
-export type FileScannerFactory = (titles: WantedTitle[], isLive: boolean) => Promise<FileScanner>;
+type FileScannerFactory = (titles: WantedTitle[], isLive: boolean) => Promise<FileScanner>;
 
 const USAGE = 'Usage: npm run -s scan -- --list FILE [--live] [--draw DIR] IMAGE…';
 

@@ -40,6 +40,7 @@ export class Scene {
     this.shelfEdges.set(frame, shelfEdges);
     this.spines = this.assembler
       .assemble(this.lineSet, shelfEdges, lexicon)
+      .filter(({ phrases }) => phrases.length > 0)
       .map((spine) => ({ ...spine, box: extendSpine(frame, spine.box) }));
     this.assembled = { revision: this.lineSet.revision, lexicon };
   }
@@ -97,7 +98,7 @@ export class Scene {
       plan.pass,
       INSPECTION_PRIORITY * plan.expectedGain,
       (foundLines) => {
-        const stretchedLines = this.lineSet.addDetections([plan.stretchedLine], frame);
+        const stretchedLines = this.lineSet.addDetections([plan.stretchedLine], frame, true);
         const spineLines = foundLines.filter((line) => isOnSpine(line.box, box));
         for (const line of [...lines, ...stretchedLines, ...spineLines])
           line.inspectionCount = plan.count;

@@ -30,7 +30,8 @@ export interface LiveScanner {
   setTitles(titles: readonly WantedTitle[]): Promise<void>;
   /**
    * Reads a frame captured at `timestampMs` on any monotonic clock. Never queue frames: await the
-   * result, then push the newest one, on average every `FRAME_INTERVAL_MS`. The pixels are not kept.
+   * result, then push the newest one, on average every `FRAME_INTERVAL_MS`.
+   * The pixels are not kept.
    */
   push(frame: Frame, timestampMs: number): Promise<LiveResult>;
   /** Starts a new scan with the same titles and models. */

@@ -75,7 +75,7 @@ export function clipRegion(region: Region, { width, height }: Size): Region {
   return { left, top, right, bottom: clamp(Math.ceil(region.bottom), top + 1, height) };
 }
 
-/** Returns the pixels between two fractions of the frame's width (`axis` x) or height (`axis` y). */
+/** Returns the pixels between two fractions of the frame's width (x) or height (y). */
 export function getBandRegion(frame: Size, axis: keyof Vector, { start, end }: Interval): Region {
   const { width, height } = frame;
   return clipRegion(

@@ -50,6 +50,14 @@ describe('SpineTracker', () => {
     expect(trackFrames([[DUNE], [DUNE], [EMMA], [EMMA]])).toEqual(['', 'Dune', 'Dune', 'Emma']);
   });
 
+  it('does not count a spine again when it returns to view', () => {
+    const tracker = new SpineTracker();
+    for (const spines of [[DUNE], [DUNE], [], [], [], [DUNE], [DUNE]])
+      tracker.update(spines, NO_MOTION);
+
+    expect(tracker.getSpineCount()).toBe(1);
+  });
+
   it("keeps ids when each book moves into its neighbour's position", () => {
     const tracker = new SpineTracker();
     const before = tracker.update([createSpine(100), createSpine(160)], NO_MOTION);

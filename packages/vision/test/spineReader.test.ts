@@ -112,6 +112,12 @@ describe('false matches', () => {
     expect(await findTitles(books, ['Silent Spring'])).toEqual([]);
   });
 
+  it('does not take one numeral for another', async () => {
+    const books = [{ title: 'HENRY VIII' }, { title: 'RICHARD III', author: 'SHAKESPEARE' }];
+
+    expect(await findTitles(books, ['Henry VII', 'Richard II'])).toEqual([]);
+  });
+
   it('does not replace confident letters', async () => {
     expect(
       await findTitles([{ title: 'DUNK' }, { title: 'DUNEDIN' }, COOKING], ['Dune', 'It']),

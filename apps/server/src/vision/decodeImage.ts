@@ -38,6 +38,9 @@ export async function decodeImage(bytes: Uint8Array): Promise<Frame> {
       .toBuffer({ resolveWithObject: true });
     return { pixels: data, width: info.width, height: info.height, channelOrder: 'RGBA' };
   } catch (cause) {
-    throw new ImageDecodeError(`Cannot decode the image: ${String(cause)}`, { cause });
+    throw new ImageDecodeError(
+      `Cannot decode the image (limit: ${MAX_INPUT_PIXELS} pixels): ${String(cause)}`,
+      { cause },
+    );
   }
 }

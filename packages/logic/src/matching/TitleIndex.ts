@@ -1,7 +1,7 @@
 import type { SpineLine } from './spineLines';
 import { createTitlePatterns, type TitlePattern, type WantedTitle } from './titlePatterns';
 
-export interface IndexedPattern {
+interface IndexedPattern {
   book: WantedTitle;
   pattern: TitlePattern;
 }

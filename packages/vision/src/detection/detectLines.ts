@@ -32,7 +32,7 @@ const PERPENDICULAR_SCORE_FACTOR = 0.25;
 const MIN_CORE = { length: 5, thickness: 2 };
 /** In frame pixels. Thinner text has too few pixels to be read. */
 const MIN_THICKNESS = 6;
-/** The detector marks a shrunken core of each line. These are DBNet's ratios for growing it back. */
+/** The detector marks a shrunken core of each line. DBNet's unclip ratios grow it back. */
 const UNCLIP_RATIOS = { length: 1.6, thickness: 1.25 };
 
 export function getInputSize({ region, scale }: DetectionPass): Size {

@@ -23,9 +23,9 @@ export function buildDetectorInputGraph(isRotated: boolean): GraphBuilder {
 }
 
 /**
- * The detector's `probabilities` → horizontal runs of text pixels. `transitions` is [2, n]: the rows
- * and then the columns at which runs alternately start and end. `sums` holds the row's cumulative
- * probability at each transition.
+ * The detector's `probabilities` → horizontal runs of text pixels. `transitions` is [2, n]: the
+ * rows and then the columns at which runs alternately start and end. `sums` holds the row's
+ * cumulative probability at each transition.
  */
 export function buildTextRunsGraph(): GraphBuilder {
   const graph = new GraphBuilder();

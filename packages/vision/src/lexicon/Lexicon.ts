@@ -12,7 +12,7 @@ export interface LexiconEntry {
   surnames: string[];
 }
 
-export interface SimilarEntry extends LexiconEntry {
+interface SimilarEntry extends LexiconEntry {
   /** About 1 when the text has the whole title, or half of it and the author. */
   resemblance: number;
 }

@@ -64,7 +64,7 @@ export function interpretSpine(
   return { phrases, match, isNearMiss };
 }
 
-/** Whether `entry` is another title that contains the matched one, as "Dune Messiah" does "Dune". */
+/** Whether `entry` is a title that contains the matched one, as "Dune Messiah" does "Dune". */
 function extendsTitle(entry: LexiconEntry, match: TitleMatch): boolean {
   return (
     entry.bookId !== match.wantedBookId &&

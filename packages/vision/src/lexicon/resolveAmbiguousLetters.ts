@@ -11,7 +11,7 @@ interface Placement extends TokenAlignment {
   reading: LineReading;
   /** The steps beside the token at which the model found a space plausible. */
   spaceSteps: number[];
-  /** Ranks the places of one token: its cost, plus penalties. */
+  /** Ranks the positions of one token: its cost, plus penalties. */
   rank: number;
 }
 
@@ -25,12 +25,15 @@ interface WordEnd {
  * chance resemblance less likely, so long titles, and titles with their author, may spend more.
  */
 const COST_ALLOWANCE = { perLetter: 0.8, freeLetterCount: 5 };
-/** One letter of these tells two books apart, so the title's other tokens cannot pay for them. */
-const MAX_TOKEN_COSTS = { numeral: 0.7, oneWordTitlePerLetter: 0.6 };
+/** One letter tells two one-word titles apart, so their cost has a limit that no author raises. */
+const MAX_ONE_WORD_COST_PER_LETTER = 0.6;
+/** Numerals tell the volumes of a series apart, and are never resolved. */
 const NUMERAL = /^(?:\d+|[ivx]+)$/;
 /** Tokens from different readings that overlap more than this are the same printed word. */
 const MAX_TOKEN_OVERLAP = 0.7;
+/** The least probability at which a space may be added beside a token. */
 const MIN_SPACE_PROBABILITY = 0.01;
+/** Whole words are preferred, and so are readings that already hold another token. */
 const RANK_PENALTIES = { insideWord: 2, otherReading: 0.5 };
 
 /**
@@ -44,6 +47,7 @@ export function resolveAmbiguousLetters(
   const placements: Placement[] = [];
   // Long tokens go first, because short ones also fit inside them.
   for (const token of [...tokens, ...surnames].sort((left, right) => right.length - left.length)) {
+    if (NUMERAL.test(token)) continue;
     const placement = findPlacements(token, lines, placements).find(
       (candidate) =>
         candidate.cost <= getMaxCost(token, tokens) &&
@@ -62,9 +66,8 @@ export function resolveAmbiguousLetters(
 }
 
 function getMaxCost(token: string, titleTokens: string[]): number {
-  if (NUMERAL.test(token)) return MAX_TOKEN_COSTS.numeral;
   const isWholeTitle = titleTokens.length === 1 && titleTokens[0] === token;
-  return isWholeTitle ? MAX_TOKEN_COSTS.oneWordTitlePerLetter * token.length : Infinity;
+  return isWholeTitle ? MAX_ONE_WORD_COST_PER_LETTER * token.length : Infinity;
 }
 
 function getSurplus({ token, cost }: Placement): number {

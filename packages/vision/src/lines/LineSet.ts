@@ -18,7 +18,7 @@ const MIN_INTERSECTION_OVER_UNION = 0.6;
 const MAX_END_OFFSET = 0.6;
 /** A line is a duplicate when better lines cover this fraction of it. */
 const MAX_COVERED_FRACTION = 0.55;
-/** A line this confident explains its pixels, and is kept if it adds words to a line it overlaps. */
+/** A line this confident explains its pixels, and is kept if it adds words to a better one. */
 const RELIABLE_CONFIDENCE = 0.9;
 /** Two crops of one line never read quite alike, so some novelty always remains. */
 const MIN_NOVELTY = 0.03;
@@ -46,7 +46,7 @@ export class LineSet {
   }
 
   /** Returns the line of each detection. */
-  addDetections(detections: Detection[], frame: Size): TextLine[] {
+  addDetections(detections: Detection[], frame: Size, isSpeculative = false): TextLine[] {
     this.revision++;
     const knownLines = [...this.lines];
     const reliableLines = knownLines.filter(isReliable);
@@ -57,19 +57,21 @@ export class LineSet {
       if (known) {
         if (!isWellRead(known)) known.box = box;
         known.detectionScore = Math.max(known.detectionScore, score);
+        known.isSpeculative &&= isSpeculative;
         return known;
       }
       const line: TextLine = {
         id: this.nextId++,
         box,
         detectionScore: score,
+        isSpeculative,
         readings: [],
         edges: null,
         stackedLetters: null,
         isCut,
         cutEnds: findCutEnds(box, frame),
         age: 0,
-        drift: 0,
+        drift: Infinity,
         nextVerificationAge: 0,
         inspectionCount: 0,
         novelty: 1,
@@ -111,7 +113,9 @@ export class LineSet {
   /** Returns the legible lines, keeping the best of those that read the same pixels. */
   selectLines(): TextLine[] {
     const selected: TextLine[] = [];
-    const legibleLines = this.lines.filter((line) => isLegible(line.readings[0]));
+    const legibleLines = this.lines.filter(
+      (line) => !line.isSpeculative && isLegible(line.readings[0]),
+    );
     for (const line of legibleLines.sort((left, right) => getEvidence(right) - getEvidence(left))) {
       let coveredArea = 0;
       let coveringLetters = '';
@@ -128,7 +132,7 @@ export class LineSet {
 }
 
 function isReliable(line: TextLine): boolean {
-  return !line.isCut && isWellRead(line, RELIABLE_CONFIDENCE);
+  return !line.isCut && !line.isSpeculative && isWellRead(line, RELIABLE_CONFIDENCE);
 }
 
 function reduceNovelty(line: TextLine, reliable: TextLine): void {

@@ -9,7 +9,7 @@ const MAX_LENGTH = 16;
 const SAMPLES_PER_THICKNESS = 12;
 /** In line thicknesses from its middle. The outer two see the background. */
 const SAMPLE_OFFSETS = [-0.5, -0.3, -0.2, -0.1, 0, 0.1, 0.2, 0.3, 0.5];
-/** A position has ink if its contrast is at least this fraction of the way from lowest to highest. */
+/** A position has ink if its contrast is this fraction of the way from lowest to highest. */
 const INK_THRESHOLD = 0.3;
 /** In line thicknesses. */
 const LETTER_HEIGHT = { minimum: 0.4, maximum: 1.7 };

@@ -32,7 +32,7 @@ const INSPECTIONS = [
 const MARGINS = { along: 1.5, across: 0.4 };
 const MAX_SCALE = 3;
 
-/** Plans a high-resolution pass over a spine, which separates the lines that merge at the scale of a shelf. */
+/** Plans a high-resolution pass over a spine, which separates lines that merge at shelf scale. */
 export function planInspection(
   box: OrientedBox,
   lines: TextLine[],

@@ -8,7 +8,7 @@ import {
   type TextLine,
 } from './textLine';
 
-export interface ReadingPlan extends ReadingMethod {
+interface ReadingPlan extends ReadingMethod {
   /** How much it is likely to add, relative to the line's first reading. */
   expectedGain: number;
 }

@@ -25,6 +25,8 @@ export interface TextLine {
   id: number;
   box: OrientedBox;
   detectionScore: number;
+  /** Whether it was guessed, not detected. Such a line only supplies words that a title lacks. */
+  isSpeculative: boolean;
   /** Most evidence first. */
   readings: LineReading[];
   /** Measured once the line proves to be text. */
@@ -36,7 +38,7 @@ export interface TextLine {
   cutEnds: number[];
   /** In live frames. */
   age: number;
-  /** How much its pixels have changed since it was last verified. */
+  /** How much its pixels have changed since it was last verified: Infinity until it has been. */
   drift: number;
   nextVerificationAge: number;
   /** How many high-resolution passes have covered it. */

@@ -46,7 +46,7 @@ const PASS_KINDS: PassKind[] = [
     { resolution: FINE, isRotated: false, band, priority: 0.15, interval: 0.6 },
   ]),
 ];
-/** An overdue pass gains priority up to this factor, so that a backlog of lines cannot starve it. */
+/** An overdue pass gains priority up to this factor, so that unread lines cannot starve it. */
 const MAX_URGENCY = 2;
 /** A hand shakes the view by less than this. */
 const MIN_VIEW_CHANGE = 0.05;

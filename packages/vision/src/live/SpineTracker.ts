@@ -5,7 +5,7 @@ import { moveBox, type Motion } from './motion';
 
 type Spine = SpineText & { match: TitleMatch | null };
 
-export interface Track extends SpineText {
+interface Track extends SpineText {
   id: number;
   /** The match that the screen shows. */
   match: TitleMatch | null;

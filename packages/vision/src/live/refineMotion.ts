@@ -23,7 +23,7 @@ export function refineMotion(features: Feature[], image: GreyImage, initial: Mot
   return motion;
 }
 
-/** Returns the normal equations of zoom, turn, x and y, with the right-hand side as a last column. */
+/** Returns the normal equations of zoom, turn, x and y, as an augmented matrix. */
 function buildEquations(features: Feature[], image: GreyImage, motion: Motion): number[][] {
   const { a, b, shiftX, shiftY } = motion;
   // Weighted sums of products of the four derivatives and of the difference (d).

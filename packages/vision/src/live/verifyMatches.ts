@@ -8,8 +8,8 @@ import { createRecognitionTask, type Task } from '../task';
 
 /** Below an unread title, so that verifying one book does not delay finding another. */
 const PRIORITY = 0.15;
-/** One changed letter of a short title causes more drift than this. */
-const MIN_DRIFT = 0.02;
+/** One changed letter of a title causes more drift than this. */
+const MIN_DRIFT = 0.002;
 /** In frames: two seconds. */
 const VERIFICATION_INTERVAL = 8;
 /** A less confident reading comes from blur or glare, and does not disprove the earlier ones. */

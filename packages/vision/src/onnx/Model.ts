@@ -38,11 +38,17 @@ export class Model {
     // Small messages are views of a pooled buffer.
     const bytes = graph.encode().slice();
     const checksum = bytes.reduce((hash, byte) => (Math.imul(hash, 31) + byte) >>> 0, 0);
-    return Model.load(runtime, { id: `graph-${checksum}`, build: () => Promise.resolve(bytes) });
+    const definition = { id: `graph-${checksum}`, build: () => Promise.resolve(bytes) };
+    // An arena for each graph would hold its largest images for good.
+    return Model.load(runtime, definition, { ...SESSION_OPTIONS, enableCpuMemArena: false });
   }
 
-  private static async load(runtime: VisionRuntime, definition: ModelDefinition): Promise<Model> {
-    return new Model(runtime, await runtime.createSession(definition, SESSION_OPTIONS));
+  private static async load(
+    runtime: VisionRuntime,
+    definition: ModelDefinition,
+    options = SESSION_OPTIONS,
+  ): Promise<Model> {
+    return new Model(runtime, await runtime.createSession(definition, options));
   }
 
   run(inputs: ModelInputs): Promise<InferenceSession.ReturnType> {

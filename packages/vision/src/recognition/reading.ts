@@ -1,7 +1,7 @@
 import { getTokenWeight, normalizeText } from '@spinehound/logic';
 import { CANDIDATE_COUNT } from '../graphs/recognitionGraphs';
 
-export interface Candidate {
+interface Candidate {
   /** Empty for CTC's blank. */
   character: string;
   /** The character as the matcher sees it: empty unless it is a letter or a digit. */
@@ -18,7 +18,7 @@ export interface Reading {
   plausibleLetters: Set<string>;
   /** The mean probability of the letters and digits. */
   confidence: number;
-  /** About how many letters were read with certainty. Ranks alternative readings of the same pixels. */
+  /** About how many letters were read with certainty. Ranks readings of the same pixels. */
   evidence: number;
   /** The plausible characters of each time step, likeliest first. */
   steps: Candidate[][];
@@ -28,9 +28,9 @@ export interface Reading {
 
 /** The model has ruled out a character below this probability. */
 const MIN_PROBABILITY = 0.001;
-/** The model under-reports spaces, and the matcher repairs a stray one more easily than a lost one. */
+/** The model under-reports spaces, and a stray one is easier to repair than a lost one. */
 const MIN_SPACE_PROBABILITY = 0.15;
-/** Discounts doubtful letters steeply, so that a long garbled reading loses to a short clear one. */
+/** Discounts doubtful letters steeply, so a long garbled reading loses to a short clear one. */
 const EVIDENCE_EXPONENT = 4;
 
 const normalizedCharacters = new Map<string, string>();

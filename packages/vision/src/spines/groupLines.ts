@@ -30,7 +30,7 @@ interface OpenGroup extends Strip {
 
 /** In radians. */
 const MAX_ANGLE_DIFFERENCE = 0.2;
-/** Gaps between lines side by side, in thicknesses, with and without both sides of the book in view. */
+/** Gaps between lines side by side, in thicknesses, with and without both sides of the book. */
 const MAX_SIDE_GAP = { bounded: 1.5, unbounded: 0.8 };
 /** Gaps along the spine, in widths of its text or half widths of the book. */
 const MAX_END_GAP = { parallel: 6, perpendicular: 2 };
