@@ -41,10 +41,12 @@ export function deriveCapacity(
   previous?: CapacityState,
 ): CapacityState {
   const capacity = getCapacity(account, nowMs);
-  const split = splitByCapacity(wantedBooks, capacity);
+  // This runs on every edit, so it passes over the whole list only once.
+  const flaggedBooks = wantedBooks.filter((book) => book.active || book.deactivatedAt);
+  const split = splitByCapacity(flaggedBooks, capacity);
   const activeBooks = reuseIfEqual(previous?.activeBooks, split.activeBooks);
   const deactivatedBooks = [
-    ...wantedBooks.filter((book) => book.deactivatedAt),
+    ...flaggedBooks.filter((book) => book.deactivatedAt),
     ...split.excessBooks,
   ];
 
