@@ -29,7 +29,14 @@ export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
 
 /** Starts the production server on loopback with a stand-in for every outside service. */
 export async function startDevServer(options: DevServerOptions) {
-  const httpServer = createHttpServer({ keepAliveTimeout: 65_000 });
+  // The stand-ins need the port, so the server listens before it can handle requests.
+  let handleRequest = getRequestListener(
+    () => new Response('Starting…', { status: 503, headers: { Refresh: '1' } }),
+  );
+  const httpServer = createHttpServer(
+    { keepAliveTimeout: 65_000 },
+    (request, response) => void handleRequest(request, response),
+  );
   await once(httpServer.listen(options.port ?? 0, '127.0.0.1'), 'listening');
   const url = `http://localhost:${(httpServer.address() as AddressInfo).port}`;
 
@@ -58,8 +65,7 @@ export async function startDevServer(options: DevServerOptions) {
   app.route('/dev', createClockRoutes(server.context, clock));
   app.route('/dev', createIndexRoutes());
   app.all('*', (c) => server.app.fetch(c.req.raw, c.env));
-  const handleRequest = getRequestListener(app.fetch);
-  httpServer.on('request', (request, response) => void handleRequest(request, response));
+  handleRequest = getRequestListener(app.fetch);
 
   async function close(): Promise<void> {
     await server.shutDown(httpServer);

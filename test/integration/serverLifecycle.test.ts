@@ -5,6 +5,7 @@ import { createTestAccount } from '../../dev/logins/createTestAccount';
 import { createTemporaryDatabase } from '../../dev/server/databases';
 import { spawnServerProcess } from '../../dev/server/spawnServerProcess';
 import { startDevServer } from '../../dev/server/startDevServer';
+import { startTemporaryServer } from '../../dev/server/startTemporaryServer';
 
 async function createEnvironment() {
   const database = await createTemporaryDatabase();
@@ -28,6 +29,17 @@ it('migrates an empty database when four servers start together', async () => {
   for (const server of servers) {
     expect(await (await createTestAccount(server)).getAccount()).toMatchObject({ tier: 'free' });
   }
+});
+
+it('answers 503 while the dev server is starting', async () => {
+  let earlyResponse;
+  const server = await startTemporaryServer({
+    async createWebAppRoutes(httpServer) {
+      earlyResponse = await fetch(`http://127.0.0.1:${httpServer.address().port}/health`);
+    },
+  });
+  onTestFinished(server.close);
+  expect(earlyResponse.status).toBe(503);
 });
 
 it('answers a waiting long poll and exits with 0 on SIGTERM', async () => {
