@@ -76,7 +76,11 @@ function alignTokens(
   for (const token of tokens) {
     const start = skipNoise(line, offset, token, direction, maxNoiseLength);
     const next = alignToken(line.letters, start, token, direction);
-    if (next.similarity === 0) break;
+    // A poor fit across a real space shows that the words are not the title's.
+    const crossesSpace = line.boundaries.some(
+      (boundary) => (boundary - start) * (boundary - next.offset) < 0,
+    );
+    if (next.similarity < (crossesSpace ? MIN_TOKEN_SIMILARITY : MIN_ALIGNMENT_SIMILARITY)) break;
     if (start !== offset) aligned.push({ offset: start, length: 0, similarity: 0 });
     aligned.push(next);
     offset = next.offset;

@@ -38,7 +38,11 @@ describe('the match rule', () => {
     ['the series alone', 'Catching Fire (The Hunger Games, #2)', ['THE HUNGER GAMES']],
     ['tokens inside unrelated words', 'Night Watch', ['KNIGHTS OF THE WATCHTOWER']],
     ['a last word that only starts alike', 'Dark Tower', ['DARK TOWERING']],
-    ['a first word that only starts alike', 'A Brief History', ['A BRIEFER HISTORY']],
+    [
+      'a first word that only starts alike',
+      'A Brief History of Time',
+      ['A BRIEFER HISTORY OF TIME'],
+    ],
     ['a word that only seems to start with an article', 'A Wake', ['AWAKE']],
     ['a short phrase at the start of a word', 'Fire Star', ['FIRESTARTER']],
     ['a part of a number', 'Saga Volume 1', ['SAGAVOLUME12']],
