@@ -1,6 +1,6 @@
 import { createNodeRuntime } from '@spinehound/server/vision/nodeModels';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { createLiveScanner, FRAME_INTERVAL_MS, type LiveResult, type LiveScanner } from '../src';
+import { createLiveScanner, FRAME_INTERVAL_MS, type FrameResult, type LiveScanner } from '../src';
 import {
   drawShelf,
   getBookCentre,
@@ -38,15 +38,15 @@ async function pushFrames(
   frameCount: number,
   books: DrawnBook[],
   view?: View,
-): Promise<LiveResult> {
+): Promise<FrameResult> {
   const frame = await drawShelf(books, view);
   const pushFrame = () => scanner.push(frame, (timestampMs += FRAME_INTERVAL_MS));
   for (let index = 1; index < frameCount; index++) await pushFrame();
   return pushFrame();
 }
 
-const getMatched = ({ spines }: LiveResult) => spines.filter(({ match }) => match);
-const getTitles = (result: LiveResult) => getMatched(result).map(({ match }) => match.title);
+const getMatched = ({ spines }: FrameResult) => spines.filter(({ match }) => match);
+const getTitles = (result: FrameResult) => getMatched(result).map(({ match }) => match.title);
 
 describe('matches', () => {
   it('are not shown on the first frame', async () => {
