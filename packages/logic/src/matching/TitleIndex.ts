@@ -4,6 +4,18 @@ import { createTitlePatterns, type TitlePattern, type WantedTitle } from './titl
 interface IndexedPattern {
   book: WantedTitle;
   pattern: TitlePattern;
+  /** The significant tokens, rarest first. */
+  tokens: IndexedToken[];
+  allowedMissCount: number;
+}
+
+interface IndexedToken {
+  text: string;
+  useCount: number;
+  /** The patterns that have this among their rarest tokens. */
+  patterns: IndexedPattern[];
+  /** The last lookup whose spine may have this token. Marking is cheaper than filling a Set. */
+  lookupId: number;
 }
 
 const KEY_LENGTH = 4;
@@ -15,65 +27,79 @@ const THREE_EDIT_LENGTH = 12;
 
 /** Narrows a long list to the few titles whose tokens a spine may have. */
 export class TitleIndex {
-  private readonly tokensByKey = new Map<string, string[]>();
-  private readonly patternsByToken = new Map<string, IndexedPattern[]>();
+  private readonly tokensByText = new Map<string, IndexedToken>();
+  private readonly tokensByKey = new Map<string, IndexedToken[]>();
+  private lookupId = 0;
 
   constructor(books: readonly WantedTitle[]) {
     const entries = books.flatMap((book) =>
-      createTitlePatterns(book.title).map((pattern) => ({ book, pattern })),
+      createTitlePatterns(book.title).map((pattern) => {
+        const tokens = pattern.significantTokens.map((text) => this.addToken(text));
+        return { book, pattern, tokens, allowedMissCount: tokens.length - pattern.requiredCount };
+      }),
     );
-    const frequencies = new Map<string, number>();
     // A short token occurs inside the words of most spines, however rare it is in the list.
-    const getFrequency = (token: string) =>
-      frequencies.get(token) ?? Math.max(0, KEY_LENGTH - token.length) * entries.length;
-    for (const { pattern } of entries) {
-      for (const token of pattern.significantTokens) {
-        frequencies.set(token, getFrequency(token) + 1);
-      }
-    }
-    for (const token of frequencies.keys()) {
-      for (const key of getTokenKeys(token)) appendValue(this.tokensByKey, key, token);
-    }
+    const getFrequency = ({ text, useCount }: IndexedToken) =>
+      useCount + Math.max(0, KEY_LENGTH - text.length) * entries.length;
     for (const entry of entries) {
       // A match may lack n tokens, so it has one of any n + 1: the rarest are enough to index.
-      const { significantTokens, requiredCount } = entry.pattern;
-      const rarestTokens = [...significantTokens]
-        .sort((left, right) => getFrequency(left) - getFrequency(right))
-        .slice(0, significantTokens.length - requiredCount + 1);
-      for (const token of rarestTokens) appendValue(this.patternsByToken, token, entry);
+      entry.tokens.sort((left, right) => getFrequency(left) - getFrequency(right));
+      for (const token of entry.tokens.slice(0, entry.allowedMissCount + 1))
+        token.patterns.push(entry);
     }
   }
 
+  // The loops below are indexed because iterators and callbacks are slow without a JIT.
   findCandidates(lines: SpineLine[]): Set<IndexedPattern> {
-    const tokens = new Set<string>();
-    for (const line of lines) {
-      for (const key of getLineKeys(line)) {
-        this.tokensByKey.get(key)?.forEach((token) => tokens.add(token));
-      }
-    }
-
+    const tokens = this.markPossibleTokens(lines);
     const letters = lines.map((line) => line.letters).join(' ');
     const candidates = new Set<IndexedPattern>();
-    const addIfPossible = (entry: IndexedPattern) => {
-      if (mayMatch(entry.pattern, tokens, letters)) candidates.add(entry);
-    };
-    tokens.forEach((token) => this.patternsByToken.get(token)?.forEach(addIfPossible));
+    for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex++) {
+      const { patterns } = tokens[tokenIndex]!;
+      for (let index = 0; index < patterns.length; index++) {
+        if (this.mayMatch(patterns[index]!, letters)) candidates.add(patterns[index]!);
+      }
+    }
     return candidates;
   }
-}
 
-function mayMatch(
-  { significantTokens, requiredCount }: TitlePattern,
-  spineTokens: Set<string>,
-  letters: string,
-): boolean {
-  let allowedMissCount = significantTokens.length - requiredCount;
-  for (let index = 0; index < significantTokens.length && allowedMissCount >= 0; index++) {
-    const token = significantTokens[index]!;
-    const isPossible = requiredCount === 1 ? letters.includes(token) : spineTokens.has(token);
-    if (!isPossible) allowedMissCount--;
+  private addToken(text: string): IndexedToken {
+    let token = this.tokensByText.get(text);
+    if (!token) {
+      token = { text, useCount: 0, patterns: [], lookupId: 0 };
+      this.tokensByText.set(text, token);
+      for (const key of getTokenKeys(text)) appendValue(this.tokensByKey, key, token);
+    }
+    token.useCount++;
+    return token;
   }
-  return allowedMissCount >= 0;
+
+  /** Starts a lookup, and returns the tokens that share a key with `lines`. */
+  private markPossibleTokens(lines: SpineLine[]): IndexedToken[] {
+    const lookupId = ++this.lookupId;
+    const markedTokens: IndexedToken[] = [];
+    for (const keys of lines.map(getLineKeys)) {
+      for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
+        const tokens = this.tokensByKey.get(keys[keyIndex]!);
+        if (!tokens) continue;
+        for (let index = 0; index < tokens.length; index++) {
+          const token = tokens[index]!;
+          if (token.lookupId !== lookupId) markedTokens.push(token);
+          token.lookupId = lookupId;
+        }
+      }
+    }
+    return markedTokens;
+  }
+
+  private mayMatch({ tokens, allowedMissCount }: IndexedPattern, letters: string): boolean {
+    if (tokens.length === 1) return letters.includes(tokens[0]!.text);
+    let missCount = 0;
+    for (let index = 0; index < tokens.length && missCount <= allowedMissCount; index++) {
+      if (tokens[index]!.lookupId !== this.lookupId) missCount++;
+    }
+    return missCount <= allowedMissCount;
+  }
 }
 
 /** The keys cover separate parts of `token`, so one of them survives the allowed edits. */

@@ -11,8 +11,18 @@ export function getSimilarity(left: string, right: string, minimum: number): num
   const differAtBothEnds =
     left[0] !== right[0] && left[left.length - 1] !== right[right.length - 1];
   if (maxDistance === 1 && differAtBothEnds) return 0;
+  if (countAbsentCharacters(left, right) > maxDistance) return 0;
   const distance = getEditDistance(left, right, maxDistance);
   return distance > maxDistance ? 0 : (longerLength - distance) / longerLength;
+}
+
+/** A lower bound of the edit distance: each character of `text` that `other` lacks is one edit. */
+function countAbsentCharacters(text: string, other: string): number {
+  let count = 0;
+  for (let index = 0; index < text.length; index++) {
+    if (!other.includes(text[index]!)) count++;
+  }
+  return count;
 }
 
 /** Levenshtein distance. Stops with a larger value as soon as it must exceed `maxDistance`. */
