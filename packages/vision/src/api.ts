@@ -18,7 +18,7 @@ export interface TrackedSpine extends SpineRead {
 
 export type ScanHint = 'move-closer' | 'slow-down' | 'too-dark';
 
-export interface FrameResult {
+export interface LiveScanResult {
   spines: TrackedSpine[];
   hint: ScanHint | null;
   /** How many spines this scan has read so far. */
@@ -33,7 +33,7 @@ export interface LiveScanner {
    * result, then push the newest one, on average every `FRAME_INTERVAL_MS`.
    * The pixels are not kept.
    */
-  push(frame: Frame, timestampMs: number): Promise<FrameResult>;
+  push(frame: Frame, timestampMs: number): Promise<LiveScanResult>;
   /** Starts a new scan with the same titles and models. */
   reset(): Promise<void>;
   dispose(): Promise<void>;

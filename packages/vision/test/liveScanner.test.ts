@@ -1,6 +1,11 @@
 import { createNodeRuntime } from '@spinehound/server/vision/nodeModels';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { createLiveScanner, FRAME_INTERVAL_MS, type FrameResult, type LiveScanner } from '../src';
+import {
+  createLiveScanner,
+  FRAME_INTERVAL_MS,
+  type LiveScanResult,
+  type LiveScanner,
+} from '../src';
 import {
   drawShelf,
   getBookCentre,
@@ -38,15 +43,15 @@ async function pushFrames(
   frameCount: number,
   books: DrawnBook[],
   view?: View,
-): Promise<FrameResult> {
+): Promise<LiveScanResult> {
   const frame = await drawShelf(books, view);
   const pushFrame = () => scanner.push(frame, (timestampMs += FRAME_INTERVAL_MS));
   for (let index = 1; index < frameCount; index++) await pushFrame();
   return pushFrame();
 }
 
-const getMatched = ({ spines }: FrameResult) => spines.filter(({ match }) => match);
-const getTitles = (result: FrameResult) => getMatched(result).map(({ match }) => match.title);
+const getMatched = ({ spines }: LiveScanResult) => spines.filter(({ match }) => match);
+const getTitles = (result: LiveScanResult) => getMatched(result).map(({ match }) => match.title);
 
 describe('matches', () => {
   it('are not shown on the first frame', async () => {

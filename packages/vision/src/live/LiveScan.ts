@@ -1,4 +1,4 @@
-import type { FrameResult } from '../api';
+import type { LiveScanResult } from '../api';
 import type { Frame } from '../frame';
 import type { Lexicon } from '../lexicon/Lexicon';
 import { isWellRead } from '../lines/textLine';
@@ -43,7 +43,7 @@ export class LiveScan {
     this.scene = new Scene(models);
   }
 
-  async readFrame(frame: Frame, timestampMs: number, lexicon: Lexicon): Promise<FrameResult> {
+  async readFrame(frame: Frame, timestampMs: number, lexicon: Lexicon): Promise<LiveScanResult> {
     this.budget.startFrame();
     const thumbnail = await createThumbnail(this.models, frame);
     const motion = this.previous

@@ -1,9 +1,9 @@
 import type { Point } from '@spinehound/types';
-import { FRAME_INTERVAL_MS, type FrameResult, type LiveScanner } from '@spinehound/vision';
+import { FRAME_INTERVAL_MS, type LiveScanResult, type LiveScanner } from '@spinehound/vision';
 import type { RunningCamera } from '../../services/scan';
 import type { Size } from './overlay/previewMapping';
 
-export interface FrameResult extends FrameResult {
+export interface FrameResult extends LiveScanResult {
   frameSize: Size;
   rotationDegrees: number;
   shiftAtCapture: Point;
