@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Each worker runs servers with connection pools, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     setupFiles: ['test/support/runChildProcessesWithTsx.ts'],
     projects: [
       { extends: true, test: { name: 'packages', include: ['packages/*/test/**/*.test.ts'] } },
