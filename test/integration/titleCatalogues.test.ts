@@ -17,7 +17,7 @@ describe.skipIf(!hasSharedData)('matching real titles (skipped without the share
     const matched = spines.filter((spine) => new TitleMatcher([spine]).matchSpine([spine.text]));
 
     // Many of the reads hold no title at all.
-    expect(matched.length / spines.length).toBeGreaterThan(0.55);
+    expect(matched.length / spines.length).toBeGreaterThan(0.73);
   });
 
   it('is rarely sure of an English title on a spine of a Spanish library', () => {

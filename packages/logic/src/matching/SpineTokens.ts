@@ -1,12 +1,7 @@
 import { getSimilarity, MIN_TOKEN_SIMILARITY } from './similarity';
-import { findOffsets, type SpineLine } from './spineLines';
+import { findTokenSpans, type Span, type SpineLine } from './spineLines';
+import { joinsNumbers } from './straySpaces';
 import { STOPWORDS } from './titlePatterns';
-
-interface Span {
-  line: SpineLine;
-  start: number;
-  end: number;
-}
 
 /** The tokens of one spine, each of which can be consumed once. */
 export class SpineTokens {
@@ -17,10 +12,8 @@ export class SpineTokens {
   consumeExact(token: string): boolean {
     // A word that recurs on the spine is taken from the line that holds the title's other words.
     for (const line of [...this.getConsumedLines(), ...this.lines]) {
-      for (const start of findOffsets(line.letters, token)) {
-        const span = { line, start, end: start + token.length };
-        const isToken = line.boundaries.includes(start) && line.boundaries.includes(span.end);
-        if (isToken && this.isAvailable(span)) {
+      for (const span of findTokenSpans(line, token)) {
+        if (this.isAvailable(span) && !joinsNumbers(span)) {
           this.consumed.push(span);
           return true;
         }
@@ -45,8 +38,9 @@ export class SpineTokens {
           if (end - start < minLength) continue;
           const similarity = getSimilarity(letters.slice(start, end), token, MIN_TOKEN_SIMILARITY);
           if (similarity <= bestSimilarity || joinsStopword(line, startIndex, endIndex)) continue;
-          if (this.isAvailable({ line, start, end })) {
-            bestSpan = { line, start, end };
+          const span = { line, start, end };
+          if (this.isAvailable(span) && !joinsNumbers(span)) {
+            bestSpan = span;
             bestSimilarity = similarity;
           }
         }

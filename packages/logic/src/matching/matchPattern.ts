@@ -3,6 +3,7 @@ import { getTokenWeight } from './normalizeTitle';
 import { isolateName, restoreSpaces } from './restoreSpaces';
 import type { SpineLine } from './spineLines';
 import { SpineTokens } from './SpineTokens';
+import { classifySpacing } from './straySpaces';
 import type { TitlePattern } from './titlePatterns';
 
 const MIN_CONFIDENCE = 0.75;
@@ -36,7 +37,8 @@ export function matchPattern(
   if (pattern.mustBeContiguous && !lines.some(({ letters }) => letters.includes(titleLetters)))
     return null;
 
-  const spine = new SpineTokens(lines.map((line) => repairLine(line, pattern, author)));
+  const repairedLines = lines.map((line) => repairLine(line, pattern, author));
+  const spine = new SpineTokens(repairedLines);
   const similarities = consumeTokens(spine, significantTokens);
   if (similarities.filter(Boolean).length < pattern.requiredCount) return null;
 
@@ -46,6 +48,13 @@ export function matchPattern(
   const isWholeLine =
     foundStopwords.length === stopwords.length && spine.countAdjacentLetters() <= MAX_STRAY_LETTERS;
   const hasAuthor = author.surnames.some((surname) => spine.consumeSimilar(surname) > 0);
+
+  // A one-word title has no other word to show that a space inside it is a stray one.
+  const spacing =
+    significantTokens.length === 1 && !hasAuthor
+      ? classifySpacing(repairedLines, significantTokens.join(''))
+      : 'intact';
+  if (spacing === 'phrase' || (spacing === 'ambiguous' && !isWholeLine)) return null;
 
   const meanSimilarity = sum(similarities) / similarities.length;
   const confidence = Math.min(1, meanSimilarity + (hasAuthor ? AUTHOR_BONUS : 0));
@@ -60,7 +69,9 @@ export function matchPattern(
     weights.length === 1 && author.surnames.length > 0 && otherLength >= MIN_NAME_LENGTH;
   return {
     confidence,
-    doubtful: !hasAuthor && (isMainTitle || (isShort && !isWholeLine) || mayBeImprint),
+    doubtful:
+      !hasAuthor &&
+      (isMainTitle || (isShort && !isWholeLine) || mayBeImprint || spacing === 'ambiguous'),
     explainedWeight:
       sum(weights.map((weight, index) => weight * (similarities[index] || -1))) +
       foundStopwords.join('').length,

@@ -5,9 +5,18 @@ import { splitTokens } from './normalizeTitle';
  * token, which repairs stray spaces ("GAT SBY").
  */
 export interface SpineLine {
+  /** The line as it was read. */
+  text: string;
   letters: string;
   /** Ascending offsets into `letters`, from 0 to its length. */
   boundaries: number[];
+}
+
+/** The letters of `line` from offset `start` up to `end`. */
+export interface Span {
+  line: SpineLine;
+  start: number;
+  end: number;
 }
 
 /** A lost space, as in "GeorgeWashington" but not "MacBeth". */
@@ -20,7 +29,7 @@ export function parseSpineLine(text: string): SpineLine {
     letters += token;
     boundaries.push(letters.length);
   }
-  return { letters, boundaries };
+  return { text, letters, boundaries };
 }
 
 export function addBoundaries(line: SpineLine, offsets: number[]): SpineLine {
@@ -30,7 +39,18 @@ export function addBoundaries(line: SpineLine, offsets: number[]): SpineLine {
   const boundaries = [
     ...new Set([...line.boundaries, ...offsets.filter((offset) => !splitsNumber(offset))]),
   ];
-  return { letters: line.letters, boundaries: boundaries.sort((left, right) => left - right) };
+  return { ...line, boundaries: boundaries.sort((left, right) => left - right) };
+}
+
+/** Returns the occurrences of `token` that start and end at a boundary of `line`. */
+export function findTokenSpans(line: SpineLine, token: string): Span[] {
+  const spans: Span[] = [];
+  for (const start of findOffsets(line.letters, token)) {
+    const end = start + token.length;
+    if (line.boundaries.includes(start) && line.boundaries.includes(end))
+      spans.push({ line, start, end });
+  }
+  return spans;
 }
 
 /** Returns every offset at which `token` occurs in `letters`. */

@@ -78,6 +78,66 @@ describe('repairing spaces', () => {
   });
 });
 
+describe('joining the pieces of a word', () => {
+  it.each([
+    ['Gatsby', 'GAT SBY'],
+    ['Gatsby', 'THE GREAT GAT SBY'],
+    ['Alien', 'A L I E N'],
+    ['SPQR', 'S. P. Q. R.'],
+    ['Frankenstein', 'SHELLEY FRANKEN-STEIN'],
+    ['SuperFreakonomics', 'Levitt SuperFreakonomics'],
+    ['The Hobbit', 'THE HOB BIT'],
+    ['Anna Karenina', 'AN NA KARENINA'],
+    ['1984', '19 84'],
+    ['1984', '1 9 8 4'],
+    ['20000 Leagues', '20,000 LEAGUES'],
+    ['11/22/63', '11.22.63'],
+    ["Standing 5'10", "STANDING 5'10"],
+  ])('finds "%s" in "%s"', (title, line) => {
+    expect(matchOneTitle(title, [line])).toMatchObject({ title, confidence: 1 });
+  });
+
+  it.each([
+    ['Therapist', 'THE RAPIST'],
+    ['The Therapist', 'THE RAPIST'],
+    ['Alone', 'A LONE'],
+    ['Nearby', 'NEAR BY'],
+    ['Afterlife', 'LIFE AFTER LIFE'],
+    ['Everyman', 'EVERY MAN DIES ALONE'],
+    ['Creed', 'J.C. REED'],
+  ])('does not find "%s" in the words "%s"', (title, line) => {
+    expect(matchOneTitle(title, [line])).toBeNull();
+  });
+
+  it.each([
+    ['1984', '$19.84'],
+    ['1984', '19,84 €'],
+    ['1984', '$19 84'],
+    ['1984', '19-84'],
+    ['1776', '177.6'],
+    ['Fahrenheit 451', 'FAHRENHEIT $4.51'],
+    ['20000 Leagues', '200.00 LEAGUES'],
+  ])('does not find "%s" in the numbers "%s"', (title, line) => {
+    expect(matchOneTitle(title, [line])).toBeNull();
+  });
+
+  it('does not take a price for a title beside its author', () => {
+    expect(matchOneTitle('1984', ['ANIMAL FARM', 'ORWELL', '$19.84'], 'George Orwell')).toBeNull();
+  });
+
+  it('finds the whole word on a spine that also has its pieces', () => {
+    expect(matchOneTitle('Therapist', ['THE RAPIST', 'THERAPIST'])?.title).toBe('Therapist');
+  });
+
+  it('is doubtful of a whole line whose pieces may be words', () => {
+    expect(matchOneTitle('Middlemarch', ['MIDDLE MARCH'])?.doubtful).toBe(true);
+  });
+
+  it('joins pieces that may be words when the author is on the spine', () => {
+    expect(matchOneTitle('Inferno', ['DAN BROWN IN FERNO'], 'Dan Brown')?.doubtful).toBe(false);
+  });
+});
+
 describe('confidence', () => {
   it('is the mean similarity of the significant tokens', () => {
     expect(matchOneTitle('The Great Gatsby', ['GREAX GATSBY'])?.confidence).toBeCloseTo(0.9);
