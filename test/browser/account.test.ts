@@ -1,3 +1,5 @@
+import { users } from '@spinehound/server/users/schema';
+import { eq } from 'drizzle-orm';
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
 import { insertTestAccount } from '../../dev/logins/createTestAccount';
@@ -34,6 +36,14 @@ async function openAccountSheet(page: Page, rowName: string) {
   await page.getByRole('tab', { name: 'Account' }).click();
   await page.getByRole('button', { name: rowName }).click();
   return page.getByRole('dialog');
+}
+
+async function resetPassword(account): Promise<void> {
+  const { email } = account;
+  await account.request('POST', '/auth/reset', { email });
+  const code = await takeEmailCode(app.server.mailbox, email);
+  const body = { email, code, password: 'a new password' };
+  account.tokens = await (await account.request('POST', '/auth/reset', body)).json();
 }
 
 async function readDeviceStorage(page: Page): Promise<string> {
@@ -77,14 +87,42 @@ it('warns of unsent edits before signing out', async () => {
 
 it('returns an open device to Sign in after a password reset', async () => {
   const account = await createAccountWithBook();
-  const { email } = account;
   const page = await openBookList(account);
 
-  await account.request('POST', '/auth/reset', { email });
-  const code = await takeEmailCode(app.server.mailbox, email);
-  await account.request('POST', '/auth/reset', { email, code, password: 'a new password' });
+  await resetPassword(account);
 
   await page.getByText("You've been signed out").waitFor();
+});
+
+it('wipes a signed-out device when it reconnects after the account was deleted', async () => {
+  const account = await createAccountWithBook();
+  const page = await openBookList(account);
+  await resetPassword(account);
+  await page.getByText("You've been signed out").waitFor();
+  await page.context().setOffline(true);
+
+  await account.request('DELETE', '/me');
+  await page.context().setOffline(false);
+
+  await page.getByText('Your account was deleted').waitFor();
+  expect(await readDeviceStorage(page)).not.toContain(TITLE);
+});
+
+it('returns the books of an account that the database lacks after a new sign-up', async () => {
+  const account = await createAccountWithBook();
+  const page = await openBookList(account);
+  await app.server.context.db.delete(users).where(eq(users.id, account.id));
+
+  await page.reload();
+  await page.getByText('its books are safe on this device').waitFor();
+  await inspectScreen(page, 'account-missing');
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
+  await page.getByRole('textbox', { name: 'Password' }).fill('a new password');
+  await page.getByRole('button', { name: 'Create account' }).click();
+
+  await page.getByText(TITLE).waitFor();
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(account.id);
 });
 
 it('wipes every device and returns it to Sign in after Delete account', async () => {

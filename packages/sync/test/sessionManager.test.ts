@@ -54,3 +54,25 @@ test('a keychain that outlived an uninstall signs nobody in', async () => {
   const { manager } = await launchApp();
   expect(manager.state.getState()).toMatchObject({ status: 'ready', session: null });
 });
+
+test.each(['offline', 500] as const)(
+  'a signed-out replica is kept when its status request fails (%s)',
+  async (failureMode) => {
+    const { api, app, device } = await launchSignedInApp();
+    await addBook(app, 'Dune');
+    api.failureMode = 401;
+    await expect(app.session.flush()).rejects.toThrow();
+    api.failureMode = failureMode;
+    await app.manager.reconcileSignedOutReplicas();
+    expect(api.requestLog.at(-1)).toBe('POST /auth/account-status');
+    expect([...device.storedValues.values()].join()).toContain('Dune');
+  },
+);
+
+test('the chunks that an interrupted wipe left are removed', async () => {
+  const { app, device, launchApp } = await launchSignedInApp();
+  await addBook(app, 'Dune');
+  device.storedValues.delete(`accounts/${app.session.accountId}/manifest`);
+  await (await launchApp()).manager.reconcileSignedOutReplicas();
+  expect([...device.storedValues.keys()]).toEqual([]);
+});

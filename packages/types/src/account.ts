@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './entities';
 
 export const tierSchema = z.enum(['free', 't10', 't25', 'unlimited']);
 export type Tier = z.infer<typeof tierSchema>;
@@ -14,6 +15,8 @@ export type Bonus = z.infer<typeof bonusSchema>;
 export const accountSchema = z.object({
   id: z.uuid(),
   email: z.string(),
+  /** Absent from what release 1.0.0 sent and stored. */
+  isEmailVerified: z.boolean().optional(),
   tier: tierSchema,
   tierExpiresAt: z.iso.datetime().nullable(),
   tierAutoRenews: z.boolean(),
@@ -21,3 +24,11 @@ export const accountSchema = z.object({
   serverTime: z.iso.datetime(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export const accountStatusRequestSchema = z.object({ accountId: idSchema });
+
+/** `missing` means that the server has no record of the account, as after restoring a backup. */
+export const accountStatusResponseSchema = z.object({
+  status: z.enum(['active', 'deleted', 'missing']),
+});
+export type AccountStatus = z.infer<typeof accountStatusResponseSchema>['status'];

@@ -6,6 +6,7 @@ import { RejectionNotifier } from '../features/sync/RejectionNotifier';
 import { StorageFailureScreen } from '../features/sync/StorageFailureScreen';
 import { useServices } from '../services/useServices';
 import { SessionContext, SessionManagerContext } from './contexts';
+import { useReconcileTriggers } from './useReconcileTriggers';
 import { useSyncTriggers } from './useSyncTriggers';
 
 /** Renders nothing until the stored session has been read. */
@@ -16,6 +17,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   );
   const { status, session } = useStore(manager.state);
   useSyncTriggers(session);
+  useReconcileTriggers(manager, status === 'ready');
 
   useEffect(() => {
     const loadStoredSession = () => void manager.loadStoredSession();

@@ -8,6 +8,7 @@ import { deleteRateLimitCounters } from '../rateLimit/rateLimit';
 import { notifyAccountChanged } from '../sync/notifyAccountChanged';
 import { lockUser } from '../users/lockUser';
 import { users } from '../users/schema';
+import { recordAccountDeletion } from './accountStatus';
 
 /** A grant precedes its account, so it has no foreign key to cascade through. */
 async function deletePlatformGrants(
@@ -37,6 +38,7 @@ export async function deleteAccount(
     await deletePlatformGrants(transaction, email, identities);
     await notifyAccountChanged(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
+    await recordAccountDeletion(transaction, userId);
     await deleteRateLimitCounters(transaction, [userId, email]);
     return identities;
   });

@@ -1,12 +1,25 @@
 import { createRoute } from '@hono/zod-openapi';
-import { accountSchema } from '@spinehound/types';
+import {
+  accountSchema,
+  accountStatusRequestSchema,
+  accountStatusResponseSchema,
+} from '@spinehound/types';
 import type { AuthAdapters } from '../auth/feature';
 import { createSignInProviders } from '../auth/platform/createSignInProviders';
+import { AUTH_RATE_LIMITS } from '../auth/rateLimits';
 import { requireUser, UNAUTHORIZED_RESPONSE } from '../auth/requireUser';
 import type { RefreshTier } from '../billing/feature';
 import type { ServerContext, ServerFeature } from '../context';
-import { BEARER_SECURITY, describeJsonResponse } from '../http/openApi';
+import {
+  BEARER_SECURITY,
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+} from '../http/openApi';
 import { createRouter } from '../http/router';
+import { getClientAddress } from '../rateLimit/getClientAddress';
+import { enforceRateLimit } from '../rateLimit/rateLimit';
+import { loadAccountStatus } from './accountStatus';
 import { deleteAccount } from './deleteAccount';
 import { loadAccount } from './loadAccount';
 
@@ -32,6 +45,21 @@ const deleteAccountRoute = createRoute({
   },
 });
 
+// The id is in the body, because proxies log URLs.
+const getAccountStatusRoute = createRoute({
+  method: 'post',
+  path: '/auth/account-status',
+  summary: 'Tell a signed-out device whether the account that it stores still exists',
+  request: { body: describeJsonBody(accountStatusRequestSchema) },
+  responses: {
+    200: describeJsonResponse(
+      'The status. `missing` means no record of the account, as after restoring a backup.',
+      accountStatusResponseSchema,
+    ),
+    429: describeErrorResponse('Too many requests from this address.'),
+  },
+});
+
 export function createAccountFeature(
   context: ServerContext,
   adapters: AuthAdapters,
@@ -49,6 +77,13 @@ export function createAccountFeature(
   routes.openapi(deleteAccountRoute, async (c) => {
     await deleteAccount(context, providers, c.var.userId);
     return c.body(null, 204);
+  });
+
+  routes.openapi(getAccountStatusRoute, async (c) => {
+    const address = getClientAddress(c, context.settings);
+    await enforceRateLimit(context, AUTH_RATE_LIMITS.statusByAddress, address);
+    const status = await loadAccountStatus(context.db, c.req.valid('json').accountId);
+    return c.json({ status }, 200);
   });
 
   return { routes };

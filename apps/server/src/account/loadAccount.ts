@@ -23,6 +23,7 @@ export async function loadAccount({ db, clock }: ServerContext, userId: string):
   return {
     id: user.id,
     email: user.email,
+    isEmailVerified: user.isEmailVerified,
     tier,
     tierExpiresAt: isSubscribed && user.tierExpiresAt ? user.tierExpiresAt.toISOString() : null,
     tierAutoRenews: isSubscribed && user.tierAutoRenews,

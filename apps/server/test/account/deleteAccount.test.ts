@@ -15,7 +15,7 @@ import { platformIdentities } from '../../src/auth/platform/schema';
 import { computeSha256 } from '../../src/crypto/secrets';
 
 const APPLE_SUBJECT = 'apple-subject';
-const TABLES_WITHOUT_USER_DATA = ['platform_attempts', 'sync_epoch'];
+const TABLES_WITHOUT_USER_DATA = ['deleted_accounts', 'platform_attempts', 'sync_epoch'];
 
 let server;
 let auth;
@@ -90,10 +90,12 @@ describe('deleting a user who has used every feature', () => {
     }
   });
 
-  it('leaves no row but the rate limit counters of the client address', () => {
+  it("leaves no row but a hash of the id and the client address's rate limit counters", () => {
     const addressHash = computeSha256('127.0.0.1');
     const rows = Object.values(parseDump(dumpAfter)).flat();
-    expect(rows.filter((row) => !row.startsWith(addressHash))).toEqual([]);
+    expect(rows.filter((row) => !row.startsWith(addressHash))).toEqual([
+      computeSha256(`deleted_account:${account.id}`),
+    ]);
   });
 
   it("leaves neither the user's id nor address in the log", () => {

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { getApiErrorCode } from '../api/errors';
 import type { SyncApi } from '../api/SyncApi';
 import type { Replica } from '../replica/Replica';
-import { planEpochRecovery } from './planEpochRecovery';
+import { planEpochRecovery } from './planRecovery';
 import { planRejections } from './planRejections';
 
 // Below the 30 s idle timeout of common proxies and mobile carriers.

@@ -5,6 +5,7 @@ import { FORMAT_VERSION, type CollectionItems, type CollectionName, type Manifes
 
 // SQLite on older Android versions allows 999 parameters in a statement.
 const MAX_KEYS_PER_CALL = 500;
+const ACCOUNT_KEY = /^accounts\/([^/]+)\//;
 const COLLECTION_NAMES: CollectionName[] = ['rows', 'edits', 'rejections'];
 
 export type ChunksByCollection = { [Name in CollectionName]: Chunks<CollectionItems[Name]> };
@@ -31,6 +32,11 @@ function planWriteCalls(chunks: ChunkEntries, manifestEntry: StorageEntry): Stor
   ];
   const allEntries = calls.flat();
   return allEntries.length <= MAX_KEYS_PER_CALL ? [allEntries] : calls;
+}
+
+export async function listStoredAccountIds({ storage }: SyncPlatform): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => ACCOUNT_KEY.exec(key)?.[1] ?? []))];
 }
 
 /** Reads and writes the stored values of one account. Callers wrap each use in `runExclusive`. */
@@ -136,13 +142,17 @@ export class AccountStorage {
   }
 
   readValue(key: string): Promise<string | null> {
-    return this.platform.storage.getItem(`${this.keyPrefix}values/${key}`);
+    return this.platform.storage.getItem(this.getValueKey(key));
   }
 
   async writeValue(key: string, value: string): Promise<void> {
     // Without a manifest the account has been wiped, and nothing would remove the value.
     if (!(await this.readManifest())) return;
-    await this.platform.storage.setMany({ [`${this.keyPrefix}values/${key}`]: value });
+    await this.platform.storage.setMany({ [this.getValueKey(key)]: value });
+  }
+
+  removeValue(key: string): Promise<void> {
+    return this.platform.storage.removeMany([this.getValueKey(key)]);
   }
 
   async wipe(): Promise<void> {
@@ -152,6 +162,10 @@ export class AccountStorage {
     for (const keys of splitIntoBatches([this.manifestKey, ...accountKeys])) {
       await this.platform.storage.removeMany(keys);
     }
+  }
+
+  private getValueKey(key: string): string {
+    return `${this.keyPrefix}values/${key}`;
   }
 
   private getChunkKey(name: CollectionName, index: number): string {

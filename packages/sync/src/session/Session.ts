@@ -6,6 +6,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { SyncFailure } from '../api/errors';
 import { SyncApi } from '../api/SyncApi';
 import { createEdits } from '../engine/createEdits';
+import { planAccountRecovery } from '../engine/planRecovery';
 import { SyncEngine } from '../engine/SyncEngine';
 import { SyncLoop } from '../engine/SyncLoop';
 import type { Rejection } from '../replica/format';
@@ -102,6 +103,12 @@ export class Session {
     this.suspensionAnchor ??= this.clock.createAnchor();
     this.loop.stopPolling();
     this.storeClockAnchor();
+  }
+
+  /** Resolves once the rows, edits and rejections of `source` are durable in this account. */
+  async importReplica(source: Replica): Promise<void> {
+    await this.replica.update(() => planAccountRecovery(source, this.createId));
+    this.loop.requestPush();
   }
 
   /** Loads what another instance of the app wrote. */

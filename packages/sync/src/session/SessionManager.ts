@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import { createAuthorizedApi, createPublicApi } from '../api/apiClients';
 import type { SyncEnvironment } from '../platform';
-import { AccountStorage } from '../replica/AccountStorage';
+import { AccountStorage, listStoredAccountIds } from '../replica/AccountStorage';
 import { Replica } from '../replica/Replica';
 import {
   formatAuthorization,
@@ -13,6 +13,7 @@ import {
   type StoredCredentials,
 } from './credentials';
 import { Session } from './Session';
+import { SignedOutReplica } from './SignedOutReplica';
 import { TokenAuthorizer, type SignOutReason } from './TokenAuthorizer';
 
 export interface SessionManagerState {
@@ -53,8 +54,10 @@ export class SessionManager {
     await this.changeKeychain(async () => {
       const storage = new AccountStorage(this.environment, account.id);
       await storage.runExclusive(() => storage.initialize(account));
+      await this.getSignedOutReplica(account.id).clearLostWhileSignedIn();
       await writeCredentials(this.environment.keychain, { ...tokens, accountId: account.id });
     });
+    await this.reconcileSignedOutReplicas();
   };
 
   /** Wipes the account from the device, pending edits included. Also works in status `failed`. */
@@ -64,7 +67,7 @@ export class SessionManager {
         () => this.current?.authorizer.credentials,
       );
       if (credentials) {
-        await this.wipeAccount(credentials.accountId);
+        await this.getSignedOutReplica(credentials.accountId).wipe();
         const { refreshToken } = credentials;
         // Signing out works offline. The token then stays valid, but no device holds it.
         this.publicApi.post('/auth/logout', { refreshToken }).catch(() => {});
@@ -72,6 +75,18 @@ export class SessionManager {
       await this.environment.keychain.deleteSecret();
       this.state.setState({ signOutReason });
     });
+
+  /**
+   * Wipes the stored replicas of deleted accounts, and moves those of missing accounts to their
+   * owner's open session. Never rejects: a replica that fails stays as it is until the next call.
+   */
+  readonly reconcileSignedOutReplicas = async (): Promise<void> => {
+    const accountIds = await listStoredAccountIds(this.environment).catch(() => []);
+    for (const accountId of accountIds) {
+      if (accountId === this.current?.session.accountId) continue;
+      await this.reconcileReplica(this.getSignedOutReplica(accountId)).catch(() => {});
+    }
+  };
 
   /** Stops the session's timers and requests, and leaves what is stored. */
   closeSession(): void {
@@ -85,10 +100,44 @@ export class SessionManager {
     return this.changeKeychain(async () => {
       const stored = await readCredentials(this.environment.keychain);
       if (stored?.refreshToken !== refused.refreshToken) return;
-      if (signOutReason === 'accountDeleted') await this.wipeAccount(refused.accountId);
+      const replica = this.getSignedOutReplica(refused.accountId);
+      if (signOutReason === 'accountDeleted') await replica.wipe();
+      if (signOutReason === 'accountMissing') await replica.markLostWhileSignedIn();
       await this.environment.keychain.deleteSecret();
       this.state.setState({ signOutReason });
     });
+  }
+
+  private async reconcileReplica(replica: SignedOutReplica): Promise<void> {
+    const { coordinator, keychain } = this.environment;
+    const hasManifest = await replica.hasManifest();
+    const status = hasManifest ? await replica.fetchAccountStatus(this.publicApi) : undefined;
+    await coordinator.runExclusive(KEYCHAIN_LOCK, async () => {
+      // Another instance may have signed in to the account, or wiped it, during the request.
+      if ((await readCredentials(keychain))?.accountId === replica.accountId) return;
+      if (!(await replica.hasManifest())) await replica.wipe();
+      else if (status === 'deleted') await this.wipeDeletedReplica(replica);
+      else if (status === 'missing') await this.recoverMissingReplica(replica);
+    });
+  }
+
+  private async wipeDeletedReplica(replica: SignedOutReplica): Promise<void> {
+    await replica.wipe();
+    // Replaces a notice that promised the books were safe. Without one, the user may be another.
+    if (this.state.getState().signOutReason)
+      this.state.setState({ signOutReason: 'accountDeleted' });
+  }
+
+  private async recoverMissingReplica(replica: SignedOutReplica): Promise<void> {
+    const session = this.current?.session;
+    if (!session) {
+      const needsProof = !(await replica.wasLostWhileSignedIn());
+      this.state.setState({
+        signOutReason: needsProof ? 'accountMissingNeedsProof' : 'accountMissing',
+      });
+    } else if (await replica.hasSameOwner(session.state.getState().account)) {
+      await replica.transferTo(session);
+    }
   }
 
   private async changeKeychain(change: () => Promise<void>): Promise<void> {
@@ -127,8 +176,7 @@ export class SessionManager {
     this.state.setState({ session, signOutReason: null });
   }
 
-  private wipeAccount(accountId: string): Promise<void> {
-    const storage = new AccountStorage(this.environment, accountId);
-    return storage.runExclusive(() => storage.wipe());
+  private getSignedOutReplica(accountId: string): SignedOutReplica {
+    return new SignedOutReplica(this.environment, accountId);
   }
 }

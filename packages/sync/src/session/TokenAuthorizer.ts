@@ -11,12 +11,15 @@ import {
   type StoredCredentials,
 } from './credentials';
 
-export type SignOutReason = 'expired' | 'accountDeleted';
+/** With `accountMissingNeedsProof`, only a verified address recovers the missing account's rows. */
+export type SignOutReason =
+  'expired' | 'accountDeleted' | 'accountMissing' | 'accountMissingNeedsProof';
 
 // Only these codes end a session. A 401 from a proxy or a captive portal carries neither.
 const REFUSAL_REASONS: Partial<Record<string, SignOutReason>> = {
   invalid_refresh_token: 'expired',
   account_deleted: 'accountDeleted',
+  account_missing: 'accountMissing',
 };
 
 type RefusalHandler = (refused: StoredCredentials, reason: SignOutReason) => Promise<void>;

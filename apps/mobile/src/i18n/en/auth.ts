@@ -35,6 +35,10 @@ export const auth = {
   signOutReasons: {
     expired: "You've been signed out. Sign in again to carry on; any unsent edits are safe.",
     accountDeleted: 'Your account was deleted, and its books were removed from this device.',
+    accountMissing:
+      'We no longer have the account that was used here, but its books are safe on this device. Create an account with the same e-mail to get them back.',
+    accountMissingNeedsProof:
+      'We no longer have the account that was used here, but its books are safe on this device. To get them back, create an account with the same e-mail, sign out, and use "Forgot password?" to confirm that it is yours.',
   },
   signIn: {
     title: 'Sign in',

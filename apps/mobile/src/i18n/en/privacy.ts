@@ -54,7 +54,7 @@ export const privacy = {
       title: 'Deleting your account',
       paragraphs: [
         'Sign in, in the app or at {{webUrl}}, open Account and choose Delete account.',
-        'This erases your account, books and share links from our database at once. Your other devices erase their copies when they next connect while signed in.',
+        "This erases your account, books and share links from our database at once. Your other devices erase their copies when the app is next open and online. So that they can, we keep a hash of the account's random id, with no name, address or date.",
         "It doesn't cancel a subscription. Do that in the App Store or Google Play.",
       ],
     },

@@ -16,7 +16,7 @@ export async function issueTokens(
   parent?: typeof tokenPairs.$inferSelect,
 ): Promise<TokenPair> {
   const accessToken = generateToken();
-  // The prefix lets a refresh report a deleted account, of which the database keeps no record.
+  // The prefix lets a refresh report a deleted or missing account, whose tokens are gone too.
   const refreshToken = `${userId}.${generateToken()}`;
   await transaction.insert(tokenPairs).values({
     userId,

@@ -1,8 +1,9 @@
-import type { TokenPair } from '@spinehound/types';
+import { idSchema, type TokenPair } from '@spinehound/types';
 import { and, eq, gt } from 'drizzle-orm';
-import { z } from 'zod';
+import { loadAccountStatus } from '../../account/accountStatus';
 import type { ServerContext } from '../../context';
 import { computeSha256 } from '../../crypto/secrets';
+import type { Transaction } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { enforceRateLimit } from '../../rateLimit/rateLimit';
 import { users } from '../../users/schema';
@@ -14,6 +15,15 @@ function createInvalidTokenError(): ApiError {
   return new ApiError(401, 'invalid_refresh_token', 'refreshToken is invalid or expired.');
 }
 
+async function createAbsentAccountError(
+  transaction: Transaction,
+  userId: string,
+): Promise<ApiError> {
+  return (await loadAccountStatus(transaction, userId)) === 'deleted'
+    ? new ApiError(401, 'account_deleted', 'The account has been deleted.')
+    : new ApiError(401, 'account_missing', 'The server has no record of the account.');
+}
+
 /**
  * Exchanges `refreshToken` for a new pair and revokes its parent. `refreshToken` itself stays
  * valid until a successor is exchanged, so a client whose response was lost can retry.
@@ -23,7 +33,7 @@ export async function rotateTokens(
   refreshToken: string,
 ): Promise<TokenPair> {
   const { db, clock } = context;
-  const userId = z.uuid().safeParse(refreshToken.split('.')[0]).data;
+  const userId = idSchema.safeParse(refreshToken.split('.')[0]).data;
   if (!userId) throw createInvalidTokenError();
 
   const isValidPair = and(
@@ -42,7 +52,7 @@ export async function rotateTokens(
       .from(users)
       .where(eq(users.id, userId))
       .for('share');
-    if (!user) throw new ApiError(401, 'account_deleted', 'The account has been deleted.');
+    if (!user) throw await createAbsentAccountError(transaction, userId);
 
     const [pair] = await transaction.select().from(tokenPairs).where(isValidPair);
     if (!pair) throw createInvalidTokenError();

@@ -13,7 +13,7 @@ const refreshRoute = createRoute({
   request: { body: describeJsonBody(refreshRequestSchema) },
   responses: {
     200: describeJsonResponse('The new tokens.', tokenPairSchema),
-    401: describeErrorResponse('`invalid_refresh_token`, or `account_deleted`.'),
+    401: describeErrorResponse('`invalid_refresh_token`, `account_deleted` or `account_missing`.'),
     429: describeErrorResponse('Too many refreshes.'),
   },
 });

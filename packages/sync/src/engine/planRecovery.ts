@@ -30,19 +30,32 @@ function orderParentsFirst(edits: Edit[]): Edit[] {
   return entityNameSchema.options.flatMap((name) => edits.filter(({ entity }) => entity === name));
 }
 
+/** Returns the edits that recreate the confirmed rows of `replica`, and its pending edits. */
+function createRecoveryEdits(replica: Replica, createUuid: () => string): Edit[] {
+  const resendEdits = replica.rows.listItems().map((row) => createResendEdit(row, createUuid()));
+  return orderParentsFirst([...resendEdits, ...replica.edits.listItems()]);
+}
+
 /** After a database restore, turns every confirmed row into a pending edit and drops the cursor. */
 export function planEpochRecovery(replica: Replica, createUuid: () => string): ReplicaUpdate {
-  const resendEdits = replica.rows.listItems().map((row) => createResendEdit(row, createUuid()));
   return {
     rows: { removeKeys: replica.rows.listKeys() },
     edits: {
       removeKeys: replica.edits.listKeys(),
-      put: orderParentsFirst([...resendEdits, ...replica.edits.listItems()]),
+      put: createRecoveryEdits(replica, createUuid),
     },
     metadata: {
       cursor: null,
       accountVersion: UNKNOWN_ACCOUNT_VERSION,
       epochChangeCount: replica.metadata.epochChangeCount + 1,
     },
+  };
+}
+
+/** Queues all of `source`, whose account a restore has lost, for the account that replaces it. */
+export function planAccountRecovery(source: Replica, createUuid: () => string): ReplicaUpdate {
+  return {
+    edits: { put: createRecoveryEdits(source, createUuid) },
+    rejections: { put: source.rejections.listItems() },
   };
 }
