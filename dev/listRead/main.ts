@@ -6,9 +6,13 @@ import { assertImportSize, readBookListFile } from '@spinehound/logic';
 // Node 20 decodes Windows-1252 as ISO 8859-1, which loses "œ" and curly quotes. Browsers conform.
 Object.assign(globalThis, { TextDecoder });
 
+const ENCODING_WARNING =
+  'Warning: the file is not UTF-8, so it was read as Windows-1252. If it uses another code page, such as Windows-1250, its accented letters are wrong: save it as UTF-8.';
+
 function printBookList(filePath: string): void {
   assertImportSize(statSync(filePath).size);
-  const { entries } = readBookListFile(readFileSync(filePath));
+  const { entries, isEncodingAssumed } = readBookListFile(readFileSync(filePath));
+  if (isEncodingAssumed) console.error(ENCODING_WARNING);
   for (const { title, skipReason } of entries) {
     if (skipReason) console.error(`Skipped (${skipReason.code}): ${title}`);
   }

@@ -81,6 +81,15 @@ it('reads a Windows-1252 file', async () => {
   await expectText(page, 'L’Œuvre');
 });
 
+it('warns in the preview that a Windows-1250 file may have wrong letters', async () => {
+  const page = await openImportScreen();
+
+  await chooseFile(page, Buffer.from('Title;Author\nPan Wo\xB3odyjowski;Sienkiewicz', 'latin1'));
+
+  await expectText(page, 'Check the accented letters');
+  await inspectScreen(page, 'import-encoding');
+});
+
 it('names the cause when a file is no book list', async () => {
   const page = await openImportScreen();
 

@@ -17,6 +17,11 @@ it('prints the books of a Windows-1252 file as JSON', () => {
   expect(JSON.parse(stdout)).toEqual([{ title: 'L’Œuvre', author: null }]);
 });
 
+it('names the assumed encoding of a Windows-1250 file on standard error', () => {
+  const { stderr } = runListRead(Buffer.from('Title\nPan Wo\xB3odyjowski', 'latin1'));
+  expect(stderr).toContain('read as Windows-1252');
+});
+
 it('exits with status 1 and the cause for a file that is no book list', () => {
   expect(runListRead('Date,Amount\n2026-01-02,12.50')).toMatchObject({
     status: 1,

@@ -11,10 +11,13 @@ import { findTableHeader, type TableHeader } from './tableHeader';
 
 const HEADER_SEARCH_LINE_COUNT = 30;
 const CODE_FENCE = /^```\w*$/gm;
+const NON_ASCII_CHARACTER = /[\x80-\uFFFF]/;
 
 export interface BookList {
   format: TableFormat['name'] | 'lines';
   entries: ListEntry[];
+  /** Whether a file was read as Windows-1252, although it may be in another code page. */
+  isEncodingAssumed?: boolean;
 }
 
 function readTableList(text: string, header: TableHeader): BookList {
@@ -61,8 +64,14 @@ export function readBookList(input: string): BookList {
 /** Reads a UTF-8, UTF-16 or Windows-1252 file. Needs `TextDecoder`, which Hermes lacks. */
 export function readBookListFile(bytes: Uint8Array): BookList {
   assertImportSize(bytes.length);
-  const bookList = readBookList(ensureString(bytes));
+  const text = ensureString(bytes);
+  const bookList = readBookList(text);
   // Spinehound's export restores whatever was stored.
   if (bookList.format !== 'spinehound') assertLegibleText(bookList.entries);
-  return bookList;
+  // Babelio always exports Windows-1252.
+  const isEncodingAssumed =
+    bookList.format !== 'babelio' &&
+    NON_ASCII_CHARACTER.test(text) &&
+    text === ensureString(bytes, { encoding: 'windows-1252' });
+  return { ...bookList, isEncodingAssumed };
 }

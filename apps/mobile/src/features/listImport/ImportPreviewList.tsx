@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FilterChip } from '../../components/FilterChip';
 import { LIST_PROPS } from '../../components/listProps';
+import { Notice } from '../../components/Notice';
 import type { DraftRow } from './draftRows';
 import { ImportPreviewRow } from './ImportPreviewRow';
 import { ImportSummary } from './ImportSummary';
@@ -14,11 +15,12 @@ const TABS = ['new', 'skipped'] as const;
 
 interface Props {
   rows: DraftRow[];
+  isEncodingAssumed?: boolean;
   onToggle: (row: DraftRow) => void;
   onCorrect: (row: DraftRow) => void;
 }
 
-export function ImportPreviewList({ rows, onToggle, onCorrect }: Props) {
+export function ImportPreviewList({ rows, isEncodingAssumed, onToggle, onCorrect }: Props) {
   const { t } = useTranslation('listImport');
   const rowsByTab = {
     new: rows.filter(({ entry }) => !entry.skipReason),
@@ -30,6 +32,13 @@ export function ImportPreviewList({ rows, onToggle, onCorrect }: Props) {
 
   const header = (
     <View style={styles.header}>
+      {isEncodingAssumed && (
+        <Notice
+          tone="warning"
+          message={t('preview.encodingAssumed')}
+          detail={t('preview.encodingAssumedDetail')}
+        />
+      )}
       <ImportSummary rows={rows} />
       <View role="radiogroup" aria-label={t('preview.tabs.label')} style={styles.tabs}>
         {TABS.map((tab) => (

@@ -58,7 +58,12 @@ export function ImportPreviewStep({ bookList, onImported, onBack }: Props) {
         </View>
       }
     >
-      <ImportPreviewList rows={draft.rows} onToggle={toggleRow} onCorrect={setCorrectedRow} />
+      <ImportPreviewList
+        rows={draft.rows}
+        isEncodingAssumed={bookList.isEncodingAssumed}
+        onToggle={toggleRow}
+        onCorrect={setCorrectedRow}
+      />
       {correctedRow && (
         <CorrectionSheet
           entry={correctedRow.entry}

@@ -55,6 +55,9 @@ export const listImport = {
     paused: '{{count, number}} saved as paused',
     skipped: '{{count, number}} skipped',
     hint: 'Untick a book to leave it out, or tick a skipped one to add it anyway.',
+    encodingAssumed: 'Check the accented letters',
+    encodingAssumedDetail:
+      "This file isn't saved as UTF-8, so it was read as Western European. Polish, Czech or Turkish letters will be wrong. If so, save it as “CSV UTF-8”, or paste its text instead.",
     tabs: { label: 'Show', new: 'New', skipped: 'Skipped' },
     emptyTab: { new: 'Every row was skipped.', skipped: 'Nothing was skipped.' },
     willSearch: 'Will be searched',
