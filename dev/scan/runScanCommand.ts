@@ -9,6 +9,11 @@ export interface ScanResult {
   matches: SpineMatch[];
 }
 
+interface ImageResult extends ScanResult {
+  ms: number;
+  error?: string;
+}
+
 export interface FileScanner {
   /** Does any set-up for an image, and returns the part of its scan that is timed. */
   prepare(imagePath: string): Promise<() => Promise<ScanResult>>;
@@ -19,13 +24,15 @@ type FileScannerFactory = (titles: WantedTitle[], isLive: boolean) => Promise<Fi
 
 const USAGE = 'Usage: npm run -s scan -- --list FILE [--live] [--draw DIR] IMAGE…';
 
-/** Scans the images named on the command line, and prints one line of JSON for each. */
+/**
+ * Scans the images named on the command line, and prints one line of JSON for each. An image that
+ * fails gets an `error` and sets the exit status to 1, and the others are still scanned.
+ */
 export async function runScanCommand(createScanner: FileScannerFactory): Promise<void> {
   try {
     await scanImages(createScanner);
   } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
+    reportFailure(getErrorMessage(error));
   }
 }
 
@@ -45,16 +52,36 @@ async function scanImages(createScanner: FileScannerFactory): Promise<void> {
     options.live,
   );
   for (const image of imagePaths) {
-    const scan = await scanner.prepare(image);
-    const startTime = performance.now();
-    const result = await scan().catch((cause: Error) => {
-      throw new Error(`${image}: ${cause.message}`, { cause });
-    });
-    const ms = Math.round(performance.now() - startTime);
-    console.log(JSON.stringify({ image, ms, ...result }));
-    if (options.draw) await drawScan(image, result, options.draw);
+    const result = await scanImage(scanner, image);
+    console.log(JSON.stringify({ image, ...result }));
+    if (result.error !== undefined) reportFailure(`${image}: ${result.error}`);
+    else if (options.draw) {
+      await drawScan(image, result, options.draw).catch((error: unknown) =>
+        reportFailure(`${image}: ${getErrorMessage(error)}`),
+      );
+    }
   }
   await scanner.dispose();
+}
+
+async function scanImage(scanner: FileScanner, imagePath: string): Promise<ImageResult> {
+  try {
+    const scan = await scanner.prepare(imagePath);
+    const startTime = performance.now();
+    const result = await scan();
+    return { ms: Math.round(performance.now() - startTime), ...result };
+  } catch (error) {
+    return { ms: 0, spines: [], matches: [], error: getErrorMessage(error) };
+  }
+}
+
+function reportFailure(message: string): void {
+  console.error(message);
+  process.exitCode = 1;
+}
+
+function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
 }
 
 /** Parses one `title<TAB>author` a line. */

@@ -29,7 +29,11 @@ async function runScan(...scanArguments: string[]) {
     '--',
     ...scanArguments,
   ]);
-  return stdout
+  return parseJsonLines(stdout);
+}
+
+function parseJsonLines(text: string) {
+  return text
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line));
@@ -72,6 +76,26 @@ describe('npm run scan', () => {
     await runScan('--list', listPath, '--draw', outputDirectory, firstImage);
 
     expect(await readdir(outputDirectory)).toEqual(['first-shelf.jpg']);
+  });
+
+  it.each([
+    ['photos', []],
+    ['live frames', ['--live']],
+  ])('goes on after broken %s, and then exits with status 1', async (_, modeArguments) => {
+    const missingImage = join(directory, 'missing.png');
+    const images = [listPath, missingImage, firstImage];
+    const failure = await runScan('--list', listPath, ...modeArguments, ...images).catch(
+      (error) => error,
+    );
+
+    const results = parseJsonLines(failure.stdout);
+    expect(failure.code).toBe(1);
+    expect(results).toMatchObject([
+      { image: listPath, spines: [], matches: [], error: expect.stringContaining('Cannot decode') },
+      { image: missingImage, spines: [], matches: [], error: expect.stringContaining('ENOENT') },
+      { image: firstImage },
+    ]);
+    expect(results[2]).not.toHaveProperty('error');
   });
 
   it('names a file that is not an image', async () => {
