@@ -24,6 +24,7 @@ export class EntityTable<Entity> {
 
   private parseRow({ entityId, fields, stamps }: SyncedRow): Entity | undefined {
     const activeChangedAt = stamps.active ?? fields.createdAt;
-    return this.schema.safeParse({ ...fields, id: entityId, activeChangedAt }).data;
+    // The spread is last because V8 adds properties to a spread copy slowly.
+    return this.schema.safeParse({ id: entityId, activeChangedAt, ...fields }).data;
   }
 }
