@@ -13,6 +13,8 @@ export const i18n = createInstance({
   resources: { en },
   defaultNS: 'common',
   initAsync: false,
+  // The cache keeps an `Intl.NumberFormat` for every value shown, so a running count would leak.
+  cacheInBuiltFormats: false,
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
