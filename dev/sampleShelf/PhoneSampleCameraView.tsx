@@ -1,9 +1,5 @@
-import type {
-  CameraFrame,
-  CameraViewProps,
-  RunningCamera,
-  ThumbnailListener,
-} from '@spinehound/mobile/Services';
+import type { CameraFrame, CameraViewProps, RunningCamera } from '@spinehound/mobile/Services';
+import type { Point } from '@spinehound/types';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View, type ImageRequireSource } from 'react-native';
 import { Images, type Image as NativeImage } from 'react-native-nitro-image';
@@ -13,13 +9,18 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { convertPixelData } from '../../apps/mobile/native/scan/convertPixelData';
-import { sampleThumbnail } from '../../apps/mobile/native/scan/sampleThumbnail';
-import { CAMERA_FRAME_MS, getViewLeft, getViewWidth, SHELF_SIZE } from './shelfGeometry';
+import { getViewLeft, getViewWidth, SHELF_SIZE } from './shelfGeometry';
 
 declare function require(assetPath: string): ImageRequireSource;
 
 const SHELF_ASSET = require('./shelf.jpg');
 const VIEW_WIDTH = getViewWidth(9 / 16);
+
+/** The sway is known, so the shift needs no tracking. */
+function getSceneShift(viewLeft: number): Point {
+  'worklet';
+  return { x: -viewLeft / VIEW_WIDTH, y: 0 };
+}
 
 let pendingShelf: Promise<NativeImage> | undefined;
 
@@ -35,41 +36,29 @@ async function captureFrame(): Promise<CameraFrame> {
   const view = await shelf.cropAsync(left, 0, left + VIEW_WIDTH, SHELF_SIZE.height);
   const pixelData = await view.toRawPixelDataAsync();
   view.dispose();
-  return { frame: convertPixelData(pixelData), rotationDegrees: 0 };
-}
-
-function subscribeToThumbnails(size: number, listener: ThumbnailListener): () => void {
-  pendingShelf ??= loadShelf();
-  const pendingPixels = pendingShelf.then((shelf) => new Uint8Array(shelf.toRawPixelData().buffer));
-  const layout = {
-    width: VIEW_WIDTH,
-    height: SHELF_SIZE.height,
-    bytesPerRow: 4 * SHELF_SIZE.width,
+  return {
+    frame: convertPixelData(pixelData),
+    rotationDegrees: 0,
+    shiftAtCapture: getSceneShift(left),
   };
-  const timer = setInterval(() => {
-    const left = Math.round(getViewLeft(VIEW_WIDTH, Date.now()));
-    void pendingPixels.then((pixels) =>
-      listener(sampleThumbnail(pixels.subarray(4 * left), layout, size)),
-    );
-  }, CAMERA_FRAME_MS);
-  return () => clearInterval(timer);
 }
 
 const camera: RunningCamera = {
   hasTorch: false,
   maxZoom: 1,
   captureFrame,
-  subscribeToThumbnails,
   setTorch: () => Promise.resolve(),
   setZoom: () => Promise.resolve(),
 };
 
-function SwayingShelf({ onStatusChange }: Pick<CameraViewProps, 'onStatusChange'>) {
+function SwayingShelf({ onStatusChange, sceneShift }: Omit<CameraViewProps, 'isActive'>) {
   const [scale, setScale] = useState(0);
   const sway = useSharedValue(0);
-  useFrameCallback(() =>
-    sway.set(getViewLeft(VIEW_WIDTH, Date.now()) - getViewLeft(VIEW_WIDTH, 0)),
-  );
+  useFrameCallback(() => {
+    const viewLeft = getViewLeft(VIEW_WIDTH, Date.now());
+    sway.set(viewLeft - getViewLeft(VIEW_WIDTH, 0));
+    sceneShift.set(getSceneShift(viewLeft));
+  });
   const position = useAnimatedStyle(() => ({
     transform: [{ scale }, { translateX: -sway.get() }],
   }));
@@ -91,8 +80,8 @@ function SwayingShelf({ onStatusChange }: Pick<CameraViewProps, 'onStatusChange'
   );
 }
 
-export function PhoneSampleCameraView({ isActive, onStatusChange }: CameraViewProps) {
-  return isActive ? <SwayingShelf onStatusChange={onStatusChange} /> : null;
+export function PhoneSampleCameraView({ isActive, ...shelfProps }: CameraViewProps) {
+  return isActive ? <SwayingShelf {...shelfProps} /> : null;
 }
 
 const styles = StyleSheet.create({

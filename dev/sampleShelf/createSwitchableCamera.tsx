@@ -13,7 +13,7 @@ type CameraSource = 'automatic' | 'device' | 'sample';
 
 /** Adds a button that switches between the device's camera and the sample shelf. */
 export function createSwitchableCamera(DeviceView: CameraView, SampleView: CameraView): CameraView {
-  return function SwitchableCamera({ isActive, onStatusChange }) {
+  return function SwitchableCamera({ onStatusChange, ...cameraProps }) {
     const insets = useSafeAreaInsets();
     const [source, setSource] = useState<CameraSource>('automatic');
     const isSample = source === 'sample';
@@ -30,9 +30,9 @@ export function createSwitchableCamera(DeviceView: CameraView, SampleView: Camer
     return (
       <>
         {isSample ? (
-          <SampleView isActive={isActive} onStatusChange={onStatusChange} />
+          <SampleView {...cameraProps} onStatusChange={onStatusChange} />
         ) : (
-          <DeviceView isActive={isActive} onStatusChange={handleDeviceStatus} />
+          <DeviceView {...cameraProps} onStatusChange={handleDeviceStatus} />
         )}
         <Touchable
           onPress={() => setSource(isSample ? 'device' : 'sample')}

@@ -11,14 +11,14 @@ import type { CameraViewProps, RunningCamera } from '../../src/services/Services
 import { FrameViewport } from './FrameViewport';
 import { useFrameCapture } from './useFrameCapture';
 
-type Props = Pick<CameraViewProps, 'onStatusChange'>;
+type Props = Omit<CameraViewProps, 'isActive'>;
 
 /** Runs the back camera while mounted. Unmounting ends the session, which turns the torch off. */
-export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Props) {
+export const CameraPreview = memo(function CameraPreview({ onStatusChange, sceneShift }: Props) {
   const cameraRef = useRef<CameraRef>(null);
   const rotationDegrees = useRef(0);
   const [device, setDevice] = useState<CameraDevice>();
-  const { frameOutput, captureFrame, subscribeToThumbnails } = useFrameCapture();
+  const { frameOutput, captureFrame } = useFrameCapture(sceneShift);
 
   const reportError = useCallback(
     (error: Error) => onStatusChange({ state: 'failed', failure: 'unavailable', error }),
@@ -47,10 +47,9 @@ export const CameraPreview = memo(function CameraPreview({ onStatusChange }: Pro
       hasTorch: controller.device.hasTorch,
       maxZoom: controller.maxZoom,
       captureFrame: async () => ({
-        frame: await captureFrame(),
+        ...(await captureFrame()),
         rotationDegrees: rotationDegrees.current,
       }),
-      subscribeToThumbnails,
       setTorch: (isOn) => controller.setTorchMode(isOn ? 'on' : 'off'),
       setZoom: (zoom) => controller.setZoom(zoom),
     };

@@ -3,7 +3,7 @@ import { useCameraPermission } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../src/services/Services';
 import { CameraPreview } from './CameraPreview';
 
-export function PhoneCameraView({ isActive, onStatusChange }: CameraViewProps) {
+export function PhoneCameraView({ isActive, onStatusChange, sceneShift }: CameraViewProps) {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   // Android's prompt sends the app to the background, so without this a refusal would prompt again.
   const hasPrompted = useRef(false);
@@ -22,5 +22,6 @@ export function PhoneCameraView({ isActive, onStatusChange }: CameraViewProps) {
     return () => onStatusChange({ state: 'stopped' });
   }, [isDenied, onStatusChange]);
 
-  return isActive && hasPermission ? <CameraPreview onStatusChange={onStatusChange} /> : null;
+  if (!isActive || !hasPermission) return null;
+  return <CameraPreview onStatusChange={onStatusChange} sceneShift={sceneShift} />;
 }

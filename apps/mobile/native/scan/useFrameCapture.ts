@@ -1,6 +1,7 @@
-import type { Frame } from '@spinehound/vision';
+import type { Point } from '@spinehound/types';
 import { useCallback, useRef, useState } from 'react';
 import type { RawPixelData } from 'react-native-nitro-image';
+import type { SharedValue } from 'react-native-reanimated';
 import {
   CommonResolutions,
   HybridFrameConverter,
@@ -9,21 +10,26 @@ import {
 } from 'react-native-vision-camera';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 import { convertPixelData } from './convertPixelData';
-import { useThumbnails } from './useThumbnails';
+import { useShiftTracking } from './useShiftTracking';
+
+interface Capture {
+  pixelData: RawPixelData;
+  shiftAtCapture: Point;
+}
 
 interface PendingCapture {
-  resolve: (pixelData: RawPixelData) => void;
+  resolve: (capture: Capture) => void;
   reject: (error: Error) => void;
 }
 
 /** The camera thread copies a frame's pixels only when `captureFrame` has asked for one. */
-export function useFrameCapture() {
+export function useFrameCapture(sceneShift: SharedValue<Point>) {
   const [isFrameRequested] = useState(() => createSynchronizable(false));
-  const { publishThumbnail, subscribeToThumbnails } = useThumbnails();
+  const trackFrame = useShiftTracking(sceneShift);
   const pendingCapture = useRef<PendingCapture>(null);
 
-  const resolveCapture = useCallback((pixelData: RawPixelData) => {
-    pendingCapture.current?.resolve(pixelData);
+  const resolveCapture = useCallback((capture: Capture) => {
+    pendingCapture.current?.resolve(capture);
   }, []);
   const rejectCapture = useCallback((reason: string) => {
     pendingCapture.current?.reject(new Error(`Cannot convert the camera frame: ${reason}`));
@@ -33,11 +39,11 @@ export function useFrameCapture() {
     (frame: NativeFrame) => {
       'worklet';
       try {
-        publishThumbnail(frame);
+        const shiftAtCapture = trackFrame(frame);
         if (!isFrameRequested.getBlocking()) return;
         isFrameRequested.setBlocking(false);
         const image = HybridFrameConverter.convertFrameToImage(frame);
-        scheduleOnRN(resolveCapture, image.toRawPixelData());
+        scheduleOnRN(resolveCapture, { pixelData: image.toRawPixelData(), shiftAtCapture });
         image.dispose();
       } catch (error) {
         scheduleOnRN(rejectCapture, String(error));
@@ -45,7 +51,7 @@ export function useFrameCapture() {
         frame.dispose();
       }
     },
-    [isFrameRequested, publishThumbnail, resolveCapture, rejectCapture],
+    [isFrameRequested, trackFrame, resolveCapture, rejectCapture],
   );
 
   const frameOutput = useFrameOutput({
@@ -58,13 +64,13 @@ export function useFrameCapture() {
     onFrameDropped: () => {},
   });
 
-  const captureFrame = useCallback(async (): Promise<Frame> => {
-    const pixelData = await new Promise<RawPixelData>((resolve, reject) => {
+  const captureFrame = useCallback(async () => {
+    const { pixelData, shiftAtCapture } = await new Promise<Capture>((resolve, reject) => {
       pendingCapture.current = { resolve, reject };
       isFrameRequested.setBlocking(true);
     });
-    return convertPixelData(pixelData);
+    return { frame: convertPixelData(pixelData), shiftAtCapture };
   }, [isFrameRequested]);
 
-  return { frameOutput, captureFrame, subscribeToThumbnails };
+  return { frameOutput, captureFrame };
 }

@@ -1,5 +1,7 @@
+import type { Point } from '@spinehound/types';
 import type { Frame, LiveScanner } from '@spinehound/vision';
 import type { ComponentType } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 
 export interface CameraFrame {
   frame: Frame;
@@ -8,10 +10,9 @@ export interface CameraFrame {
    * not 0 when the phone is held sideways while the interface stays in portrait.
    */
   rotationDegrees: number;
+  /** The value of `sceneShift` when the frame was captured. */
+  shiftAtCapture: Point;
 }
-
-/** `thumbnail` is the upright frame's brightness, stretched to a square, row by row. */
-export type ThumbnailListener = (thumbnail: Uint8Array) => void;
 
 export interface RunningCamera {
   hasTorch: boolean;
@@ -19,8 +20,6 @@ export interface RunningCamera {
   maxZoom: number;
   /** Resolves with the newest frame. */
   captureFrame(): Promise<CameraFrame>;
-  /** Calls `listener` for each new frame, until the returned function is called. */
-  subscribeToThumbnails(size: number, listener: ThumbnailListener): () => void;
   setTorch(isOn: boolean): Promise<void>;
   /** `zoom` is a factor from 1 to `maxZoom`. */
   setZoom(zoom: number): Promise<void>;
@@ -39,6 +38,8 @@ export interface CameraViewProps {
   isActive: boolean;
   /** Must keep its identity between renders: a new function restarts the camera. */
   onStatusChange: (status: CameraStatus) => void;
+  /** The camera sets this on every frame, to the shift that `trackShift` has measured. */
+  sceneShift: SharedValue<Point>;
 }
 
 export type DownloadProgressListener = (fraction: number) => void;

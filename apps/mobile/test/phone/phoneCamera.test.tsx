@@ -6,11 +6,12 @@ import {
   useFrameOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
+import { scheduleOnRN } from 'react-native-worklets';
 import { FrameViewport } from '../../native/scan/FrameViewport';
 import { PhoneCameraView } from '../../native/scan/PhoneCameraView';
 
 jest.mock('react-native-worklets', () => ({
-  scheduleOnRN: (callback, argument) => callback(argument),
+  scheduleOnRN: jest.fn((callback, argument) => callback(argument)),
   createSynchronizable: (value) => ({
     getBlocking: () => value,
     setBlocking: (nextValue) => (value = nextValue),
@@ -32,6 +33,9 @@ jest.mock('react-native-vision-camera', () => ({
   useFrameOutput: jest.fn(),
 }));
 
+const FRAME_SIZE = { width: 96, height: 2 };
+const sceneShift = { set: jest.fn() };
+
 async function renderCamera({ permission = 'authorized', device = {}, isActive = true } = {}) {
   const requestPermission = jest.fn(async () => false);
   const onStatusChange = jest.fn();
@@ -46,7 +50,11 @@ async function renderCamera({ permission = 'authorized', device = {}, isActive =
     });
     screen.rerender(
       <View>
-        <PhoneCameraView isActive={state.isActive} onStatusChange={onStatusChange} />
+        <PhoneCameraView
+          isActive={state.isActive}
+          onStatusChange={onStatusChange}
+          sceneShift={sceneShift}
+        />
       </View>,
     );
     await act(async () => {});
@@ -66,17 +74,16 @@ async function startCamera() {
   return getStatus().camera;
 }
 
-function deliverFrame() {
-  const pixelData = {
-    buffer: Uint8Array.of(0, 10, 0, 0, 0, 20, 0, 0).buffer,
-    width: 1,
-    height: 2,
-    pixelFormat: 'BGRX',
-  };
+/** Delivers a black frame with one white column. */
+function deliverFrame(whiteColumn = 0) {
+  const { width, height } = FRAME_SIZE;
+  const pixels = Uint32Array.from({ length: width * height }, (_, index) =>
+    index % width === whiteColumn ? 0xffffffff : 0,
+  );
+  const pixelData = { buffer: pixels.buffer, ...FRAME_SIZE, pixelFormat: 'BGRX' };
   const frame = {
-    width: 1,
-    height: 2,
-    bytesPerRow: 4,
+    ...FRAME_SIZE,
+    bytesPerRow: 4 * width,
     getPlanes: () => [],
     getPixelBuffer: () => pixelData.buffer,
     toRawPixelData: jest.fn(() => pixelData),
@@ -86,6 +93,7 @@ function deliverFrame() {
   return frame;
 }
 
+beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
 test('does not ask for permission while the screen is inactive', async () => {
@@ -170,14 +178,29 @@ test.each([
 test('captureFrame resolves with the next frame and its channel order', async () => {
   const pendingCapture = (await startCamera()).captureFrame();
   deliverFrame();
-  expect((await pendingCapture).frame).toMatchObject({ width: 1, height: 2, channelOrder: 'BGRA' });
+  expect((await pendingCapture).frame).toMatchObject({ ...FRAME_SIZE, channelOrder: 'BGRA' });
 });
 
-test('delivers a thumbnail of each frame', async () => {
-  const listener = jest.fn();
-  (await startCamera()).subscribeToThumbnails(2, listener);
+test('sets sceneShift to the movement since the first frame', async () => {
+  await startCamera();
+  deliverFrame(40);
+  deliverFrame(46);
+  expect(sceneShift.set).toHaveBeenLastCalledWith({ x: 6 / FRAME_SIZE.width, y: 0 });
+});
+
+test("captureFrame resolves with the shift of its own frame, not a later frame's", async () => {
+  const camera = await startCamera();
+  deliverFrame(40);
+  const pendingCapture = camera.captureFrame();
+  deliverFrame(46);
+  deliverFrame(52);
+  expect((await pendingCapture).shiftAtCapture).toEqual({ x: 6 / FRAME_SIZE.width, y: 0 });
+});
+
+test('a frame that was not requested schedules nothing on the JavaScript thread', async () => {
+  await startCamera();
   deliverFrame();
-  expect(listener).toHaveBeenCalledWith(Uint8Array.of(10, 10, 20, 20));
+  expect(scheduleOnRN).not.toHaveBeenCalled();
 });
 
 test('disposes of a frame that was not requested without copying it', async () => {

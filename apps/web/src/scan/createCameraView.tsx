@@ -18,7 +18,7 @@ function classifyFailure(error: unknown): CameraFailure {
 export function createCameraView(
   openStream: () => Promise<MediaStream>,
 ): ComponentType<CameraViewProps> {
-  return function CameraView({ isActive, onStatusChange }) {
+  return function CameraView({ isActive, onStatusChange, sceneShift }) {
     const videoRef = useRef<HTMLVideoElement>(null);
 
     useEffect(() => {
@@ -33,7 +33,13 @@ export function createCameraView(
         onStatusChange({ state: 'failed', failure });
       }
 
-      startCamera({ openStream, video, signal, onDisconnect: () => reportFailure('unavailable') })
+      startCamera({
+        openStream,
+        video,
+        signal,
+        onShift: (shift) => sceneShift.set(shift),
+        onDisconnect: () => reportFailure('unavailable'),
+      })
         .then((camera) => onStatusChange({ state: 'running', camera }))
         .catch((error: unknown) => reportFailure(classifyFailure(error)));
 
@@ -41,7 +47,7 @@ export function createCameraView(
         controller.abort();
         onStatusChange({ state: 'stopped' });
       };
-    }, [isActive, onStatusChange]);
+    }, [isActive, onStatusChange, sceneShift]);
 
     return (
       <video

@@ -1,5 +1,5 @@
 import type { RunningCamera } from '@spinehound/mobile/Services';
-import { createFrameSource } from './createFrameSource';
+import { createFrameSource, type FrameSourceOptions } from './createFrameSource';
 
 // From the MediaStream Image Capture specification, which TypeScript's DOM types omit.
 declare global {
@@ -13,11 +13,8 @@ declare global {
   }
 }
 
-interface CameraOptions {
+interface CameraOptions extends FrameSourceOptions {
   openStream: () => Promise<MediaStream>;
-  video: HTMLVideoElement;
-  /** Aborting stops the camera, also while it is starting. */
-  signal: AbortSignal;
   onDisconnect: () => void;
 }
 
@@ -50,7 +47,7 @@ export async function startCamera(options: CameraOptions): Promise<RunningCamera
   return {
     hasTorch: torch,
     maxZoom: zoom.max / zoomUnit,
-    ...createFrameSource(video, signal),
+    ...createFrameSource(options),
     setTorch: (isOn) => updateConstraints({ torch: isOn }),
     setZoom: (factor) => updateConstraints({ zoom: factor * zoomUnit }),
   };

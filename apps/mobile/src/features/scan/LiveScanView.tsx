@@ -12,6 +12,7 @@ import { SpineOverlay } from './overlay/SpineOverlay';
 import { ScanFailurePanel } from './ScanFailurePanel';
 import { ScanGuidance } from './ScanGuidance';
 import { SearchSummary } from './SearchSummary';
+import { useAnimatedShift } from './useAnimatedShift';
 import { useCameraState } from './useCameraState';
 import { useLiveScan } from './useLiveScan';
 import { useScanSession } from './useScanSession';
@@ -33,6 +34,7 @@ export function LiveScanView({ isActive, onOpenPhotoScan }: Props) {
   const [headerBottom, setHeaderBottom] = useState(0);
   const cameraState = useCameraState();
   const { camera } = cameraState;
+  const animatedShift = useAnimatedShift(cameraState.sceneShift);
   const session = useScanSession('camera');
   useSessionTimeout(isActive, session.startNewSession);
   useEffect(() => (camera ? keepScreenAwake() : undefined), [camera, keepScreenAwake]);
@@ -46,7 +48,7 @@ export function LiveScanView({ isActive, onOpenPhotoScan }: Props) {
     AccessibilityInfo.announceForAccessibility(descriptions.join('. '));
   }
 
-  const { result, animatedShift, downloadFraction, hasFailed, retry } = useLiveScan({
+  const { result, downloadFraction, hasFailed, retry } = useLiveScan({
     camera,
     titles: useCapacity().activeBooks,
     sessionId: session.id,

@@ -11,7 +11,7 @@ interface Props {
 
 export function ZoomableCamera({ isActive, cameraState }: Props) {
   const { CameraView } = useServices();
-  const { zoom, maxZoom, changeZoom, restartCount, updateStatus } = cameraState;
+  const { zoom, maxZoom, changeZoom, restartCount, updateStatus, sceneShift } = cameraState;
   const zoomAtPinchStart = useRef(1);
   const pinch = usePinchGesture({
     enabled: maxZoom > 1,
@@ -24,7 +24,12 @@ export function ZoomableCamera({ isActive, cameraState }: Props) {
   return (
     <GestureDetector gesture={pinch}>
       <View style={StyleSheet.absoluteFill}>
-        <CameraView key={restartCount} isActive={isActive} onStatusChange={updateStatus} />
+        <CameraView
+          key={restartCount}
+          isActive={isActive}
+          onStatusChange={updateStatus}
+          sceneShift={sceneShift}
+        />
       </View>
     </GestureDetector>
   );

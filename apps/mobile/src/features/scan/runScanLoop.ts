@@ -16,23 +16,22 @@ export class FrameCaptureError extends Error {
 interface ScanLoopOptions {
   camera: Pick<RunningCamera, 'captureFrame'>;
   scanner: Pick<LiveScanner, 'push'>;
-  getShift: () => Point;
   signal: AbortSignal;
   onResult: (result: FrameResult) => void;
 }
 
 /** Reads the newest frame every `FRAME_INTERVAL_MS`, one at a time, until `signal` aborts. */
 export async function runScanLoop(options: ScanLoopOptions): Promise<void> {
-  const { camera, scanner, getShift, signal, onResult } = options;
+  const { camera, scanner, signal, onResult } = options;
   let dueTimeMs = performance.now();
   while (!signal.aborted) {
     const captureTimeMs = performance.now();
-    const { frame, rotationDegrees } = await camera.captureFrame().catch((cause: unknown) => {
+    const capture = await camera.captureFrame().catch((cause: unknown) => {
       throw new FrameCaptureError('captureFrame failed.', { cause });
     });
     if (signal.aborted) return;
 
-    const shiftAtCapture = getShift();
+    const { frame, rotationDegrees, shiftAtCapture } = capture;
     const result = await scanner.push(frame, captureTimeMs);
     if (signal.aborted) return;
 

@@ -1,5 +1,7 @@
+import type { Point } from '@spinehound/types';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
 import { showToast } from '../../components/toast/toastQueue';
 import type { CameraStatus } from '../../services/scan';
 import { useServices } from '../../services/useServices';
@@ -17,6 +19,7 @@ export function useCameraState() {
   const [restartCount, setRestartCount] = useState(0);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(1);
+  const sceneShift = useSharedValue<Point>({ x: 0, y: 0 });
   const camera = status.state === 'running' ? status.camera : null;
   const maxZoom = Math.min(camera?.maxZoom ?? 1, MAX_ZOOM);
 
@@ -49,6 +52,7 @@ export function useCameraState() {
     camera,
     failure: status.state === 'failed' ? status.failure : null,
     updateStatus,
+    sceneShift,
     /** The `key` of `CameraView`. */
     restartCount,
     restart: () => setRestartCount(restartCount + 1),

@@ -5,7 +5,6 @@ import { useServices } from '../../services/useServices';
 import { FrameCaptureError, runScanLoop, type FrameResult } from './runScanLoop';
 import { useIsReaderStored } from './useIsReaderStored';
 import { useScanner } from './useScanner';
-import { useSceneShift } from './useSceneShift';
 
 interface LiveScanOptions {
   /** Null while the camera is off. */
@@ -41,7 +40,6 @@ export function useLiveScan({
   }
 
   const { scanner, downloadFraction } = useScanner(shouldLoad && !hasFailed, recordFailure);
-  const { animatedShift, getShift } = useSceneShift(scanner && camera);
   const handleError = useEffectEvent(recordFailure);
   const handleResult = useEffectEvent((frameResult: FrameResult) => {
     setResult(frameResult);
@@ -65,7 +63,6 @@ export function useLiveScan({
     runScanLoop({
       camera,
       scanner,
-      getShift,
       signal,
       onResult: (next) => handleResult(next),
     }).catch((error: Error) => {
@@ -75,7 +72,7 @@ export function useLiveScan({
       controller.abort();
       setResult(null);
     };
-  }, [camera, scanner, getShift, sessionId]);
+  }, [camera, scanner, sessionId]);
 
   // A reader that could not be downloaded loads by itself when the connection returns.
   useEffect(
@@ -86,5 +83,5 @@ export function useLiveScan({
     [network],
   );
 
-  return { result, animatedShift, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
+  return { result, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
 }

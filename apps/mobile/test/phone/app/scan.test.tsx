@@ -16,7 +16,6 @@ const CORNERS = [
 const camera = {
   maxZoom: 1,
   captureFrame: async () => ({ frame: { width: 720, height: 1280 }, rotationDegrees: 0 }),
-  subscribeToThumbnails: () => () => {},
 };
 
 function CameraView({ isActive, onStatusChange }) {

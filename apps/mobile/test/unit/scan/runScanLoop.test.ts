@@ -22,7 +22,6 @@ function startLoop({
         return new Promise((resolve) => setTimeout(resolve, durationMs, { timestampMs }));
       },
     },
-    getShift: () => ({ x: 0, y: 0 }),
     signal: controller.signal,
     onResult: ({ timestampMs }) => timestamps.push(timestampMs),
   });

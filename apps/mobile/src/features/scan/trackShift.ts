@@ -10,12 +10,28 @@ const MIN_CORRELATION = 0.5;
 const MAX_REFERENCE_SHIFT = 8;
 const MAX_REFERENCE_AGE_FRAMES = 15;
 
+interface AxisTracking {
+  totalShift: number;
+  reference: { profile: number[]; totalShift: number; ageFrames: number };
+}
+
+/** Plain data, so that it can pass between a phone's threads. */
+export interface ShiftTracking {
+  horizontal: AxisTracking;
+  vertical: AxisTracking;
+}
+
+const INITIAL_AXIS = { totalShift: 0, reference: { profile: [], totalShift: 0, ageFrames: 0 } };
+export const INITIAL_TRACKING: ShiftTracking = { horizontal: INITIAL_AXIS, vertical: INITIAL_AXIS };
+
 /** Differences ignore exposure. Taken two pixels apart, they give a triangular correlation peak. */
 function differentiate(sums: number[]): number[] {
+  'worklet';
   return sums.slice(2).map((sum, index) => sum - sums[index]!);
 }
 
 function correlate(reference: number[], profile: number[], shift: number): number {
+  'worklet';
   let product = 0;
   let referenceEnergy = 0;
   let profileEnergy = 0;
@@ -32,6 +48,7 @@ function correlate(reference: number[], profile: number[], shift: number): numbe
 
 /** Returns the sub-pixel shift near `expectedShift` that aligns the profiles, or null. */
 function findShift(reference: number[], profile: number[], expectedShift: number): number | null {
+  'worklet';
   const firstShift = Math.round(expectedShift) - SEARCH_RADIUS;
   const correlations = Array.from({ length: 2 * SEARCH_RADIUS + 1 }, (_, index) =>
     correlate(reference, profile, firstShift + index),
@@ -44,47 +61,47 @@ function findShift(reference: number[], profile: number[], expectedShift: number
   return firstShift + peakIndex + (after - before) / (2 * (peak - Math.min(before, after)));
 }
 
-class AxisTracker {
-  private reference = { profile: [] as number[], totalShift: 0, ageFrames: 0 };
-  private totalShift = 0;
+function trackAxis(axis: AxisTracking, profile: number[]): AxisTracking {
+  'worklet';
+  const { reference } = axis;
+  const shift = findShift(reference.profile, profile, axis.totalShift - reference.totalShift);
+  const totalShift = shift === null ? axis.totalShift : reference.totalShift + shift;
 
-  update(profile: number[]): number {
-    const { reference } = this;
-    const shift = findShift(reference.profile, profile, this.totalShift - reference.totalShift);
-    if (shift !== null) this.totalShift = reference.totalShift + shift;
-
-    reference.ageFrames++;
-    const isReferenceStale =
-      shift === null ||
-      Math.abs(shift) > MAX_REFERENCE_SHIFT ||
-      reference.ageFrames > MAX_REFERENCE_AGE_FRAMES;
-    if (isReferenceStale) this.reference = { profile, totalShift: this.totalShift, ageFrames: 0 };
-    return this.totalShift;
-  }
+  const ageFrames = reference.ageFrames + 1;
+  const isReferenceStale =
+    shift === null || Math.abs(shift) > MAX_REFERENCE_SHIFT || ageFrames > MAX_REFERENCE_AGE_FRAMES;
+  return {
+    totalShift,
+    reference: isReferenceStale
+      ? { profile, totalShift, ageFrames: 0 }
+      : { ...reference, ageFrames },
+  };
 }
 
 /**
  * Measures how far the scene has moved across the frame, by aligning the column sums and the row
  * sums of successive thumbnails. Unlike the scanner, it is cheap enough for every camera frame.
+ * `thumbnail` is the upright frame's brightness, stretched to a square, row by row.
  */
-export class ShiftTracker {
-  private readonly horizontal = new AxisTracker();
-  private readonly vertical = new AxisTracker();
-
-  /** Returns the shift since the first thumbnail, in frame widths and heights. */
-  update(thumbnail: Uint8Array): Point {
-    const columnSums = new Array<number>(THUMBNAIL_SIZE).fill(0);
-    const rowSums = new Array<number>(THUMBNAIL_SIZE).fill(0);
-    for (let row = 0; row < THUMBNAIL_SIZE; row++) {
-      for (let column = 0; column < THUMBNAIL_SIZE; column++) {
-        const value = thumbnail[row * THUMBNAIL_SIZE + column]!;
-        columnSums[column]! += value;
-        rowSums[row]! += value;
-      }
+export function trackShift(tracking: ShiftTracking, thumbnail: Uint8Array): ShiftTracking {
+  'worklet';
+  const columnSums = new Array<number>(THUMBNAIL_SIZE).fill(0);
+  const rowSums = new Array<number>(THUMBNAIL_SIZE).fill(0);
+  for (let row = 0; row < THUMBNAIL_SIZE; row++) {
+    for (let column = 0; column < THUMBNAIL_SIZE; column++) {
+      const value = thumbnail[row * THUMBNAIL_SIZE + column]!;
+      columnSums[column]! += value;
+      rowSums[row]! += value;
     }
-    return {
-      x: this.horizontal.update(differentiate(columnSums)) / THUMBNAIL_SIZE,
-      y: this.vertical.update(differentiate(rowSums)) / THUMBNAIL_SIZE,
-    };
   }
+  return {
+    horizontal: trackAxis(tracking.horizontal, differentiate(columnSums)),
+    vertical: trackAxis(tracking.vertical, differentiate(rowSums)),
+  };
+}
+
+/** Returns the shift since the first thumbnail, in frame widths and heights. */
+export function getShift({ horizontal, vertical }: ShiftTracking): Point {
+  'worklet';
+  return { x: horizontal.totalShift / THUMBNAIL_SIZE, y: vertical.totalShift / THUMBNAIL_SIZE };
 }
