@@ -4,7 +4,7 @@ import { renderStillVideo, startAppWithCamera } from '../../dev/sampleShelf/came
 import { openDeviceWithBooks } from '../../dev/sampleShelf/openDeviceWithBooks';
 import { SAMPLE_SHELF_PATH } from '../../dev/sampleShelf/shelfPath';
 import { pullAllRows, seedRows } from '../../dev/simulation/seedRows';
-import type { BrowserApp } from '../../dev/web/startBrowserApp';
+import { DESKTOP_VIEWPORT, type BrowserApp } from '../../dev/web/startBrowserApp';
 import { inspectScreen } from '../support/inspectScreen';
 import {
   downloadReader,
@@ -72,6 +72,20 @@ test('acceptance check 6: offline, "It" does not match the spine "Italian Cookin
   await getMatchLabel(page, 'Dune').waitFor();
   await inspectScreen(page, 'scan-paused');
   expect(await page.getByRole('img', { name: 'Match:' }).allInnerTexts()).toEqual(['Dune']);
+});
+
+test('in a wide window that crops a spine, its label lies beside it', async () => {
+  const { page } = await openDeviceWithBooks(app, [{ title: 'Dune' }], {
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await openTab(page, 'Scan');
+  const label = getMatchLabel(page, 'Dune');
+  await label.waitFor();
+  const video = await page.locator('video').boundingBox();
+  // Dune's title is in the middle of the picture, and under a tenth of its width.
+  const titleRight = video.x + 0.55 * video.width;
+
+  await expect.poll(async () => (await label.boundingBox()).x).toBeGreaterThan(titleRight);
 });
 
 test('only active books are matched when the list changes in the middle of a scan', async () => {

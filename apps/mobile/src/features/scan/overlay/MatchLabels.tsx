@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedStyle,
-  useDerivedValue,
-  type DerivedValue,
+  useSharedValue,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { layoutLabels, type LabelBounds, type LabelLayout, type LabelSizes } from './layoutLabels';
@@ -14,11 +15,12 @@ import type { Size } from './previewMapping';
 import type { AnimatedBoxes } from './useAnimatedBoxes';
 
 const POINTER_SIZE = 10;
+const BORDER_WIDTH = 1;
 
 interface MatchLabelProps {
   id: number;
   match: TitleMatch;
-  layouts: DerivedValue<LabelLayout[]>;
+  layouts: SharedValue<LabelLayout[]>;
   onResize: (size: Size) => void;
 }
 
@@ -33,7 +35,8 @@ function MatchLabel({ id, match, layouts, onResize }: MatchLabelProps) {
   });
   const pointerPosition = useAnimatedStyle(() => {
     const layout = layouts.get().find((candidate) => candidate.id === id);
-    return { transform: [{ translateX: layout?.pointerX ?? 0 }, { rotate: '45deg' }] };
+    const { x, y } = layout?.pointer ?? { x: 0, y: 0 };
+    return { transform: [{ translateX: x }, { translateY: y }, { rotate: '45deg' }] };
   });
   return (
     <Animated.View
@@ -62,7 +65,11 @@ interface Props {
 /** Labels are native text, which covers every script and follows the user's text size. */
 export function MatchLabels({ spines, animatedBoxes, bounds }: Props) {
   const [sizes, setSizes] = useState<LabelSizes>({});
-  const layouts = useDerivedValue(() => layoutLabels(animatedBoxes.get(), sizes, bounds));
+  const layouts = useSharedValue<LabelLayout[]>([]);
+  useAnimatedReaction(
+    () => animatedBoxes.get(),
+    (boxes) => layouts.set(layoutLabels(boxes, sizes, bounds, layouts.get())),
+  );
 
   function recordSize(resizedId: number, newSize: Size) {
     setSizes((previousSizes) => {
@@ -98,15 +105,15 @@ const styles = StyleSheet.create({
     maxWidth: 190,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radius.small,
     borderColor: palettes.dark.onMatch,
     backgroundColor: palettes.dark.match,
   },
   pointer: {
     position: 'absolute',
-    left: -POINTER_SIZE / 2,
-    bottom: -POINTER_SIZE / 2,
+    left: -POINTER_SIZE / 2 - BORDER_WIDTH,
+    top: -POINTER_SIZE / 2 - BORDER_WIDTH,
     width: POINTER_SIZE,
     height: POINTER_SIZE,
     backgroundColor: palettes.dark.match,
