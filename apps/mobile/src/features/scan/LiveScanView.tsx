@@ -7,12 +7,11 @@ import { useScreenPadding } from '../../components/useScreenPadding';
 import { useServices } from '../../services/useServices';
 import { useCapacity } from '../../session/useCapacity';
 import { CameraControls } from './CameraControls';
+import { LiveOverlay } from './LiveOverlay';
 import { MatchStrip } from './MatchStrip';
-import { SpineOverlay } from './overlay/SpineOverlay';
 import { ScanFailurePanel } from './ScanFailurePanel';
 import { ScanGuidance } from './ScanGuidance';
 import { SearchSummary } from './SearchSummary';
-import { useAnimatedShift } from './useAnimatedShift';
 import { useCameraState } from './useCameraState';
 import { useLiveScan } from './useLiveScan';
 import { useScanSession } from './useScanSession';
@@ -34,7 +33,6 @@ export function LiveScanView({ isActive, onOpenPhotoScan }: Props) {
   const [headerBottom, setHeaderBottom] = useState(0);
   const cameraState = useCameraState();
   const { camera } = cameraState;
-  const animatedShift = useAnimatedShift(cameraState.sceneShift);
   const session = useScanSession('camera');
   useSessionTimeout(isActive, session.startNewSession);
   useEffect(() => (camera ? keepScreenAwake() : undefined), [camera, keepScreenAwake]);
@@ -48,7 +46,7 @@ export function LiveScanView({ isActive, onOpenPhotoScan }: Props) {
     AccessibilityInfo.announceForAccessibility(descriptions.join('. '));
   }
 
-  const { result, downloadFraction, hasFailed, retry } = useLiveScan({
+  const { displayStore, downloadFraction, hasFailed, retry } = useLiveScan({
     camera,
     titles: useCapacity().activeBooks,
     sessionId: session.id,
@@ -60,20 +58,17 @@ export function LiveScanView({ isActive, onOpenPhotoScan }: Props) {
   return (
     <>
       <ZoomableCamera isActive={isActive && !hasFailed} cameraState={cameraState} />
-      {result && (
-        <SpineOverlay
-          {...result}
-          animatedShift={animatedShift}
-          resizeMode="cover"
-          topInset={headerBottom}
-        />
-      )}
+      <LiveOverlay
+        displayStore={displayStore}
+        sceneShift={cameraState.sceneShift}
+        topInset={headerBottom}
+      />
       <View style={[styles.layer, padding]}>
         <View
           style={styles.header}
           onLayout={({ nativeEvent: { layout } }) => setHeaderBottom(layout.y + layout.height)}
         >
-          <SearchSummary readCount={result?.readCount} />
+          <SearchSummary displayStore={displayStore} />
         </View>
         {failure ? (
           <ScanFailurePanel
@@ -87,7 +82,7 @@ export function LiveScanView({ isActive, onOpenPhotoScan }: Props) {
               {isActive && (
                 <ScanGuidance
                   cameraState={cameraState}
-                  result={result}
+                  displayStore={displayStore}
                   downloadFraction={downloadFraction}
                 />
               )}

@@ -5,12 +5,13 @@ import Snail from 'lucide-react-native/icons/snail';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import type { Glyph } from '../../components/Icon';
 import { ProgressMeter } from '../../components/ProgressMeter';
-import { NoActiveBooksNotice } from './NoActiveBooksNotice';
-import type { FrameResult } from './runScanLoop';
 import { GuidanceBadge } from './GuidanceBadge';
+import { NoActiveBooksNotice } from './NoActiveBooksNotice';
+import type { ScanDisplayStore } from './scanDisplay';
 import { useBookCounts } from './useBookCounts';
 import type { CameraState } from './useCameraState';
 
@@ -22,19 +23,21 @@ const HINT_ICONS: Record<ScanHint, Glyph> = {
 
 interface Props {
   cameraState: CameraState;
-  result: FrameResult | null;
+  displayStore: ScanDisplayStore;
   downloadFraction: number;
 }
 
 /** Shows the one message that helps most at this moment, if any. */
-export function ScanGuidance({ cameraState, result, downloadFraction }: Props) {
+export function ScanGuidance({ cameraState, displayStore, downloadFraction }: Props) {
   const { t } = useTranslation('scan');
   const { activeCount, pausedCount } = useBookCounts();
   const { camera, isTorchOn, toggleTorch } = cameraState;
+  const hint = useStore(displayStore, (display) => display?.hint);
+  const readCount = useStore(displayStore, (display) => display?.readCount);
 
   if (activeCount === 0) return <NoActiveBooksNotice pausedCount={pausedCount} />;
   if (!camera) return <GuidanceBadge message={t('camera.starting')} />;
-  if (!result) {
+  if (readCount === undefined) {
     return (
       <GuidanceBadge message={t('reader.loading')}>
         {downloadFraction > 0 && downloadFraction < 1 && (
@@ -45,7 +48,6 @@ export function ScanGuidance({ cameraState, result, downloadFraction }: Props) {
       </GuidanceBadge>
     );
   }
-  const { hint, readCount } = result;
   if (hint) {
     return (
       <GuidanceBadge icon={HINT_ICONS[hint]} message={t(`hints.${hint}`)}>

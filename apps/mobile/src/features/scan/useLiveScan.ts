@@ -1,8 +1,10 @@
 import type { TitleMatch, WantedTitle } from '@spinehound/logic';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore } from 'zustand';
 import type { RunningCamera } from '../../services/scan';
 import { useServices } from '../../services/useServices';
 import { FrameCaptureError, runScanLoop, type FrameResult } from './runScanLoop';
+import { updateScanDisplay, type ScanDisplay } from './scanDisplay';
 import { useIsReaderStored } from './useIsReaderStored';
 import { useScanner } from './useScanner';
 
@@ -26,7 +28,7 @@ export function useLiveScan({
   onCameraError,
 }: LiveScanOptions) {
   const { network, reportError } = useServices();
-  const [result, setResult] = useState<FrameResult | null>(null);
+  const [displayStore] = useState(() => createStore<ScanDisplay | null>(() => null));
   const [hasFailed, setHasFailed] = useState(false);
   const [hasCameraRun, setHasCameraRun] = useState(false);
   if (camera && !hasCameraRun) setHasCameraRun(true);
@@ -42,7 +44,7 @@ export function useLiveScan({
   const { scanner, downloadFraction } = useScanner(shouldLoad && !hasFailed, recordFailure);
   const handleError = useEffectEvent(recordFailure);
   const handleResult = useEffectEvent((frameResult: FrameResult) => {
-    setResult(frameResult);
+    displayStore.setState((shown) => updateScanDisplay(shown, frameResult));
     onMatches(frameResult.spines.flatMap(({ match }) => match ?? []));
   });
 
@@ -70,9 +72,9 @@ export function useLiveScan({
     });
     return () => {
       controller.abort();
-      setResult(null);
+      displayStore.setState(null);
     };
-  }, [camera, scanner, sessionId]);
+  }, [camera, scanner, sessionId, displayStore]);
 
   // A reader that could not be downloaded loads by itself when the connection returns.
   useEffect(
@@ -83,5 +85,5 @@ export function useLiveScan({
     [network],
   );
 
-  return { result, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
+  return { displayStore, downloadFraction, hasFailed, retry: () => setHasFailed(false) };
 }
