@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { palettes } from '@spinehound/tokens';
+import { useDeferredValue } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LiveScanView } from '../../features/scan/LiveScanView';
@@ -12,14 +13,18 @@ export function ScanScreen({ navigation }: NativeStackScreenProps<ScanStackParam
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isAppVisible = useIsAppVisible();
+  // The first render is too long for the task that handles the tap. A deferred one yields.
+  const isViewMounted = useDeferredValue(true, false);
   return (
     <SchemeContext value="dark">
       {isFocused && <StatusBar barStyle="light-content" />}
       <View role="main" style={styles.screen}>
-        <LiveScanView
-          isActive={isFocused && isAppVisible}
-          onOpenPhotoScan={() => navigation.navigate('PhotoScan')}
-        />
+        {isViewMounted && (
+          <LiveScanView
+            isActive={isFocused && isAppVisible}
+            onOpenPhotoScan={() => navigation.navigate('PhotoScan')}
+          />
+        )}
         <View style={[styles.statusBarScrim, { height: insets.top }]} />
       </View>
     </SchemeContext>
