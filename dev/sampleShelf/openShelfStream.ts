@@ -10,7 +10,11 @@ export async function openShelfStream(): Promise<MediaStream> {
   const stream = canvas.captureStream();
 
   const timer = setInterval(() => {
-    if (!stream.active) return clearInterval(timer);
+    if (!stream.active) {
+      clearInterval(timer);
+      shelf.close();
+      return;
+    }
     const viewWidth = getViewWidth(innerWidth / innerHeight);
     if (canvas.width !== viewWidth) canvas.width = viewWidth;
     context?.drawImage(shelf, -Math.round(getViewLeft(viewWidth, Date.now())), 0);
