@@ -95,6 +95,13 @@ it('warns while typing a title that is listed, owned and too short to match', as
   await inspectScreen(page, 'book-form-warnings');
 });
 
+it('warns while typing a title in a script that scans cannot read', async () => {
+  const page = await typeNewTitle(await createUser(), 'Война и мир');
+
+  await expectText(page, "Scans can't read this alphabet");
+  await inspectScreen(page, 'book-form-script');
+});
+
 it("asks before the browser's Back discards typed text", async () => {
   const page = await typeNewTitle(await createUser(), 'Middlemarch');
   await page.waitForURL('**/books/new');

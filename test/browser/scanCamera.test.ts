@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { renderStillVideo, startAppWithCamera } from '../../dev/sampleShelf/cameraVideo';
@@ -49,6 +50,30 @@ function darkenCamera(page: Page) {
     setInterval(() => context.fillRect(0, 0, 300, 150), 100);
     navigator.mediaDevices.getUserMedia = async () => context.canvas.captureStream();
   });
+}
+
+/** Plays copies of the sample shelf, side by side and `rowCount` high, at `widthsPerSecond`. */
+function playTiledShelf(page: Page, { rowCount = 1, widthsPerSecond = 0 }) {
+  const base64 = readFileSync(SAMPLE_SHELF_PATH, 'base64');
+  return page.evaluate(
+    async ({ base64, rowCount, widthsPerSecond }) => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 1280 });
+      const context = canvas.getContext('2d');
+      const shelf = await createImageBitmap(new Blob([Uint8Array.fromBase64(base64)]), {
+        resizeHeight: canvas.height / rowCount,
+        resizeQuality: 'high',
+      });
+      const pattern = context.createPattern(shelf, 'repeat');
+      setInterval(() => {
+        const left = (widthsPerSecond * canvas.width * performance.now()) / 1000;
+        pattern.setTransform({ e: -Math.round(left) });
+        context.fillStyle = pattern;
+        context.fillRect(0, 0, canvas.width, canvas.height);
+      }, 100);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    },
+    { base64, rowCount, widthsPerSecond },
+  );
 }
 
 test('acceptance check 12: without camera permission, a panel explains and Photo Scan opens', async () => {
@@ -120,6 +145,35 @@ test('a dark picture shows "Too dark" with a button that turns the torch on', as
 
   await page.getByRole('switch', { name: 'Torch', checked: true }).waitFor();
   await expect.poll(() => constraints).toEqual({ torch: true });
+});
+
+test('a distant bookcase shows "Move closer"', async () => {
+  const { page } = await openDeviceWithBooks(app, BOOKS);
+  await playTiledShelf(page, { rowCount: 8 });
+
+  await openTab(page, 'Scan');
+
+  await page.getByText('Move closer').waitFor();
+  await inspectScreen(page, 'scan-distant');
+});
+
+test('a fast sweep shows "Slow down"', async () => {
+  const { page } = await openDeviceWithBooks(app, BOOKS);
+  await playTiledShelf(page, { widthsPerSecond: 1.5 });
+
+  await openTab(page, 'Scan');
+
+  await page.getByText('Slow down').waitFor();
+  await inspectScreen(page, 'scan-fast');
+});
+
+test("the reader's worker is cross-origin isolated, which its threads need", async () => {
+  const { page } = await openDeviceWithBooks(app, BOOKS);
+  const pendingWorker = page.waitForEvent('worker', (worker) => /reader/.test(worker.url()));
+
+  await openTab(page, 'Scan');
+
+  expect(await (await pendingWorker).evaluate(() => crossOriginIsolated)).toBe(true);
 });
 
 test('a browser without WebCodecs reads frames as bitmaps', async () => {
