@@ -15,7 +15,11 @@ const CORNERS = [
 
 const camera = {
   maxZoom: 1,
-  captureFrame: async () => ({ frame: { width: 720, height: 1280 }, rotationDegrees: 0 }),
+  captureFrame: async () => ({
+    frame: { width: 720, height: 1280 },
+    rotationDegrees: 0,
+    shiftAtCapture: { x: 0, y: 0 },
+  }),
 };
 
 function CameraView({ isActive, onStatusChange }) {
