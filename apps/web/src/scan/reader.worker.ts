@@ -1,21 +1,9 @@
-/// <reference lib="es2024.arraybuffer" />
 import '../configureZod';
 import type { DownloadProgressListener } from '@spinehound/mobile/Services';
-import {
-  createLiveScanner,
-  type Frame,
-  type LiveScanner,
-  type VisionRuntime,
-} from '@spinehound/vision';
+import { createLiveScanner, type VisionRuntime } from '@spinehound/vision';
 import { expose, proxy } from 'comlink';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import { fetchReaderFiles } from './readerFiles';
-
-/** Left to the garbage collector, spent frames pile up to tens of megabytes between collections. */
-function releasePixels({ pixels: { buffer } }: Frame): void {
-  // Safari has `transfer` from version 17.4.
-  if (buffer instanceof ArrayBuffer) buffer.transfer?.(0);
-}
 
 async function createScanner(onProgress: DownloadProgressListener) {
   const files = await fetchReaderFiles(onProgress);
@@ -27,12 +15,7 @@ async function createScanner(onProgress: DownloadProgressListener) {
     readDictionary: () => Promise.resolve(new TextDecoder().decode(files.dictionary)),
     createSession: async (model, options) => InferenceSession.create(await model.build(), options),
   };
-  const scanner = await createLiveScanner(runtime);
-  return proxy<LiveScanner>({
-    ...scanner,
-    push: (frame, timestampMs) =>
-      scanner.push(frame, timestampMs).finally(() => releasePixels(frame)),
-  });
+  return proxy(await createLiveScanner(runtime));
 }
 
 const readerWorker = { createScanner };
