@@ -1,6 +1,6 @@
+import { buildCropGraph } from './graphs/cropGraph';
 import { buildDetectorInputGraph, buildTextRunsGraph } from './graphs/detectionGraphs';
 import { buildEdgeProfileGraph } from './graphs/edgeProfileGraph';
-import { buildCandidatesGraph, buildLineCropGraph } from './graphs/recognitionGraphs';
 import { buildShiftGraph } from './graphs/shiftGraph';
 import { buildThumbnailGraph } from './graphs/thumbnailGraph';
 import type { GraphBuilder } from './onnx/GraphBuilder';
@@ -33,8 +33,7 @@ export async function loadModels(runtime: VisionRuntime) {
       uprightInput: await load(buildDetectorInputGraph(false)),
       rotatedInput: await load(buildDetectorInputGraph(true)),
       textRuns: await load(buildTextRunsGraph()),
-      lineCrop: await load(buildLineCropGraph()),
-      candidates: await load(buildCandidatesGraph()),
+      crop: await load(buildCropGraph()),
       edgeProfile: await load(buildEdgeProfileGraph()),
       thumbnail: await load(buildThumbnailGraph()),
       shift: await load(buildShiftGraph()),

@@ -20,6 +20,8 @@ export interface ModelDefinition {
 /** A platform's ONNX Runtime and model files. */
 export interface VisionRuntime {
   Tensor: TensorConstructor;
+  /** Whether convolutions run in the NCHWc layout, as they do natively on x86-64. */
+  hasBlockedLayout?: boolean;
   readNetwork(name: NetworkName): Promise<Uint8Array>;
   readDictionary(): Promise<string>;
   /**

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CANDIDATE_COUNT } from '../src/graphs/recognitionGraphs';
+import { CANDIDATE_COUNT } from '../src/networks/buildNetwork';
 import { interpretSpine } from '../src/lexicon/interpretSpine';
 import { Lexicon } from '../src/lexicon/Lexicon';
 import { LineSet } from '../src/lines/LineSet';

@@ -9,9 +9,10 @@ import {
   type Size,
   type Vector,
 } from '../geometry';
+import { getCropInputs } from '../graphs/cropGraph';
 import { getFrameInputs } from '../graphs/frameInputs';
 import type { Models } from '../models';
-import { getFloats, getIntegers } from '../onnx/Model';
+import { getFloats, getIntegers, type ModelInputs } from '../onnx/Model';
 import { findTextComponents, type Detection } from './textComponents';
 
 /** One run of the detector. */
@@ -25,6 +26,8 @@ export interface DetectionPass {
 
 /** The detector's input sides are multiples of this. */
 const SIZE_STEP = 32;
+/** Black and white are about this far from zero in the images that the detector was trained on. */
+const INPUT_AMPLITUDE = 2;
 const MIN_SCORE = 0.5;
 /** Lines that stand on end in the detector's view are often several merged into one. */
 const PERPENDICULAR_SCORE_FACTOR = 0.25;
@@ -35,12 +38,13 @@ const MIN_THICKNESS = 6;
 /** The detector marks a shrunken core of each line. DBNet's unclip ratios grow it back. */
 const UNCLIP_RATIOS = { length: 1.6, thickness: 1.25 };
 
+export function fitInputSize(width: number, height: number): Size {
+  const fitSide = (side: number) => Math.max(1, Math.round(side / SIZE_STEP)) * SIZE_STEP;
+  return { width: fitSide(width), height: fitSide(height) };
+}
+
 export function getInputSize({ region, scale }: DetectionPass): Size {
-  const fitSide = (side: number) => Math.max(1, Math.round((side * scale) / SIZE_STEP)) * SIZE_STEP;
-  return {
-    width: fitSide(region.right - region.left),
-    height: fitSide(region.bottom - region.top),
-  };
+  return fitInputSize((region.right - region.left) * scale, (region.bottom - region.top) * scale);
 }
 
 /** Finds lines of text. Boxes are in frame pixels, and point rightwards or downwards. */
@@ -57,21 +61,50 @@ export async function detectLines(
     end: [region.bottom, region.right],
     size: [1, height, width, 4],
   });
-  const runs = await models.textRuns.run(await models.detector.run(image));
-
   const toFrame = ({ x, y }: Vector) => ({
     x: region.left + ((isRotated ? width - y : x) * (region.right - region.left)) / width,
     y: region.top + ((isRotated ? x : y) * (region.bottom - region.top)) / height,
   });
+  return mapDetections(await runDetector(models, image), toFrame).filter(
+    ({ box }) => !touchesInnerBorder(box, region, frame),
+  );
+}
+
+/** Finds the lines in `area`, which the detector sees straightened and at full contrast. */
+export async function detectLinesInArea(
+  models: Models,
+  frame: Frame,
+  area: OrientedBox,
+  inputSize: Size,
+): Promise<Detection[]> {
+  const { width, height } = inputSize;
+  const crop = { cells: [area], cellSize: inputSize };
+  const image = await models.crop.run(getCropInputs(frame, crop, INPUT_AMPLITUDE));
+  const wholeLines = (await runDetector(models, image)).filter(({ box }) => {
+    const { left, top, right, bottom } = getBoundingRegion(box);
+    return left >= 0 && top >= 0 && right <= width && bottom <= height;
+  });
+  return mapDetections(wholeLines, ({ x, y }) =>
+    getPointAt(area, (x / width - 0.5) * area.length, (y / height - 0.5) * area.thickness),
+  );
+}
+
+/** Returns the lines in the pixels of `image`. */
+async function runDetector(models: Models, image: ModelInputs): Promise<Detection[]> {
+  const runs = await models.textRuns.run(await models.detector.run(image));
   return findTextComponents(getIntegers(runs, 'transitions'), getFloats(runs, 'sums'))
     .filter(({ box }) => box.length >= MIN_CORE.length && box.thickness >= MIN_CORE.thickness)
     .filter(({ score }) => score >= MIN_SCORE)
-    .map(({ box, score }) => ({ box: mapBox(unclipBox(box), toFrame), score }))
-    .filter(({ box }) => box.thickness >= MIN_THICKNESS && !touchesInnerBorder(box, region, frame))
     .map(({ box, score }) => ({
-      box,
-      score: isVertical(box) === isRotated ? score : score * PERPENDICULAR_SCORE_FACTOR,
+      box: unclipBox(box),
+      score: isVertical(box) ? score * PERPENDICULAR_SCORE_FACTOR : score,
     }));
+}
+
+function mapDetections(detections: Detection[], toFrame: (point: Vector) => Vector): Detection[] {
+  return detections
+    .map(({ box, score }) => ({ box: mapBox(box, toFrame), score }))
+    .filter(({ box }) => box.thickness >= MIN_THICKNESS);
 }
 
 /** A line that the region cuts, and the frame does not, is a fragment. */

@@ -4,20 +4,27 @@ import { addPixelsInput, resizePixels, sliceRegion, toPlanes } from './frameInpu
 /** The ImageNet statistics that the detector was trained with, on a scale of 255. */
 const CHANNEL_MEANS = [123.675, 116.28, 103.53];
 const CHANNEL_DEVIATIONS = [58.395, 57.12, 57.375];
-const CHANNEL_SHAPE = [1, 3, 1, 1];
 /** The probability above which a pixel belongs to a line of text. */
 const TEXT_THRESHOLD = 0.3;
 
 /** A region of a frame → the detector's `image`, optionally rotated 90° anticlockwise. */
 export function buildDetectorInputGraph(isRotated: boolean): GraphBuilder {
   const graph = new GraphBuilder();
-  let planes = toPlanes(graph, resizePixels(graph, sliceRegion(graph, addPixelsInput(graph))));
+  let pixels = resizePixels(graph, sliceRegion(graph, addPixelsInput(graph)));
   if (isRotated) {
-    const transposed = graph.apply('Transpose', [planes], { perm: [0, 1, 3, 2] });
-    planes = graph.apply('Slice', [transposed, [-1], [Number.MIN_SAFE_INTEGER], [2], [-1]]);
+    const transposed = graph.apply('Transpose', [pixels], { perm: [0, 2, 1, 3] });
+    // As rows of a matrix, which Slice copies whole.
+    const rows = graph.apply('Flatten', [transposed], { axis: 2 });
+    const reversed = graph.apply('Slice', [rows, [-1], [Number.MIN_SAFE_INTEGER], [0], [-1]]);
+    pixels = graph.apply('Reshape', [reversed, graph.apply('Shape', [transposed])]);
   }
-  const centred = graph.apply('Sub', [planes, graph.addFloats(CHANNEL_MEANS, CHANNEL_SHAPE)]);
-  const image = graph.apply('Div', [centred, graph.addFloats(CHANNEL_DEVIATIONS, CHANNEL_SHAPE)]);
+  const image = graph.apply('BatchNormalization', [
+    toPlanes(graph, pixels),
+    graph.addFloats([1, 1, 1]),
+    graph.addFloats([0, 0, 0]),
+    graph.addFloats(CHANNEL_MEANS),
+    graph.addFloats(CHANNEL_DEVIATIONS.map((deviation) => deviation ** 2)),
+  ]);
   graph.addOutput('image', 'float32', image);
   return graph;
 }
@@ -39,7 +46,7 @@ export function buildTextRunsGraph(): GraphBuilder {
   const transitions = graph.apply('NonZero', [graph.differentiate(mask, 1)]);
   const cumulative = graph.apply('CumSum', [padded, graph.addIntegers([1], [])]);
   const sums = graph.apply('GatherND', [cumulative, graph.apply('Transpose', [transitions])]);
-  graph.addOutput('transitions', 'int32', transitions);
+  graph.addOutput('transitions', 'int32', graph.cast(transitions, 'int32'));
   graph.addOutput('sums', 'float32', sums);
   return graph;
 }

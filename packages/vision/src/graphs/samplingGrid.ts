@@ -10,25 +10,10 @@ export interface Crop {
 
 /** Adds the points at which a crop samples the frame, [1, rows, columns, 2], with x before y. */
 export function addSamplingGrid(graph: GraphBuilder): string {
-  const size = graph.cast(graph.addInput('gridSize', 'int32', [2]), 'float32');
-  // The row step, column step and origin of each cell. Values below are [2, rows, cells, columns].
-  const vectors = graph.apply(
-    'Transpose',
-    [graph.addInput('gridVectors', 'float32', ['cells', 3, 2, 1, 1])],
-    { perm: [1, 2, 3, 0, 4] },
-  );
-  const getOffsets = (index: number, shape: number[]) => {
-    const indices = graph.apply('Range', [0, graph.select(size, index), 1]);
-    return graph.apply('Mul', [
-      graph.apply('Reshape', [indices, shape]),
-      graph.select(vectors, index),
-    ]);
-  };
-  const rowStarts = graph.apply('Add', [getOffsets(0, [1, -1, 1, 1]), graph.select(vectors, 2)]);
-  const points = graph.apply('Add', [rowStarts, getOffsets(1, [1, 1, 1, -1])]);
-  return graph.apply('Transpose', [graph.apply('Reshape', [points, [2, 0, -1, 1]])], {
-    perm: [3, 1, 2, 0],
-  });
+  const transforms = graph.addInput('gridTransforms', 'float32', ['cells', 2, 3]);
+  const cells = graph.apply('AffineGrid', [transforms, graph.addIndexInput('gridSize', 4)]);
+  const rows = graph.apply('Transpose', [cells], { perm: [1, 0, 2, 3] });
+  return graph.apply('Unsqueeze', [graph.apply('Reshape', [rows, [0, -1, 2]]), [0]]);
 }
 
 /** Feeds the grid. `convert` maps frame pixels to the grid's coordinates. */
@@ -36,17 +21,15 @@ export function getGridInputs(
   { cells, cellSize: { width, height } }: Crop,
   convert: (point: Vector) => Vector = (point) => point,
 ): ModelInputs {
-  const vectors = cells.flatMap((box) => {
-    const getPoint = (row: number, column: number) => {
-      const along = ((column + 0.5) / width - 0.5) * box.length;
-      return convert(getPointAt(box, along, ((row + 0.5) / height - 0.5) * box.thickness));
-    };
-    const origin = getPoint(0, 0);
-    const getStep = ({ x, y }: Vector) => [x - origin.x, y - origin.y];
-    return [...getStep(getPoint(1, 0)), ...getStep(getPoint(0, 1)), origin.x, origin.y];
+  // AffineGrid maps a square from −1 to 1 onto each cell.
+  const transforms = cells.flatMap((box) => {
+    const { x, y } = convert(box);
+    const end = convert(getPointAt(box, box.length / 2, 0));
+    const side = convert(getPointAt(box, 0, box.thickness / 2));
+    return [end.x - x, side.x - x, x, end.y - y, side.y - y, y];
   });
   return {
-    gridSize: [height, width],
-    gridVectors: { values: Float32Array.from(vectors), shape: [cells.length, 3, 2, 1, 1] },
+    gridSize: [cells.length, 1, height, width],
+    gridTransforms: { values: Float32Array.from(transforms), shape: [cells.length, 2, 3] },
   };
 }

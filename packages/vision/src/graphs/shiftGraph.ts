@@ -18,10 +18,7 @@ export function buildShiftGraph(): GraphBuilder {
   const correlations = graph.apply('Conv', [addImage('later'), addImage('earlier')], {
     pads: new Array<number>(4).fill(SHIFT_RADIUS),
   });
-  graph.addOutput(
-    'index',
-    'int32',
-    graph.apply('ArgMax', [graph.apply('Reshape', [correlations, [-1]])]),
-  );
+  const index = graph.apply('ArgMax', [graph.apply('Reshape', [correlations, [-1]])]);
+  graph.addOutput('index', 'int32', graph.cast(index, 'int32'));
   return graph;
 }

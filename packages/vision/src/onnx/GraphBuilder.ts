@@ -1,14 +1,11 @@
-import { encodeMessage, type Field } from './protobuf';
+import { Graph } from './Graph';
+import { encodeMessage, repeatField, type Field } from './protobuf';
 import {
-  createNode,
-  DATA_TYPE,
   encodeNode,
-  encodeTensor,
   encodeValueInfo,
   GRAPH,
   MODEL,
   OPSET,
-  type Attributes,
   type DataType,
   type Shape,
 } from './schema';
@@ -16,8 +13,8 @@ import {
 const IR_VERSION = 9;
 const OPSET_VERSION = 20;
 
-/** Writes a small ONNX model. Each method returns the name of the value that it adds. */
-export class GraphBuilder {
+/** Writes a small ONNX model. */
+export class GraphBuilder extends Graph {
   private readonly fields: Field[] = [[GRAPH.name, 'graph']];
 
   addInput(name: string, dataType: DataType, shape: Shape): string {
@@ -30,40 +27,10 @@ export class GraphBuilder {
     return this.cast(this.addInput(name, 'int32', [length]), 'int64');
   }
 
+  /** Renames `value`, which must have `dataType`. An Identity node would copy it. */
   addOutput(name: string, dataType: DataType, value: string): void {
-    this.addNode('Cast', [value], [name], { to: DATA_TYPE[dataType] });
+    this.renameValue(value, name);
     this.fields.push([GRAPH.output, encodeValueInfo(name, dataType)]);
-  }
-
-  addFloats(values: number[], shape = [values.length]): string {
-    const name = this.createName();
-    this.fields.push([GRAPH.initializer, encodeTensor(name, 'float32', values, shape)]);
-    return name;
-  }
-
-  addIntegers(values: number[], shape = [values.length]): string {
-    const name = this.createName();
-    this.fields.push([GRAPH.initializer, encodeTensor(name, 'int64', values, shape)]);
-    return name;
-  }
-
-  addNode(operator: string, inputs: string[], outputs: string[], attributes?: Attributes): void {
-    this.fields.push([GRAPH.node, encodeNode(createNode(operator, inputs, outputs, attributes))]);
-  }
-
-  /** Applies an operator. A number input is a float scalar; an array is a list of integers. */
-  apply(operator: string, inputs: (string | number | number[])[], attributes?: Attributes): string {
-    const inputNames = inputs.map((input) => {
-      if (typeof input === 'number') return this.addFloats([input], []);
-      return Array.isArray(input) ? this.addIntegers(input) : input;
-    });
-    const output = this.createName();
-    this.addNode(operator, inputNames, [output], attributes);
-    return output;
-  }
-
-  cast(value: string, dataType: DataType): string {
-    return this.apply('Cast', [value], { to: DATA_TYPE[dataType] });
   }
 
   /** Takes one element of the first axis. */
@@ -78,14 +45,14 @@ export class GraphBuilder {
   }
 
   encode(): Uint8Array {
+    const graph = encodeMessage([
+      ...this.fields,
+      ...repeatField(GRAPH.node, this.nodes.map(encodeNode)),
+    ]);
     return encodeMessage([
       [MODEL.irVersion, IR_VERSION],
-      [MODEL.graph, encodeMessage(this.fields)],
+      [MODEL.graph, graph],
       [MODEL.opsetImport, encodeMessage([[OPSET.version, OPSET_VERSION]])],
     ]);
-  }
-
-  private createName(): string {
-    return `value${this.fields.length}`;
   }
 }

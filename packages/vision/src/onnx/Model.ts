@@ -1,7 +1,7 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-common';
 import type { ModelDefinition, NetworkName, VisionRuntime } from '../runtime';
 import type { GraphBuilder } from './GraphBuilder';
-import { NETWORK_VERSION, optimizeNetwork } from './optimizeNetwork';
+import { buildNetwork, NETWORK_VERSION } from '../networks/buildNetwork';
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 2,
@@ -30,7 +30,8 @@ export class Model {
   static loadNetwork(runtime: VisionRuntime, name: NetworkName): Promise<Model> {
     return Model.load(runtime, {
       id: `${name}-${NETWORK_VERSION}`,
-      build: async () => optimizeNetwork(await runtime.readNetwork(name)),
+      build: async () =>
+        buildNetwork(name, await runtime.readNetwork(name), runtime.hasBlockedLayout ?? false),
     });
   }
 

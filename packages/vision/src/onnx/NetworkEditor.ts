@@ -1,7 +1,9 @@
+import { Graph } from './Graph';
 import {
   decodeMessage,
   encodeMessage,
   getBytesFields,
+  getIntegerFields,
   getMessageField,
   getStringFields,
   omitFields,
@@ -15,73 +17,113 @@ import {
   encodeValueInfo,
   GRAPH,
   MODEL,
+  OPSET,
   TENSOR,
   VALUE_INFO,
+  type DataType,
   type GraphNode,
 } from './schema';
 
-/** Edits the nodes of a network with one image input and one output. Weights are not decoded. */
-export class NetworkEditor {
+/** Returns the value that replaces the output of `node`, or undefined to keep the node. */
+export type Rewrite = (network: NetworkEditor, node: GraphNode) => string | undefined;
+
+/**
+ * Edits a network with one input, `image`, and one output, `probabilities`. Weights are never decoded: a rewrite
+ * computes new ones with nodes, which ONNX Runtime folds into constants on load.
+ */
+export class NetworkEditor extends Graph {
   private readonly modelFields: Field[];
   private readonly graphFields: Field[];
-  private readonly nodes: GraphNode[];
 
   constructor(bytes: Uint8Array) {
+    super();
     this.modelFields = decodeMessage(bytes);
     this.graphFields = getMessageField(this.modelFields, MODEL.graph);
     this.nodes = getBytesFields(this.graphFields, GRAPH.node).map(decodeNode);
+    this.renameValue(this.getValueName(GRAPH.input), 'image');
+    this.renameValue(this.getValueName(GRAPH.output), 'probabilities');
   }
 
-  findNodes(operator: string): GraphNode[] {
-    return this.nodes.filter((node) => node.operator === operator);
-  }
-
-  findConsumers({ outputs }: GraphNode): GraphNode[] {
-    return this.nodes.filter((node) => outputs.some((output) => node.inputs.includes(output)));
-  }
-
-  /** Returns the consumer of `node` if there is only one, and it has this operator. */
-  findSoleConsumer(node: GraphNode | undefined, operator: string): GraphNode | undefined {
-    const [consumer, ...others] = node ? this.findConsumers(node) : [];
-    return others.length === 0 && consumer?.operator === operator ? consumer : undefined;
-  }
-
-  /** Returns the input of `node` that is a constant with a single float. */
-  findScalarInput(node: GraphNode | undefined): { name: string; value: number } | undefined {
-    for (const name of node?.inputs ?? []) {
-      const producer = this.nodes.find(({ outputs }) => outputs[0] === name);
-      if (producer?.operator !== 'Constant') continue;
-      const tensor = getMessageField(producer.attributes.flatMap(decodeMessage), ATTRIBUTE.tensor);
-      const [data] = getBytesFields(tensor, TENSOR.rawData);
-      if (data?.length === Float32Array.BYTES_PER_ELEMENT) {
-        return { name, value: new DataView(data.buffer, data.byteOffset).getFloat32(0, true) };
-      }
+  /** Applies `rewrite` to each node with this operator. */
+  rewriteNodes(operator: string, rewrite: Rewrite): void {
+    for (const node of this.nodes.filter((candidate) => candidate.operator === operator)) {
+      const replacement = rewrite(this, node);
+      if (replacement === undefined) continue;
+      this.nodes.splice(this.nodes.indexOf(node), 1);
+      this.renameValue(replacement, node.outputs[0]!);
     }
-    return undefined;
+    this.sortNodes();
   }
 
-  replaceNode(node: GraphNode, ...replacements: GraphNode[]): void {
-    this.nodes.splice(this.nodes.indexOf(node), 1, ...replacements);
+  /** Adds a copy of `node` with other inputs. */
+  copyNode(node: GraphNode, inputs: string[]): string {
+    const output = this.createName();
+    this.nodes.push({ ...node, inputs, outputs: [output] });
+    return output;
   }
 
-  /** Serializes the network, with an input `image` of any size and an output `probabilities`. */
-  encode(): Uint8Array {
-    const getName = (fieldNumber: number) =>
-      getStringFields(getMessageField(this.graphFields, fieldNumber), VALUE_INFO.name)[0];
-    const newNames = new Map([
-      [getName(GRAPH.input), 'image'],
-      [getName(GRAPH.output), 'probabilities'],
-    ]);
-    const rename = (names: string[]) => names.map((name) => newNames.get(name) ?? name);
-    const nodes = this.nodes.map((node) =>
-      encodeNode({ ...node, inputs: rename(node.inputs), outputs: rename(node.outputs) }),
-    );
+  /** Returns the node that computes `value`, if it has this operator. */
+  findProducer(value: string | undefined, operator: string): GraphNode | undefined {
+    return this.nodes.find((node) => node.outputs[0] === value && node.operator === operator);
+  }
+
+  /** Returns the shape of a constant, or an empty list for any other value. */
+  getShape(value: string | undefined): number[] {
+    return getIntegerFields(this.getTensor(value), TENSOR.dims);
+  }
+
+  /** Returns the elements of a small float constant. */
+  getFloats(value: string | undefined): number[] {
+    const [data = new Uint8Array()] = getBytesFields(this.getTensor(value), TENSOR.rawData);
+    return [...new Float32Array(new Uint8Array(data).buffer)];
+  }
+
+  /** TopK's count was an attribute before opset 10, and the networks are exported at several. */
+  addTopK(input: string, count: number, outputs: [values: string, indices: string]): void {
+    const opset = getMessageField(this.modelFields, MODEL.opsetImport);
+    const [version = 0] = getIntegerFields(opset, OPSET.version);
+    if (version < 10) this.addNode('TopK', [input], outputs, { k: count });
+    else this.addNode('TopK', [input, this.addIntegers([count])], outputs);
+  }
+
+  /** Serializes the network, with an input `image` of any size and these outputs. */
+  encode(outputs: Record<string, DataType>): Uint8Array {
     const graph = encodeMessage([
-      ...repeatField(GRAPH.node, nodes),
+      ...repeatField(GRAPH.node, this.nodes.map(encodeNode)),
       ...omitFields(this.graphFields, GRAPH.node, GRAPH.input, GRAPH.output, GRAPH.valueInfo),
       [GRAPH.input, encodeValueInfo('image', 'float32', [1, 3, 'height', 'width'])],
-      [GRAPH.output, encodeValueInfo('probabilities', 'float32')],
+      ...repeatField(
+        GRAPH.output,
+        Object.entries(outputs).map(([name, dataType]) => encodeValueInfo(name, dataType)),
+      ),
     ]);
     return encodeMessage([...omitFields(this.modelFields, MODEL.graph), [MODEL.graph, graph]]);
+  }
+
+  private getTensor(value: string | undefined): Field[] {
+    const attributes = this.findProducer(value, 'Constant')?.attributes ?? [];
+    return getMessageField(attributes.flatMap(decodeMessage), ATTRIBUTE.tensor);
+  }
+
+  private getValueName(fieldNumber: number): string {
+    return getStringFields(getMessageField(this.graphFields, fieldNumber), VALUE_INFO.name).join();
+  }
+
+  /** Sorts the nodes topologically, and drops those that the output does not depend on. */
+  private sortNodes(): void {
+    const producers = new Map(
+      this.nodes.flatMap((node) => node.outputs.map((output) => [output, node] as const)),
+    );
+    const sorted = new Set<GraphNode>();
+    // A stack, because the networks are deeper than Hermes lets native callbacks recurse.
+    const stack = [producers.get('probabilities')];
+    for (let node = stack.at(-1); node; node = stack.at(-1)) {
+      const dependency = node.inputs
+        .map((input) => producers.get(input))
+        .find((producer) => producer && !sorted.has(producer));
+      if (dependency) stack.push(dependency);
+      else sorted.add(stack.pop()!);
+    }
+    this.nodes = [...sorted];
   }
 }

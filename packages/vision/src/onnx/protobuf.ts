@@ -42,6 +42,12 @@ export function getBytesFields(fields: Field[], fieldNumber: number): Uint8Array
   );
 }
 
+export function getIntegerFields(fields: Field[], fieldNumber: number): number[] {
+  return fields.flatMap(([number, value]) =>
+    number === fieldNumber && typeof value === 'number' ? [value] : [],
+  );
+}
+
 export function getStringFields(fields: Field[], fieldNumber: number): string[] {
   return getBytesFields(fields, fieldNumber).map((bytes) =>
     protobuf.util.utf8.read(bytes, 0, bytes.length),

@@ -10,13 +10,13 @@ import {
 // Field numbers and enum values of onnx.proto.
 export const MODEL = { irVersion: 1, graph: 7, opsetImport: 8 };
 export const OPSET = { version: 2 };
-export const GRAPH = { node: 1, name: 2, initializer: 5, input: 11, output: 12, valueInfo: 13 };
-export const TENSOR = { dims: 1, dataType: 2, floatData: 4, int64Data: 7, name: 8, rawData: 9 };
+export const GRAPH = { node: 1, name: 2, input: 11, output: 12, valueInfo: 13 };
+export const TENSOR = { dims: 1, dataType: 2, int64Data: 7, rawData: 9 };
 export const ATTRIBUTE = { name: 1, float: 2, int: 3, string: 4, tensor: 5, ints: 8, type: 20 };
 export const VALUE_INFO = { name: 1, type: 2 };
 export const DATA_TYPE = { float32: 1, uint8: 2, int32: 6, int64: 7 };
 const NODE = { input: 1, output: 2, opType: 4, attribute: 5 };
-const ATTRIBUTE_TYPE = { float: 1, int: 2, string: 3, ints: 7 };
+const ATTRIBUTE_TYPE = { float: 1, int: 2, string: 3, tensor: 4, ints: 7 };
 const TYPE = { tensorType: 1 };
 const TENSOR_TYPE = { elementType: 1, shape: 2 };
 const SHAPE = { dimension: 1 };
@@ -25,7 +25,11 @@ const DIMENSION = { value: 1, name: 2 };
 export type DataType = keyof typeof DATA_TYPE;
 /** A string names a dimension whose size varies between runs. */
 export type Shape = (number | string)[];
-export type Attributes = Record<string, number | number[] | string | { float: number }>;
+/** A `Uint8Array` is a serialized tensor. */
+export type Attributes = Record<
+  string,
+  number | number[] | string | Uint8Array | { float: number }
+>;
 
 export interface GraphNode {
   operator: string;
@@ -53,6 +57,7 @@ function getAttributeFields(value: Attributes[string]): Field[] {
     ...repeatField(ATTRIBUTE[type], values),
   ];
   if (Array.isArray(value)) return createFields('ints', value);
+  if (value instanceof Uint8Array) return createFields('tensor', [value]);
   if (typeof value === 'string') return createFields('string', [value]);
   return createFields(typeof value === 'number' ? 'int' : 'float', [value]);
 }
@@ -92,18 +97,17 @@ export function encodeValueInfo(name: string, dataType: DataType, shape?: Shape)
 }
 
 export function encodeTensor(
-  name: string,
   dataType: 'float32' | 'int64',
   values: number[],
   shape: number[],
 ): Uint8Array {
-  const floats = values.map((float) => ({ float }));
+  const data: Field[] =
+    dataType === 'int64'
+      ? repeatField(TENSOR.int64Data, values)
+      : [[TENSOR.rawData, new Uint8Array(Float32Array.from(values).buffer)]];
   return encodeMessage([
     ...repeatField(TENSOR.dims, shape),
     [TENSOR.dataType, DATA_TYPE[dataType]],
-    ...(dataType === 'int64'
-      ? repeatField(TENSOR.int64Data, values)
-      : repeatField(TENSOR.floatData, floats)),
-    [TENSOR.name, name],
+    ...data,
   ]);
 }

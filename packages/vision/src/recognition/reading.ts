@@ -1,5 +1,5 @@
 import { getTokenWeight, normalizeText } from '@spinehound/logic';
-import { CANDIDATE_COUNT } from '../graphs/recognitionGraphs';
+import { CANDIDATE_COUNT } from '../networks/buildNetwork';
 
 interface Candidate {
   /** Empty for CTC's blank. */
