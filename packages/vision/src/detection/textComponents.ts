@@ -55,23 +55,26 @@ function fitBox(runs: Run[]): Detection {
   const angle = getPrincipalAngle(runs);
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
+  const absoluteCos = Math.abs(cos);
+  const absoluteSin = Math.abs(sin);
   const along = { start: Infinity, end: -Infinity };
   const across = { start: Infinity, end: -Infinity };
   let area = 0;
   let probabilitySum = 0;
   let acrossSum = 0;
+  // Without a JIT, comparisons are several times faster than calls of Math.min and Math.max.
   for (const run of runs) {
     const length = run.end - run.start;
     const x = (run.start + run.end) / 2;
     const y = run.row + 0.5;
     const alongCentre = x * cos + y * sin;
     const acrossCentre = y * cos - x * sin;
-    const alongRadius = ((length - 1) * Math.abs(cos) + 1) / 2;
-    const acrossRadius = ((length - 1) * Math.abs(sin) + 1) / 2;
-    along.start = Math.min(along.start, alongCentre - alongRadius);
-    along.end = Math.max(along.end, alongCentre + alongRadius);
-    across.start = Math.min(across.start, acrossCentre - acrossRadius);
-    across.end = Math.max(across.end, acrossCentre + acrossRadius);
+    const alongRadius = ((length - 1) * absoluteCos + 1) / 2;
+    const acrossRadius = ((length - 1) * absoluteSin + 1) / 2;
+    if (alongCentre - alongRadius < along.start) along.start = alongCentre - alongRadius;
+    if (alongCentre + alongRadius > along.end) along.end = alongCentre + alongRadius;
+    if (acrossCentre - acrossRadius < across.start) across.start = acrossCentre - acrossRadius;
+    if (acrossCentre + acrossRadius > across.end) across.end = acrossCentre + acrossRadius;
     area += length;
     acrossSum += acrossCentre * length;
     probabilitySum += run.probabilitySum;
