@@ -1,11 +1,16 @@
-import { detectLines, getInputSize, type DetectionPass } from './detection/detectLines';
+import {
+  detectLines,
+  detectLinesInArea,
+  getInputSize,
+  type DetectionPass,
+} from './detection/detectLines';
 import type { Frame } from './frame';
 import type { OrientedBox } from './geometry';
 import type { Lexicon } from './lexicon/Lexicon';
 import { cropLine } from './lines/cropLine';
 import { findStackedLetters } from './lines/findStackedLetters';
 import { LineSet } from './lines/LineSet';
-import { planInspection } from './lines/planInspection';
+import { isGarbled, planInspection, toLoneSpine } from './lines/planInspection';
 import { planReading } from './lines/planReading';
 import { getProminence } from './lines/prominence';
 import { isLegible, type ReadingMethod, type TextLine } from './lines/textLine';
@@ -20,6 +25,8 @@ import { createRecognitionTask, type Task } from './task';
 
 /** Below a large unread line, and above small print. */
 const INSPECTION_PRIORITY = 0.5;
+/** What inspecting a garbled line is likely to add, relative to its first reading. */
+const GARBLED_INSPECTION_GAIN = 0.4;
 
 /** What is known of the books in view, and the tasks that add to it. Photos and frames share it. */
 export class Scene {
@@ -61,15 +68,21 @@ export class Scene {
 
     for (const spine of this.spines) {
       if (spine.isNearMiss && INSPECTION_PRIORITY > threshold)
-        offerTask(this.createInspectionTask(frame, spine));
+        offerTask(this.createInspectionTask(frame, spine, INSPECTION_PRIORITY));
     }
     for (const line of this.lineSet.lines) {
+      if (line.maxPriority <= threshold) continue;
       const prominence = getProminence(line, frame);
-      if (prominence <= threshold) continue;
       const plan = planReading(line, this.lineSet.readsUpwards());
-      if (plan && prominence * plan.expectedGain > threshold) {
-        offerTask(this.createReadingTask(frame, line, plan, prominence * plan.expectedGain));
+      const readingPriority = prominence * (plan?.expectedGain ?? 0);
+      const inspectionPriority = isGarbled(line) ? prominence * GARBLED_INSPECTION_GAIN : 0;
+      line.maxPriority = Math.max(readingPriority, inspectionPriority);
+      if (inspectionPriority > threshold) {
+        const spine = this.spines.find(({ lines }) => lines.includes(line)) ?? toLoneSpine(line);
+        if (!spine.match) offerTask(this.createInspectionTask(frame, spine, inspectionPriority));
       }
+      if (plan && readingPriority > threshold)
+        offerTask(this.createReadingTask(frame, line, plan, readingPriority));
     }
     return best;
   }
@@ -90,20 +103,21 @@ export class Scene {
     return { kind: 'detection', pixelCount: width * height, priority, run };
   }
 
-  private createInspectionTask(frame: Frame, { box, lines }: Spine): Task | undefined {
-    const plan = planInspection(box, lines, frame);
+  private createInspectionTask(frame: Frame, spine: Spine, priority: number): Task | undefined {
+    const plan = planInspection(spine, frame);
     if (!plan) return undefined;
-    return this.createDetectionTask(
-      frame,
-      plan.pass,
-      INSPECTION_PRIORITY * plan.expectedGain,
-      (foundLines) => {
-        const stretchedLines = this.lineSet.addDetections([plan.stretchedLine], frame, true);
-        const spineLines = foundLines.filter((line) => isOnSpine(line.box, box));
-        for (const line of [...lines, ...stretchedLines, ...spineLines])
-          line.inspectionCount = plan.count;
-      },
-    );
+    const { area, inputSize, guesses, expectedGain, count } = plan;
+    const run = async () => {
+      const detections = await detectLinesInArea(this.models, frame, area, inputSize);
+      const foundLines = this.lineSet
+        .addDetections(detections, frame)
+        .filter(({ box }) => isOnSpine(box, spine.box));
+      const guessedLines = this.lineSet.addDetections(guesses, frame, true);
+      for (const line of [...spine.lines, ...foundLines, ...guessedLines])
+        line.inspectionCount = count;
+    };
+    const pixelCount = inputSize.width * inputSize.height;
+    return { kind: 'detection', pixelCount, priority: priority * expectedGain, run };
   }
 
   private createReadingTask(

@@ -52,6 +52,17 @@ describe('reading', () => {
     expect(await findTitles([COOKING, book], [book.title])).toEqual([book.title]);
   });
 
+  it('finds a title whose two lines touch, beside its author', async () => {
+    const book = { title: 'MALTESE FALCON', author: 'HAMMETT' };
+    const titles = [{ id: 'falcon', title: 'The Maltese Falcon', author: 'Dashiell Hammett' }];
+    const reads = await reader.read(
+      await drawShelf([{ ...book, layout: 'touchingLines' }]),
+      titles,
+    );
+
+    expect(matchSpineReads(reads, new TitleMatcher(titles))).toHaveLength(1);
+  });
+
   it('finds small titles on a distant shelf', async () => {
     const frame = await drawShelf([DUNE, COOKING], { transform: 'translate(250 400) scale(0.3)' });
 

@@ -1,4 +1,5 @@
-import { normalizeCharacter, type Reading } from '../recognition/reading';
+import { getSimilarity } from '@spinehound/logic';
+import { collapsePath, normalizeCharacter, type Reading } from '../recognition/reading';
 
 /** A stretch of a reading's time steps that can spell a token. */
 export interface TokenAlignment {
@@ -9,56 +10,73 @@ export interface TokenAlignment {
   cost: number;
 }
 
-interface Hypothesis extends TokenAlignment {
+interface Hypothesis {
   /** CTC's state: 2i while on the token's letter i, and 2i + 1 in the gap after it. */
   state: number;
+  cost: number;
+  character: string;
+  previous: Hypothesis | null;
 }
 
+const START: Hypothesis = { state: -1, cost: 0, character: '', previous: null };
 /** No title may spend more than this on one token. */
-const MAX_COST = 11;
+const MAX_COST = 22;
+/** Between a token and the letters that the model itself chose in its steps. */
+const MIN_SIMILARITY = 0.55;
+/** An ideograph or a two-letter word has no majority of letters, so its cost is limited instead. */
+const SHORT_TOKEN = { maxLength: 2, maxCost: 7 };
+/** A token that similar nearly always has a third of its letter pairs in the reading. */
+const MIN_SHARED_PAIR_FRACTION = 1 / 3;
 
 /** A spine is reinterpreted whenever one of its lines is read, so most searches recur. */
 const alignmentsByReading = new WeakMap<Reading, Map<string, TokenAlignment[]>>();
 
 /** Finds where `token` can be spelled with only the characters that the model found plausible. */
 export function alignToken(reading: Reading, token: string): TokenAlignment[] {
-  for (const letter of token) if (!reading.plausibleLetters.has(letter)) return [];
+  if (!mayContain(reading, token)) return [];
   const alignmentsByToken = alignmentsByReading.get(reading) ?? new Map<string, TokenAlignment[]>();
-  const alignments = alignmentsByToken.get(token) ?? searchSteps(reading, token);
+  const alignments =
+    alignmentsByToken.get(token) ??
+    searchSteps(reading, token).filter((alignment) => isSupported(alignment, reading, token));
   alignmentsByReading.set(reading, alignmentsByToken.set(token, alignments));
   return alignments;
+}
+
+function mayContain({ letters, plausibleLetters }: Reading, token: string): boolean {
+  let sharedPairCount = 0;
+  for (let index = 0; index < token.length; index++) {
+    if (!plausibleLetters.has(token[index]!)) return false;
+    if (index > 0 && letters.includes(token.slice(index - 1, index + 1))) sharedPairCount++;
+  }
+  return sharedPairCount >= Math.floor(MIN_SHARED_PAIR_FRACTION * (token.length - 1));
 }
 
 /** A Viterbi search that may start at any step. */
 function searchSteps({ steps, path }: Reading, token: string): TokenAlignment[] {
   const finalState = 2 * (token.length - 1);
   const alignments: TokenAlignment[] = [];
-  let hypotheses: Hypothesis[] = [];
+  let hypotheses = [START];
 
-  steps.forEach((candidates, step) => {
-    if (candidates.some(({ letter }) => letter === token[0])) {
-      hypotheses.push({ start: step, path: [], cost: 0, state: -1 });
-    }
-    if (hypotheses.length === 0) return;
-    const chosen = path[step] ?? '';
-    const chosenLetter = normalizeCharacter(chosen);
-    const bestProbability = candidates[0]?.probability ?? 1;
+  for (let step = 0; step < steps.length; step++) {
+    const candidates = steps[step]!;
     const survivors = new Map<number, Hypothesis>();
-    for (const hypothesis of hypotheses) {
-      for (const { character, letter, probability } of candidates) {
-        const state = getNextState(hypothesis.state, letter, token);
-        if (state < 0 || state > finalState) continue;
-        const cost = hypothesis.cost + Math.log(bestProbability / probability);
-        if (cost > MAX_COST || cost >= (survivors.get(state)?.cost ?? Infinity)) continue;
-        // Case, spaces and punctuation stay as they were read.
-        const characters = [...hypothesis.path, letter === chosenLetter ? chosen : character];
-        survivors.set(state, { start: hypothesis.start, path: characters, cost, state });
+    for (const { character, letter, probability } of candidates) {
+      if (letter !== token[0] && (hypotheses.length === 1 || !token.includes(letter))) continue;
+      const stepCost = Math.log(candidates[0]!.probability / probability);
+      // Case, spaces and punctuation stay as they were read.
+      const written = letter === normalizeCharacter(path[step]!) ? path[step]! : character;
+      for (const previous of hypotheses) {
+        const state = getNextState(previous.state, letter, token);
+        const cost = previous.cost + stepCost;
+        if (state < 0 || state > finalState || cost > MAX_COST) continue;
+        if (cost < (survivors.get(state)?.cost ?? Infinity))
+          survivors.set(state, { state, cost, character: written, previous });
       }
     }
-    hypotheses = [...survivors.values()];
+    if (survivors.size + hypotheses.length > 1) hypotheses = [...survivors.values(), START];
     const complete = survivors.get(finalState);
-    if (complete) alignments.push(complete);
-  });
+    if (complete) alignments.push(toAlignment(complete, step));
+  }
   return alignments;
 }
 
@@ -66,7 +84,25 @@ function searchSteps({ steps, path }: Reading, token: string): TokenAlignment[] 
 function getNextState(state: number, letter: string, token: string): number {
   const isInGap = state % 2 !== 0;
   if (letter === '') return isInGap ? state : state + 1;
-  const index = Math.floor(state / 2);
+  const index = state >> 1;
   if (!isInGap && letter === token[index]) return state;
   return letter === token[index + 1] ? 2 * (index + 1) : -1;
+}
+
+function toAlignment(complete: Hypothesis, lastStep: number): TokenAlignment {
+  const path: string[] = [];
+  for (let hypothesis = complete; hypothesis.previous; hypothesis = hypothesis.previous)
+    path.unshift(hypothesis.character);
+  return { start: lastStep + 1 - path.length, path, cost: complete.cost };
+}
+
+/** On an illegible line any letter is plausible, so most must be the model's own choices. */
+function isSupported(
+  { start, path, cost }: TokenAlignment,
+  reading: Reading,
+  token: string,
+): boolean {
+  if (token.length <= SHORT_TOKEN.maxLength) return cost <= SHORT_TOKEN.maxCost;
+  const chosenText = collapsePath(reading.path.slice(start, start + path.length));
+  return getSimilarity([...chosenText].map(normalizeCharacter).join(''), token, MIN_SIMILARITY) > 0;
 }

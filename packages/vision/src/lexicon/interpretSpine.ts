@@ -1,5 +1,5 @@
 import { createTitlePatterns, type TitleMatch } from '@spinehound/logic';
-import type { TextLine } from '../lines/textLine';
+import { isWellRead, RELIABLE_CONFIDENCE, type TextLine } from '../lines/textLine';
 import { findPhrases } from '../spines/findPhrases';
 import type { Lexicon, LexiconEntry } from './Lexicon';
 import { resolveAmbiguousLetters } from './resolveAmbiguousLetters';
@@ -7,12 +7,12 @@ import { resolveAmbiguousLetters } from './resolveAmbiguousLetters';
 export interface Interpretation {
   phrases: string[];
   match: TitleMatch | null;
-  /** Whether the spine resembles a wanted title that it does not match. */
-  isNearMiss: boolean;
+  /** The wanted books that the spine resembles, unless it has a sure match. */
+  nearMissBookIds: string[];
 }
 
-/** Half of a title, or its author. */
-const NEAR_MISS_RESEMBLANCE = 0.5;
+/** About half of a title or its author, and less where wrong letters may hide the rest. */
+const NEAR_MISS_RESEMBLANCE = { reliable: 0.4, garbled: 0.25 };
 
 /**
  * Decides what a spine says. `alternativeLines` cover the same pixels as `lines` with less
@@ -44,7 +44,7 @@ export function interpretSpine(
     allLines.flatMap((line) => line.readings.map(({ letters }) => letters)),
   );
   for (const entry of entries) {
-    if (best.match && !best.match.doubtful && !extendsTitle(entry, best.match)) continue;
+    if (isSure(best.match) && !extendsTitle(entry, best.match)) continue;
     // An alternative may be a fragment, and a fragment of "Dunedin" must not match "Dune".
     const texts = resolveAmbiguousLetters(entry, entry.tokens.length > 1 ? allLines : lines);
     const resolved = interpret(texts);
@@ -58,10 +58,16 @@ export function interpretSpine(
   }
 
   const { phrases, match } = best;
-  const isNearMiss =
-    (!match || match.doubtful) &&
-    entries.some(({ resemblance }) => resemblance >= NEAR_MISS_RESEMBLANCE);
-  return { phrases, match, isNearMiss };
+  const isReliable = !!lines[0] && isWellRead(lines[0], RELIABLE_CONFIDENCE);
+  const minResemblance = NEAR_MISS_RESEMBLANCE[isReliable ? 'reliable' : 'garbled'];
+  const nearMissBookIds = isSure(match)
+    ? []
+    : entries.flatMap(({ bookId, resemblance }) => (resemblance >= minResemblance ? bookId : []));
+  return { phrases, match, nearMissBookIds };
+}
+
+export function isSure(match: TitleMatch | null): match is TitleMatch & { doubtful: false } {
+  return match?.doubtful === false;
 }
 
 /** Whether `entry` is a title that contains the matched one, as "Dune Messiah" does "Dune". */

@@ -24,7 +24,7 @@ interface WordEnd {
  * The cost that a title may spend on overruling the model's first choices. Each letter makes a
  * chance resemblance less likely, so long titles, and titles with their author, may spend more.
  */
-const COST_ALLOWANCE = { perLetter: 0.8, freeLetterCount: 5 };
+const COST_ALLOWANCE = { perLetter: 1.6, freeLetterCount: 5 };
 /** One letter tells two one-word titles apart, so their cost has a limit that no author raises. */
 const MAX_ONE_WORD_COST_PER_LETTER = 0.6;
 /** Numerals tell the volumes of a series apart, and are never resolved. */

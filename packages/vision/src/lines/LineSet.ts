@@ -1,16 +1,23 @@
 import type { Detection } from '../detection/textComponents';
+import type { Frame } from '../frame';
 import {
   getArea,
   getIntersectionArea,
-  getOverlap,
   isVertical,
   projectBox,
   type OrientedBox,
-  type Size,
 } from '../geometry';
 import { getGrams } from '../lexicon/Lexicon';
+import { measureBackground } from './colours';
 import { crossesBorder, findCutEnds } from './frameBorder';
-import { getEvidence, isLegible, isWellRead, type LineReading, type TextLine } from './textLine';
+import {
+  getEvidence,
+  isLegible,
+  isWellRead,
+  RELIABLE_CONFIDENCE,
+  type LineReading,
+  type TextLine,
+} from './textLine';
 
 /** Two detections are one line if they overlap this much, and their ends agree. */
 const MIN_INTERSECTION_OVER_UNION = 0.6;
@@ -18,8 +25,6 @@ const MIN_INTERSECTION_OVER_UNION = 0.6;
 const MAX_END_OFFSET = 0.6;
 /** A line is a duplicate when better lines cover this fraction of it. */
 const MAX_COVERED_FRACTION = 0.55;
-/** A line this confident explains its pixels, and is kept if it adds words to a better one. */
-const RELIABLE_CONFIDENCE = 0.9;
 /** Two crops of one line never read quite alike, so some novelty always remains. */
 const MIN_NOVELTY = 0.03;
 /** A box this much thicker than a line may hold two, of which the recognizer reads only one. */
@@ -46,7 +51,7 @@ export class LineSet {
   }
 
   /** Returns the line of each detection. */
-  addDetections(detections: Detection[], frame: Size, isSpeculative = false): TextLine[] {
+  addDetections(detections: Detection[], frame: Frame, isSpeculative = false): TextLine[] {
     this.revision++;
     const knownLines = [...this.lines];
     const reliableLines = knownLines.filter(isReliable);
@@ -58,6 +63,7 @@ export class LineSet {
         if (!isWellRead(known)) known.box = box;
         known.detectionScore = Math.max(known.detectionScore, score);
         known.isSpeculative &&= isSpeculative;
+        known.maxPriority = Infinity;
         return known;
       }
       const line: TextLine = {
@@ -65,8 +71,10 @@ export class LineSet {
         box,
         detectionScore: score,
         isSpeculative,
+        likelyDirection: null,
         readings: [],
         edges: null,
+        background: measureBackground(frame, box),
         stackedLetters: null,
         isCut,
         cutEnds: findCutEnds(box, frame),
@@ -75,9 +83,11 @@ export class LineSet {
         nextVerificationAge: 0,
         inspectionCount: 0,
         novelty: 1,
+        dominance: 1,
+        maxPriority: Infinity,
         matchState: 'normal',
       };
-      for (const other of reliableLines) reduceNovelty(line, other);
+      line.novelty = measureNovelty(line, reliableLines);
       this.lines.push(line);
       return line;
     });
@@ -85,6 +95,7 @@ export class LineSet {
 
   addReading(line: TextLine, reading: LineReading): void {
     this.revision++;
+    line.maxPriority = Infinity;
     const wasReliable = isReliable(line);
     const weight = reading.direction === 'stacked' ? STACKED_EVIDENCE_WEIGHT : 1;
     line.readings.push({ ...reading, evidence: weight * reading.evidence });
@@ -94,7 +105,11 @@ export class LineSet {
       const sign = reading.direction === 'backward' ? 1 : -1;
       this.upwardBalance = this.upwardBalance * DIRECTION_HISTORY_WEIGHT + sign * reading.evidence;
     }
-    for (const other of this.lines) if (other !== line) reduceNovelty(other, line);
+    const reliableLines = this.lines.filter(isReliable);
+    for (const other of this.lines) {
+      if (other === line || getIntersectionArea(other.box, line.box) === 0) continue;
+      other.novelty = Math.min(other.novelty, measureNovelty(other, reliableLines));
+    }
   }
 
   replaceReadings(line: TextLine, reading: LineReading): void {
@@ -135,13 +150,28 @@ function isReliable(line: TextLine): boolean {
   return !line.isCut && !line.isSpeculative && isWellRead(line, RELIABLE_CONFIDENCE);
 }
 
-function reduceNovelty(line: TextLine, reliable: TextLine): void {
+/** Returns the fraction of the length of `line` that none of `reliableLines` covers. */
+function measureNovelty(line: TextLine, reliableLines: TextLine[]): number {
   const { box } = line;
-  const area = getIntersectionArea(box, reliable.box);
-  if (area < MAX_COVERED_FRACTION * Math.min(getArea(box), getArea(reliable.box))) return;
-  if (reliable.box.thickness > TWO_LINE_THICKNESS_RATIO * box.thickness) return;
-  const coveredFraction = getOverlap(projectBox(reliable.box, box).along, box.length) / box.length;
-  line.novelty = Math.max(Math.min(MIN_NOVELTY, line.novelty), line.novelty - coveredFraction);
+  const intervals = reliableLines
+    .filter(
+      (other) =>
+        other !== line &&
+        other.box.thickness <= TWO_LINE_THICKNESS_RATIO * box.thickness &&
+        box.thickness <= TWO_LINE_THICKNESS_RATIO * other.box.thickness &&
+        getIntersectionArea(box, other.box) >=
+          MAX_COVERED_FRACTION * Math.min(getArea(box), getArea(other.box)),
+    )
+    .map((other) => projectBox(other.box, box).along)
+    .sort((left, right) => left.start - right.start);
+  let uncoveredLength = 0;
+  let position = -box.length / 2;
+  for (const { start, end } of intervals) {
+    uncoveredLength += Math.max(0, start - position);
+    position = Math.max(position, end);
+  }
+  uncoveredLength += Math.max(0, box.length / 2 - position);
+  return Math.max(MIN_NOVELTY, uncoveredLength / box.length);
 }
 
 function addsWords(line: TextLine, knownLetters: string): boolean {
@@ -154,8 +184,12 @@ function addsWords(line: TextLine, knownLetters: string): boolean {
 }
 
 function isSameLine(first: OrientedBox, second: OrientedBox): boolean {
+  // Most pairs are far apart, and this runs for all of them.
+  const reach = 2 * first.thickness;
+  const offsetX = first.x - second.x;
+  const offsetY = first.y - second.y;
+  if (offsetX * offsetX + offsetY * offsetY > reach * reach) return false;
   const intersection = getIntersectionArea(first, second);
-  if (intersection === 0) return false;
   const union = getArea(first) + getArea(second) - intersection;
   if (intersection < MIN_INTERSECTION_OVER_UNION * union) return false;
   const { along } = projectBox(second, first);

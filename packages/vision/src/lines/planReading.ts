@@ -21,21 +21,28 @@ const EXPECTED_GAINS = {
   stacked: 0.5,
   flip: 0.45,
   restyle: 0.2,
+  restyleIllegible: 0.08,
   confirm: 0.05,
 };
 
 /** Returns the next way to read `line`, if one is left. */
 export function planReading(line: TextLine, prefersUpwards: boolean): ReadingPlan | null {
   const { box, readings } = line;
-  const preferred = prefersUpwards && isVertical(box) ? 'backward' : 'forward';
+  const preferred =
+    line.likelyDirection ?? (prefersUpwards && isVertical(box) ? 'backward' : 'forward');
   const best = readings[0];
   if (!best) return { direction: preferred, styleIndex: 0, expectedGain: 1 };
+  // Guessed lines are long, and other crops of them rarely add a word.
+  if (line.isSpeculative) return null;
 
   const wasRead = (direction: ReadingDirection) =>
     readings.some((reading) => reading.direction === direction);
   const flipped = wasRead('forward') ? 'backward' : 'forward';
   const minConfidence = UPSIDE_DOWN_CONFIDENCE[readings.length === 1 ? 'usual' : 'highest'];
-  if (!wasRead(flipped) && !isWellRead(line, minConfidence)) {
+  const mayBeUpsideDown = line.likelyDirection
+    ? best.direction !== line.likelyDirection
+    : !isWellRead(line, minConfidence);
+  if (!wasRead(flipped) && mayBeUpsideDown) {
     return { direction: flipped, styleIndex: 0, expectedGain: EXPECTED_GAINS.flip };
   }
   if (line.stackedLetters && !wasRead('stacked') && !isWellRead(line, SIDEWAYS_CONFIDENCE)) {
@@ -44,9 +51,10 @@ export function planReading(line: TextLine, prefersUpwards: boolean): ReadingPla
 
   const styleIndex = 1 + readings.reduce((last, reading) => Math.max(last, reading.styleIndex), 0);
   if (styleIndex >= CROP_STYLES.length) return null;
+  const restyleGain = EXPECTED_GAINS[isLegible(best) ? 'restyle' : 'restyleIllegible'];
   return {
     direction: isLegible(best) ? best.direction : preferred,
     styleIndex,
-    expectedGain: isWellRead(line) ? EXPECTED_GAINS.confirm : EXPECTED_GAINS.restyle / styleIndex,
+    expectedGain: isWellRead(line) ? EXPECTED_GAINS.confirm : restyleGain / styleIndex ** 2,
   };
 }

@@ -1,6 +1,7 @@
 import type { OrientedBox } from '../geometry';
 import type { Reading } from '../recognition/reading';
 import type { BookEdges } from '../spines/findBookEdges';
+import type { Colour } from './colours';
 
 /** Along the line's box, against it, or letter over letter. */
 export type ReadingDirection = 'forward' | 'backward' | 'stacked';
@@ -25,8 +26,11 @@ export interface TextLine {
   id: number;
   box: OrientedBox;
   detectionScore: number;
+  background: Colour;
   /** Whether it was guessed, not detected. Such a line only supplies words that a title lacks. */
   isSpeculative: boolean;
+  /** The way that the other lines of its spine read, if that is known. */
+  likelyDirection: 'forward' | 'backward' | null;
   /** Most evidence first. */
   readings: LineReading[];
   /** Measured once the line proves to be text. */
@@ -45,12 +49,18 @@ export interface TextLine {
   inspectionCount: number;
   /** The fraction of it that no other line has read well. */
   novelty: number;
+  /** Its thickness relative to the largest type that was read on its spine, at most 1. */
+  dominance: number;
+  /** The priority of its best task when last computed. Reset whenever that may have risen. */
+  maxPriority: number;
   /** How its spine compares with the wanted titles. */
   matchState: 'normal' | 'nearMiss' | 'matched';
 }
 
 /** Below these, a reading is an ornament, a logo or text that is upside down. */
 const LEGIBLE = { confidence: 0.55, evidence: 0.9 };
+/** A line this confident explains its pixels, though a letter may be wrong. */
+export const RELIABLE_CONFIDENCE = 0.9;
 /** From this confidence on, reading a line again rarely changes it. */
 const WELL_READ_CONFIDENCE = 0.95;
 /** A sparser reading has skipped most of its line. In letters per line thickness. */

@@ -1,5 +1,5 @@
 import type { DetectionPass } from '../detection/detectLines';
-import { getBandRegion, type Size } from '../geometry';
+import { getBandRegion, isVertical, type Size } from '../geometry';
 import type { TextLine } from '../lines/textLine';
 
 /** The detector's resolutions, as pixel counts of the whole image. */
@@ -12,33 +12,42 @@ const TILE_OVERLAP = 0.06;
 const MAX_SCALE = 2.2;
 /** In pixels at the standard resolution. Beyond these, the detector misses or breaks up lines. */
 const SUITABLE_THICKNESS = { minimum: 14.5, maximum: 34 };
+/** A direction with less of the text than this is not searched at a second scale. */
+const MIN_DIRECTION_FRACTION = 0.25;
 
 /** Plans a search of the whole image in both directions. */
 export function planOverviewPasses(frame: Size): DetectionPass[] {
-  return planBothDirections(frame, RESOLUTIONS.standard);
+  return [true, false].flatMap((isRotated) => planTiles(frame, RESOLUTIONS.standard, isRotated));
 }
 
-/** Plans another search, at a scale that suits the `lines` so far. */
+/** Plans another search if the `lines` so far are too small or too large for the first. */
 export function planSecondScalePasses(frame: Size, lines: TextLine[]): DetectionPass[] {
   const thickness = getTypicalThickness(lines) * getScale(frame, RESOLUTIONS.standard);
-  if (thickness < SUITABLE_THICKNESS.minimum) return planBothDirections(frame, RESOLUTIONS.fine);
-  if (thickness > SUITABLE_THICKNESS.maximum) return planBothDirections(frame, RESOLUTIONS.coarse);
-  return planTiles(frame, RESOLUTIONS.coarse, true);
+  const { minimum, maximum } = SUITABLE_THICKNESS;
+  if (thickness >= minimum && thickness <= maximum) return [];
+
+  const resolution = thickness < minimum ? RESOLUTIONS.fine : RESOLUTIONS.coarse;
+  return [true, false]
+    .filter((isRotated) => {
+      const parallelLines = lines.filter(({ box }) => isVertical(box) === isRotated);
+      return sumLengths(parallelLines) >= MIN_DIRECTION_FRACTION * sumLengths(lines);
+    })
+    .flatMap((isRotated) => planTiles(frame, resolution, isRotated));
+}
+
+function sumLengths(lines: TextLine[]): number {
+  return lines.reduce((total, { box }) => total + box.length, 0);
 }
 
 /** Returns the median by length. With no lines, the type may be too large to have been found. */
 function getTypicalThickness(lines: TextLine[]): number {
   const boxes = lines.map(({ box }) => box).sort((left, right) => left.thickness - right.thickness);
-  let remainingLength = boxes.reduce((total, { length }) => total + length, 0) / 2;
+  let remainingLength = sumLengths(lines) / 2;
   for (const { length, thickness } of boxes) {
     remainingLength -= length;
     if (remainingLength <= 0) return thickness;
   }
   return Infinity;
-}
-
-function planBothDirections(frame: Size, resolution: number): DetectionPass[] {
-  return [...planTiles(frame, resolution, true), ...planTiles(frame, resolution, false)];
 }
 
 function getScale({ width, height }: Size, resolution: number): number {

@@ -1,5 +1,6 @@
 import type { Frame } from '../frame';
 import { createBox, type OrientedBox } from '../geometry';
+import { isSameColour } from '../lines/colours';
 
 // Distances are in widths of the spine.
 const STEP = 0.2;
@@ -11,8 +12,6 @@ const REFERENCE_DEPTH = 0.3;
 /** From the middle of the spine: its margins, and its neighbours. */
 const INNER_OFFSET = 0.3;
 const OUTER_OFFSET = 0.6;
-/** Summed over three channels, and growing with brightness as shading does. */
-const COLOUR_TOLERANCE = { absolute: 20, relative: 0.12 };
 
 /** Extends a box from a spine's text to the ends of its book, as far as the cover's colour goes. */
 export function extendSpine(frame: Frame, box: OrientedBox): OrientedBox {
@@ -33,22 +32,15 @@ function findEnd(frame: Frame, box: OrientedBox, direction: 1 | -1): number {
     const y = Math.floor(box.y + along * sin + offset * box.thickness * cos);
     return x >= 0 && y >= 0 && x < width && y < height ? 4 * (y * width + x) + colourOffset : -1;
   };
-  const isSameColour = (first: number, second: number) => {
-    if (first < 0 || second < 0) return false;
-    let excess = -COLOUR_TOLERANCE.absolute;
-    for (let channel = 0; channel < 3; channel++) {
-      const value = pixels[first + channel]!;
-      excess += Math.abs(value - pixels[second + channel]!) - COLOUR_TOLERANCE.relative * value;
-    }
-    return excess <= 0;
-  };
+  const haveSameColour = (first: number, second: number) =>
+    first >= 0 && second >= 0 && isSameColour(pixels, pixels, first, second);
   // A dark cover blends into a dark background, so it must also differ from what is beside it.
   const isCover = (distance: number, side: 1 | -1) => {
     const inner = getIndex(distance, side * INNER_OFFSET);
     return (
-      isSameColour(getIndex(-REFERENCE_DEPTH, side * INNER_OFFSET), inner) &&
-      isSameColour(inner, getIndex(distance, (-side * INNER_OFFSET) / 2)) &&
-      !isSameColour(inner, getIndex(distance, side * OUTER_OFFSET))
+      haveSameColour(getIndex(-REFERENCE_DEPTH, side * INNER_OFFSET), inner) &&
+      haveSameColour(inner, getIndex(distance, (-side * INNER_OFFSET) / 2)) &&
+      !haveSameColour(inner, getIndex(distance, side * OUTER_OFFSET))
     );
   };
 

@@ -16,6 +16,10 @@ const LENGTHWISE_AREA = { width: 7, minLength: 10, overhang: 4 };
 const CROSSWISE_AREA = { width: 2.6, length: 3 };
 /** No spine is wider than this many thicknesses of a line across it. */
 const MAX_CROSSWISE_LENGTH = 12;
+/** The ends of a stack of flat books enclose their titles as the sides of one wide book would. */
+const LONG_LINE = { minLength: 5, lengthwiseBias: 1.5 };
+/** An edge this strong that runs through a line is the side of a book. */
+export const MIN_SIDE_STRENGTH = 0.65;
 
 export async function findBookEdges(
   models: Models,
@@ -39,7 +43,13 @@ export async function findBookEdges(
     length: Math.max(CROSSWISE_AREA.length * length, LENGTHWISE_AREA.minLength * thickness),
     thickness: CROSSWISE_AREA.width * length,
   });
-  const isCrosswise = getEnclosure(crosswise, box, 'x') > getEnclosure(lengthwise, box, 'y');
+  const spansBooks = crosswise.some(
+    ({ x, strength }) =>
+      strength >= MIN_SIDE_STRENGTH && Math.abs(x - box.x) < length / 2 - thickness,
+  );
+  const isLong = length > LONG_LINE.minLength * thickness;
+  const bias = isLong && !spansBooks ? LONG_LINE.lengthwiseBias : 1;
+  const isCrosswise = getEnclosure(crosswise, box, 'x') > bias * getEnclosure(lengthwise, box, 'y');
   return { isCrosswise, edges: isCrosswise ? crosswise : lengthwise };
 }
 

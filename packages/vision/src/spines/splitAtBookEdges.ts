@@ -1,24 +1,27 @@
 import { createBox, getMidpoint, projectBox, type OrientedBox } from '../geometry';
 import type { LineReading, TextLine } from '../lines/textLine';
+import { MIN_SIDE_STRENGTH } from './findBookEdges';
 
-const MIN_EDGE_STRENGTH = 0.65;
 /** How far a space may be from the edge, in line thicknesses. */
 const MAX_SPACE_OFFSET = 0.7;
 
 /** Splits a horizontal line where the side of a standing book passes through one of its spaces. */
 export function splitAtBookEdges(
   { box, edges }: TextLine,
-  { path, direction }: LineReading,
+  { steps, direction }: LineReading,
 ): OrientedBox[] {
   if (!edges?.isCrosswise || direction !== 'forward') return [box];
-  const spaceOffsets = path.flatMap((character, step) =>
-    character === ' ' ? ((step + 0.5) / path.length - 0.5) * box.length : [],
+  // The model often drops a space, so any plausible one counts.
+  const spaceOffsets = steps.flatMap((candidates, step) =>
+    candidates.some(({ character }) => character === ' ')
+      ? ((step + 0.5) / steps.length - 0.5) * box.length
+      : [],
   );
   const across = { start: -box.thickness / 2, end: box.thickness / 2 };
   const parts: OrientedBox[] = [];
   let start = -box.length / 2;
   const offsets = edges.edges
-    .filter(({ strength }) => strength >= MIN_EDGE_STRENGTH)
+    .filter(({ strength }) => strength >= MIN_SIDE_STRENGTH)
     .map((edge) => getMidpoint(projectBox(edge, box).along))
     .sort((left, right) => left - right);
   for (const end of offsets) {

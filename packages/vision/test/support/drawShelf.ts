@@ -2,7 +2,7 @@ import { decodeImage } from '@spinehound/server/vision/decodeImage';
 import sharp from 'sharp';
 import type { Frame } from '../../src';
 
-export type Layout = 'downward' | 'upward' | 'twoLines' | 'crosswise' | 'stacked';
+export type Layout = 'downward' | 'upward' | 'twoLines' | 'touchingLines' | 'crosswise' | 'stacked';
 
 export interface DrawnBook {
   title: string;
@@ -25,9 +25,9 @@ export function getBookCentre(index: number) {
   return { x: (130 + index * (BOOK_SIZE.width + 4)) / SHELF_SIZE.width, y: 0.5 };
 }
 
-function drawRows(rows: string[], fontSize: number, transform: string): string {
+function drawRows(rows: string[], fontSize: number, transform: string, leading = 1.15): string {
   const texts = rows.map((row, index) => {
-    const y = (index - (rows.length - 1) / 2) * fontSize * 1.15 + fontSize * 0.35;
+    const y = (index - (rows.length - 1) / 2) * fontSize * leading + fontSize * 0.35;
     return `<text y="${y}">${row}</text>`;
   });
   return `<g transform="${transform}" font-size="${fontSize}">${texts.join('')}</g>`;
@@ -42,6 +42,7 @@ function drawTitle(title: string, layout: Layout): string {
     downward: drawRows([title], 36, `${shift} rotate(90)`),
     upward: drawRows([title], 36, `${shift} rotate(-90)`),
     twoLines: drawRows(halves, 32, `${shift} rotate(90)`),
+    touchingLines: drawRows(halves, 40, `${shift} rotate(90)`, 0.7),
     crosswise: drawRows(words, 24, shift),
     stacked: drawRows([...title], 48, shift),
   }[layout];
