@@ -114,7 +114,7 @@ export class Scene {
         .filter(({ box }) => isOnSpine(box, spine.box));
       const guessedLines = this.lineSet.addDetections(guesses, frame, true);
       for (const line of [...spine.lines, ...foundLines, ...guessedLines])
-        line.inspectionCount = count;
+        line.inspectionCount = Math.max(line.inspectionCount, count);
     };
     const pixelCount = inputSize.width * inputSize.height;
     return { kind: 'detection', pixelCount, priority: priority * expectedGain, run };

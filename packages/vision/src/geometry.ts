@@ -164,6 +164,10 @@ export function getIntersectionArea(first: OrientedBox, second: OrientedBox): nu
   return acrossOverlap > 0 ? acrossOverlap * Math.max(0, getOverlap(along, longer.length)) : 0;
 }
 
+export function isMostlyInside(inner: OrientedBox, outer: OrientedBox): boolean {
+  return getIntersectionArea(inner, outer) > getArea(inner) / 2;
+}
+
 /** Returns the angle between two boxes' axes, from 0 to π/2. */
 export function getAngleBetween(first: OrientedBox, second: OrientedBox): number {
   return Math.asin(Math.abs(Math.sin(first.angle - second.angle)));

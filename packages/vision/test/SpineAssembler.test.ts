@@ -37,6 +37,10 @@ describe('two lines with an edge between them', () => {
     expect(findTitles({})).toEqual(['The Geometry of Fair Division']);
   });
 
+  it('stay apart when they say more than the title', () => {
+    expect(findTitles({ text: 'fair division of labour' })).toEqual([undefined, undefined]);
+  });
+
   it('stay apart on two colours', () => {
     expect(findTitles({ background: WHITE })).toEqual([undefined, undefined]);
   });
@@ -58,12 +62,22 @@ describe('an unread line', () => {
 
   it('is not skipped for a match on the next book', () => {
     const lineSet = createLineSet([
-      { text: 'italian cooking', x: 300 },
+      { text: 'classic italian cooking', x: 300 },
       { x: 620, length: 160, background: WHITE },
     ]);
-    assembleSpines(lineSet, ['Italian Cooking']);
+    assembleSpines(lineSet, ['Classic Italian Cooking']);
 
     expect(lineSet.lines.map(({ matchState }) => matchState)).toEqual(['matched', 'normal']);
+  });
+
+  it('is not skipped beside a short title that it may continue', () => {
+    const lineSet = createLineSet([
+      { text: 'frankenstein', x: 300 },
+      { x: 620, length: 160 },
+    ]);
+    assembleSpines(lineSet, ['Frankenstein']);
+
+    expect(lineSet.lines[1].matchState).toBe('normal');
   });
 
   it('is read in the direction of its spine', () => {
@@ -75,6 +89,16 @@ describe('an unread line', () => {
 
     expect(planReading(lineSet.lines[1], false).direction).toBe('backward');
   });
+});
+
+it("flips a line that is illegible in its spine's direction", () => {
+  const lineSet = createLineSet([
+    { text: 'madame bovary', x: 300 },
+    { text: ' ', x: 620, length: 160 },
+  ]);
+  assembleSpines(lineSet, []);
+
+  expect(planReading(lineSet.lines[1], false).direction).toBe('backward');
 });
 
 it('reports no near miss for a title that another spine matches', () => {

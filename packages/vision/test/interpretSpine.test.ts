@@ -5,11 +5,11 @@ import { LineSet } from '../src/lines/LineSet';
 import { BLANK_FRAME, createReading } from './support/createReading';
 
 /** Interprets a spine whose one line has been read as each of `texts`. */
-function interpretLine(texts: string[], titles: string[], author?: string) {
+function interpretLine(texts: string[], titles: string[], author?: string, doubt?: number) {
   const lineSet = new LineSet();
   const box = { x: 500, y: 500, length: 400, thickness: 40, angle: 0 };
   const lines = lineSet.addDetections([{ box, score: 1 }], BLANK_FRAME);
-  for (const text of texts) lineSet.addReading(lines[0], createReading(text));
+  for (const text of texts) lineSet.addReading(lines[0], createReading(text, doubt));
   return interpretSpine(
     lines,
     [],
@@ -24,6 +24,12 @@ describe('interpretSpine', () => {
 
   it('keeps a letter that the model is sure of', () => {
     expect(interpretLine(['middlemareh'], ['Middlemarch']).phrases).toEqual(['middlemareh']);
+  });
+
+  it('keeps a letter that the model finds a hundred times likelier', () => {
+    const { match } = interpretLine(['the history of [rh]ome'], ['The History of Home'], '', 0.01);
+
+    expect(match).toBeNull();
   });
 
   it('does not overrule the model for a short title', () => {

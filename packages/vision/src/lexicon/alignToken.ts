@@ -1,4 +1,5 @@
 import { getSimilarity } from '@spinehound/logic';
+import { RELIABLE_CONFIDENCE } from '../lines/textLine';
 import { collapsePath, normalizeCharacter, type Reading } from '../recognition/reading';
 
 /** A stretch of a reading's time steps that can spell a token. */
@@ -20,10 +21,12 @@ interface Hypothesis {
 
 const START: Hypothesis = { state: -1, cost: 0, character: '', previous: null };
 /** No title may spend more than this on one token. */
-const MAX_COST = 22;
+const MAX_COST_PER_LETTER = 1.4;
+/** In a reliable reading, a choice 30 times likelier than the next is not in doubt. */
+const MAX_RELIABLE_STEP_COST = 3.4;
 /** Between a token and the letters that the model itself chose in its steps. */
 const MIN_SIMILARITY = 0.55;
-/** An ideograph or a two-letter word has no majority of letters, so its cost is limited instead. */
+/** An ideograph or a two-letter word has no majority of letters, and has its own limit. */
 const SHORT_TOKEN = { maxLength: 2, maxCost: 7 };
 /** A token that similar nearly always has a third of its letter pairs in the reading. */
 const MIN_SHARED_PAIR_FRACTION = 1 / 3;
@@ -52,7 +55,12 @@ function mayContain({ letters, plausibleLetters }: Reading, token: string): bool
 }
 
 /** A Viterbi search that may start at any step. */
-function searchSteps({ steps, path }: Reading, token: string): TokenAlignment[] {
+function searchSteps({ steps, path, confidence }: Reading, token: string): TokenAlignment[] {
+  const maxStepCost = confidence >= RELIABLE_CONFIDENCE ? MAX_RELIABLE_STEP_COST : Infinity;
+  const maxCost =
+    token.length <= SHORT_TOKEN.maxLength
+      ? SHORT_TOKEN.maxCost
+      : MAX_COST_PER_LETTER * token.length;
   const finalState = 2 * (token.length - 1);
   const alignments: TokenAlignment[] = [];
   let hypotheses = [START];
@@ -63,12 +71,13 @@ function searchSteps({ steps, path }: Reading, token: string): TokenAlignment[] 
     for (const { character, letter, probability } of candidates) {
       if (letter !== token[0] && (hypotheses.length === 1 || !token.includes(letter))) continue;
       const stepCost = Math.log(candidates[0]!.probability / probability);
+      if (stepCost > maxStepCost) continue;
       // Case, spaces and punctuation stay as they were read.
       const written = letter === normalizeCharacter(path[step]!) ? path[step]! : character;
       for (const previous of hypotheses) {
         const state = getNextState(previous.state, letter, token);
         const cost = previous.cost + stepCost;
-        if (state < 0 || state > finalState || cost > MAX_COST) continue;
+        if (state < 0 || state > finalState || cost > maxCost) continue;
         if (cost < (survivors.get(state)?.cost ?? Infinity))
           survivors.set(state, { state, cost, character: written, previous });
       }
@@ -97,12 +106,8 @@ function toAlignment(complete: Hypothesis, lastStep: number): TokenAlignment {
 }
 
 /** On an illegible line any letter is plausible, so most must be the model's own choices. */
-function isSupported(
-  { start, path, cost }: TokenAlignment,
-  reading: Reading,
-  token: string,
-): boolean {
-  if (token.length <= SHORT_TOKEN.maxLength) return cost <= SHORT_TOKEN.maxCost;
+function isSupported({ start, path }: TokenAlignment, reading: Reading, token: string): boolean {
+  if (token.length <= SHORT_TOKEN.maxLength) return true;
   const chosenText = collapsePath(reading.path.slice(start, start + path.length));
   return getSimilarity([...chosenText].map(normalizeCharacter).join(''), token, MIN_SIMILARITY) > 0;
 }

@@ -78,7 +78,7 @@ function extendsTitle(entry: LexiconEntry, match: TitleMatch): boolean {
   );
 }
 
-function getTokenLists({ title }: TitleMatch): string[][] {
+export function getTokenLists({ title }: TitleMatch): string[][] {
   return createTitlePatterns(title).map(({ significantTokens }) => significantTokens);
 }
 

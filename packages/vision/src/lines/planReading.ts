@@ -20,6 +20,7 @@ const SIDEWAYS_CONFIDENCE = 0.98;
 const EXPECTED_GAINS = {
   stacked: 0.5,
   flip: 0.45,
+  unlikelyFlip: 0.25,
   restyle: 0.2,
   restyleIllegible: 0.08,
   confirm: 0.05,
@@ -47,6 +48,10 @@ export function planReading(line: TextLine, prefersUpwards: boolean): ReadingPla
   }
   if (line.stackedLetters && !wasRead('stacked') && !isWellRead(line, SIDEWAYS_CONFIDENCE)) {
     return { direction: 'stacked', styleIndex: 0, expectedGain: EXPECTED_GAINS.stacked };
+  }
+  // The line may belong to the next book, which reads the other way.
+  if (!wasRead(flipped) && !isLegible(best)) {
+    return { direction: flipped, styleIndex: 0, expectedGain: EXPECTED_GAINS.unlikelyFlip };
   }
 
   const styleIndex = 1 + readings.reduce((last, reading) => Math.max(last, reading.styleIndex), 0);

@@ -29,6 +29,7 @@ export function followScene(
     if (line.age > MAX_UNUSED_AGE && !isUsed(line)) return false;
     const followed = followLine(line.box, earlier.fine, later.fine, sceneMotion);
     if (!followed) return false;
+    line.maxPriority = Infinity;
     line.drift += followed.mismatch;
     line.box = moveBox(line.box, followed.motion);
     for (const edge of line.edges?.edges ?? []) Object.assign(edge, moveBox(edge, followed.motion));

@@ -1,3 +1,4 @@
+import { createTitlePatterns, getSimilarity } from '@spinehound/logic';
 import { createBox, getAngleBetween, getOverlap, getUnion, projectBox } from '../geometry';
 import { isSure, type Interpretation } from '../lexicon/interpretSpine';
 import { isSameColour } from '../lines/colours';
@@ -13,10 +14,12 @@ export interface InterpretedGroup extends LineGroup, Interpretation {
 const MAX_ANGLE_DIFFERENCE = 0.1;
 /** In line thicknesses. Two books' margins make a wider gap than a title's leading. */
 const MAX_LEADING = 0.4;
+/** Allows a misread letter, but not another word. */
+const MIN_SIMILARITY = 0.88;
 
 /**
  * A row of bold capitals can pass for the side of a book, and split a two-line title. Joins two
- * groups whose lines are set together on one colour, if they surely match only as one.
+ * groups whose lines are set together on one colour, if together they spell a wanted title.
  */
 export function joinSplitTitles(
   groups: InterpretedGroup[],
@@ -27,10 +30,13 @@ export function joinSplitTitles(
   for (const first of openGroups.filter(({ nearMissBookIds }) => nearMissBookIds.length > 0)) {
     for (const second of openGroups) {
       if (first === second || !result.has(first) || !result.has(second)) continue;
-      if (!first.lines.some((line) => second.lines.some((other) => areStacked(line, other))))
-        continue;
+      const pairs = first.lines.flatMap((line) =>
+        second.lines.filter((other) => areStacked(line, other)).map((other) => [line, other]),
+      );
+      if (pairs.length === 0) continue;
       const joined = interpretGroup(joinGroups(first, second));
-      if (!isSure(joined.match)) continue;
+      const { match } = joined;
+      if (!isSure(match) || !pairs.some((pair) => spellsTitle(pair, match.title))) continue;
       result.delete(first);
       result.delete(second);
       result.add(joined);
@@ -48,6 +54,15 @@ function areStacked(first: TextLine, second: TextLine): boolean {
     getAngleBetween(first.box, second.box) < MAX_ANGLE_DIFFERENCE &&
     isSameColour(first.background, second.background)
   );
+}
+
+/** Whether two lines, in either order, are the title and nothing else. */
+function spellsTitle(lines: TextLine[], title: string): boolean {
+  const letters = lines.map(({ readings }) => readings[0]?.letters);
+  const texts = [letters.join(''), letters.reverse().join('')];
+  return createTitlePatterns(title)
+    .flatMap(({ article, tokens }) => [tokens.join(''), article + tokens.join('')])
+    .some((spelling) => texts.some((text) => getSimilarity(text, spelling, MIN_SIMILARITY) > 0));
 }
 
 function joinGroups(first: LineGroup, second: LineGroup): LineGroup {

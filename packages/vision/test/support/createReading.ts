@@ -11,8 +11,8 @@ export const BLANK_FRAME: Frame = {
 
 const CHARACTERS = ['', ...'abcdefghijklmnopqrstuvwxyz '];
 
-/** Builds the recognizer's output for `text`, in which "[ec]" is "e" at 0.8 and "c" at 0.2. */
-export function createReading(text: string) {
+/** Builds the recognizer's output for `text`, in which "[ec]" is "c" at `doubt` and "e" otherwise. */
+export function createReading(text: string, doubt = 0.2) {
   const steps = text.match(/\[..\]|./g).flatMap((step) => [[...step.replace(/[[\]]/g, '')], ['']]);
   const classes = new Int32Array(steps.length * CANDIDATE_COUNT);
   const scores = new Float32Array(classes.length);
@@ -21,7 +21,7 @@ export function createReading(text: string) {
       characters.map((character) => CHARACTERS.indexOf(character)),
       index * CANDIDATE_COUNT,
     );
-    scores.set(characters.length > 1 ? [0.8, 0.2] : [1], index * CANDIDATE_COUNT);
+    scores.set(characters.length > 1 ? [1 - doubt, doubt] : [1], index * CANDIDATE_COUNT);
   });
   return {
     ...decodeReading(classes, scores, CHARACTERS),
