@@ -11,6 +11,7 @@ import { inspectScreen } from '../support/inspectScreen';
 import { takeEmailCode } from '../support/takeEmailCode';
 
 const TITLE = 'Middlemarch';
+const MISSING_ACCOUNT_NOTICE = 'its books are safe on this device';
 
 let app;
 beforeAll(async () => {
@@ -29,6 +30,14 @@ async function openBookList(account): Promise<Page> {
   const page = await app.openDevice();
   await signInPage(page, account);
   await page.getByText(TITLE).waitFor();
+  return page;
+}
+
+async function openDeviceOfMissingAccount(account): Promise<Page> {
+  const page = await openBookList(account);
+  await app.server.context.db.delete(users).where(eq(users.id, account.id));
+  await page.reload();
+  await page.getByText(MISSING_ACCOUNT_NOTICE).waitFor();
   return page;
 }
 
@@ -110,11 +119,8 @@ it('wipes a signed-out device when it reconnects after the account was deleted',
 
 it('returns the books of an account that the database lacks after a new sign-up', async () => {
   const account = await createAccountWithBook();
-  const page = await openBookList(account);
-  await app.server.context.db.delete(users).where(eq(users.id, account.id));
+  const page = await openDeviceOfMissingAccount(account);
 
-  await page.reload();
-  await page.getByText('its books are safe on this device').waitFor();
   await inspectScreen(page, 'account-missing');
   await page.getByRole('button', { name: 'Create account' }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
@@ -123,6 +129,28 @@ it('returns the books of an account that the database lacks after a new sign-up'
 
   await page.getByText(TITLE).waitFor();
   await expect.poll(() => readDeviceStorage(page)).not.toContain(account.id);
+});
+
+it('removes the books of a missing account after confirmation', async () => {
+  const page = await openDeviceOfMissingAccount(await createAccountWithBook());
+  await page.getByRole('button', { name: 'Remove these books from this device' }).click();
+  await page.getByRole('dialog').waitFor();
+  await inspectScreen(page, 'remove-books');
+
+  await page.getByRole('button', { name: 'Remove books' }).click();
+
+  await page.getByText(MISSING_ACCOUNT_NOTICE).waitFor({ state: 'detached' });
+  expect(await readDeviceStorage(page)).not.toContain(TITLE);
+});
+
+it('keeps the books of a missing account when their removal is cancelled', async () => {
+  const page = await openDeviceOfMissingAccount(await createAccountWithBook());
+  await page.getByRole('button', { name: 'Remove these books from this device' }).click();
+
+  await page.getByRole('button', { name: 'Keep books' }).click();
+
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  expect(await readDeviceStorage(page)).toContain(TITLE);
 });
 
 it('wipes every device and returns it to Sign in after Delete account', async () => {

@@ -108,6 +108,18 @@ describe('an account that the database lacks', () => {
     expect(readStorage(phone)).not.toContain(account.id);
   });
 
+  test('is wiped on request', async () => {
+    const { phone } = await openDeviceOfMissingAccount();
+    await phone.manager.wipeMissingReplicas();
+    expect(readStorage(phone)).toBe('[]');
+  });
+
+  test('is no longer the sign-out reason once it is wiped', async () => {
+    const { phone } = await openDeviceOfMissingAccount();
+    await phone.manager.wipeMissingReplicas();
+    expect(getSignOutReason(phone)).toBeNull();
+  });
+
   test('is merged from two devices without copies', async () => {
     const { account, phone, duneId } = await openDeviceWithDune();
     const tablet = await openDevice(account);
@@ -181,6 +193,27 @@ describe('a device that a password reset has signed out', () => {
 
     await signInAndSync(phone, await signUpAgain(account));
     expect(listTitles(phone)).toEqual([]);
+  });
+
+  test('wipes the copy of a missing account on request', async () => {
+    const { account, phone } = await openSignedOutDevice();
+    await removeFromDatabase(account);
+    await phone.manager.reconcileSignedOutReplicas();
+    await phone.manager.wipeMissingReplicas();
+    expect(readStorage(phone)).toBe('[]');
+  });
+
+  test('keeps its copy when the copy of another, missing account is wiped', async () => {
+    const { phone } = await openSignedOutDevice();
+    const missingAccount = await insertTestAccount(server);
+    await signInAndSync(phone, missingAccount);
+    await removeFromDatabase(missingAccount);
+    await expectForcedSignOut(phone);
+
+    await phone.manager.wipeMissingReplicas();
+
+    expect(readStorage(phone)).not.toContain(missingAccount.id);
+    expect(readStorage(phone)).toContain('Dune');
   });
 
   test('gives the rows of a missing account to its verified address', async () => {

@@ -33,6 +33,8 @@ export class SessionManager {
     signOutReason: null,
   }));
   private current?: { session: Session; authorizer: TokenAuthorizer; requests: AbortController };
+  /** The accounts that the server has reported as missing since the last session opened. */
+  private readonly missingAccountIds = new Set<string>();
 
   constructor(private readonly environment: SyncEnvironment) {
     this.publicApi = createPublicApi(environment);
@@ -88,6 +90,18 @@ export class SessionManager {
     }
   };
 
+  /** Wipes the replicas of the accounts reported as missing, and no others. Sends no request. */
+  readonly wipeMissingReplicas = (): Promise<void> =>
+    this.environment.coordinator.runExclusive(KEYCHAIN_LOCK, async () => {
+      const credentials = await readCredentials(this.environment.keychain);
+      for (const accountId of this.missingAccountIds) {
+        // Another instance may have signed in to the account, if a later restore returned it.
+        if (accountId !== credentials?.accountId) await this.getSignedOutReplica(accountId).wipe();
+      }
+      this.missingAccountIds.clear();
+      this.state.setState({ signOutReason: null });
+    });
+
   /** Stops the session's timers and requests, and leaves what is stored. */
   closeSession(): void {
     this.current?.session.dispose();
@@ -102,7 +116,10 @@ export class SessionManager {
       if (stored?.refreshToken !== refused.refreshToken) return;
       const replica = this.getSignedOutReplica(refused.accountId);
       if (signOutReason === 'accountDeleted') await replica.wipe();
-      if (signOutReason === 'accountMissing') await replica.markLostWhileSignedIn();
+      if (signOutReason === 'accountMissing') {
+        await replica.markLostWhileSignedIn();
+        this.missingAccountIds.add(replica.accountId);
+      }
       await this.environment.keychain.deleteSecret();
       this.state.setState({ signOutReason });
     });
@@ -132,6 +149,7 @@ export class SessionManager {
     const session = this.current?.session;
     if (!session) {
       const needsProof = !(await replica.wasLostWhileSignedIn());
+      this.missingAccountIds.add(replica.accountId);
       this.state.setState({
         signOutReason: needsProof ? 'accountMissingNeedsProof' : 'accountMissing',
       });
@@ -173,6 +191,7 @@ export class SessionManager {
     const api = createAuthorizedApi(publicApi, authorizer, requests.signal);
     const session = new Session(replica, api, environment.createUuid);
     this.current = { session, authorizer, requests };
+    this.missingAccountIds.clear();
     this.state.setState({ session, signOutReason: null });
   }
 

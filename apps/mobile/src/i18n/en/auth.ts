@@ -40,6 +40,14 @@ export const auth = {
     accountMissingNeedsProof:
       'We no longer have the account that was used here, but its books are safe on this device. To get them back, create an account with the same e-mail, sign out, and use "Forgot password?" to confirm that it is yours.',
   },
+  removeBooks: {
+    label: 'Remove these books from this device',
+    title: 'Remove these books?',
+    message:
+      "This device may hold the only copy of these books and libraries. You can't undo this.",
+    confirm: 'Remove books',
+    cancel: 'Keep books',
+  },
   signIn: {
     title: 'Sign in',
     forgotPassword: 'Forgot password?',

@@ -9,6 +9,7 @@ import { AuthLayout } from '../../features/auth/AuthLayout';
 import { CredentialsForm } from '../../features/auth/CredentialsForm';
 import { PlatformSignIn } from '../../features/auth/PlatformSignIn';
 import { PrivacyLink } from '../../features/auth/PrivacyLink';
+import { SignOutNotice } from '../../features/auth/SignOutNotice';
 import type { AuthStackParams } from '../../navigation/AuthStack';
 import { useIsOnline } from '../../session/useIsOnline';
 import { useSignOutReason } from '../../session/useSignOutReason';
@@ -19,7 +20,7 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthStackPar
   const signOutReason = useSignOutReason();
   return (
     <AuthLayout title={t('signIn.title')}>
-      {signOutReason && <Notice message={t(`signOutReasons.${signOutReason}`)} />}
+      {signOutReason && <SignOutNotice reason={signOutReason} />}
       {!isOnline && <Notice tone="warning" icon={WifiOff} message={t('signIn.offline')} />}
       <CredentialsForm mode="signIn" />
       <View style={styles.links}>
