@@ -87,19 +87,18 @@ export class Scene {
     return best;
   }
 
-  /** Returns the line of each detection. */
-  async detect(frame: Frame, pass: DetectionPass): Promise<TextLine[]> {
-    return this.lineSet.addDetections(await detectLines(this.models, frame, pass), frame);
+  async detect(frame: Frame, pass: DetectionPass): Promise<void> {
+    this.lineSet.addDetections(await detectLines(this.models, frame, pass), frame);
   }
 
   createDetectionTask(
     frame: Frame,
     pass: DetectionPass,
     priority: number,
-    onDone: (lines: TextLine[]) => void,
+    onDone: () => void,
   ): Task {
     const { width, height } = getInputSize(pass);
-    const run = async () => onDone(await this.detect(frame, pass));
+    const run = () => this.detect(frame, pass).then(onDone);
     return { kind: 'detection', pixelCount: width * height, priority, run };
   }
 

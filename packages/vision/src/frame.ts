@@ -10,6 +10,11 @@ export interface Frame {
   channelOrder: ChannelOrder;
 }
 
+/** Returns the index of a pixel's first colour byte. */
+export function getColourOffset({ channelOrder }: Frame): number {
+  return channelOrder.startsWith('A') ? 1 : 0;
+}
+
 /** Validates `frame`, and returns a new object whose pixels start their buffer. */
 export function prepareFrame(frame: Frame): Frame {
   const { pixels, width, height } = frame;

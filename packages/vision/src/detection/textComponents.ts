@@ -62,7 +62,7 @@ function fitBox(runs: Run[]): Detection {
   let area = 0;
   let probabilitySum = 0;
   let acrossSum = 0;
-  // Without a JIT, comparisons are several times faster than calls of Math.min and Math.max.
+  // Without a JIT, each Math.min and Math.max would be a function call.
   for (const run of runs) {
     const length = run.end - run.start;
     const x = (run.start + run.end) / 2;

@@ -1,4 +1,4 @@
-import type { Frame } from '../frame';
+import { getColourOffset, type Frame } from '../frame';
 import { clamp, getPointAt, type OrientedBox } from '../geometry';
 
 /** Three channels, in the frame's order. */
@@ -12,8 +12,8 @@ const COLOUR_TOLERANCE = { absolute: 20, relative: 0.12 };
 
 /** Returns the median colour along both sides of a line. */
 export function measureBackground(frame: Frame, box: OrientedBox): Colour {
-  const { pixels, width, height, channelOrder } = frame;
-  const colourOffset = channelOrder.startsWith('A') ? 1 : 0;
+  const { pixels, width, height } = frame;
+  const colourOffset = getColourOffset(frame);
   const indices = SAMPLE_OFFSETS.flatMap((offset) =>
     Array.from({ length: SAMPLE_COUNT }, (_, index) => {
       const along = ((index + 0.5) / SAMPLE_COUNT - 0.5) * box.length;

@@ -1,4 +1,4 @@
-import type { Frame } from '../frame';
+import { getColourOffset, type Frame } from '../frame';
 import { getMidpoint, isVertical, type Interval, type OrientedBox } from '../geometry';
 import { getEvidence, type StackedLetters, type TextLine } from './textLine';
 
@@ -41,12 +41,10 @@ export function findStackedLetters(frame: Frame, line: TextLine): StackedLetters
 }
 
 /** Returns the range of brightness across the line, at evenly spaced positions along it. */
-function measureContrasts(
-  { pixels, width, height, channelOrder }: Frame,
-  box: OrientedBox,
-): number[] {
+function measureContrasts(frame: Frame, box: OrientedBox): number[] {
+  const { pixels, width, height } = frame;
   const positionCount = Math.ceil((SAMPLES_PER_THICKNESS * box.length) / box.thickness);
-  const colourOffset = channelOrder.startsWith('A') ? 1 : 0;
+  const colourOffset = getColourOffset(frame);
   const cos = Math.cos(box.angle);
   const sin = Math.sin(box.angle);
   const contrasts: number[] = [];

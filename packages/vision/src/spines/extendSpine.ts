@@ -1,4 +1,4 @@
-import type { Frame } from '../frame';
+import { getColourOffset, type Frame } from '../frame';
 import { createBox, type OrientedBox } from '../geometry';
 import { isSameColour } from '../lines/colours';
 
@@ -20,8 +20,8 @@ export function extendSpine(frame: Frame, box: OrientedBox): OrientedBox {
 }
 
 function findEnd(frame: Frame, box: OrientedBox, direction: 1 | -1): number {
-  const { pixels, width, height, channelOrder } = frame;
-  const colourOffset = channelOrder.startsWith('A') ? 1 : 0;
+  const { pixels, width, height } = frame;
+  const colourOffset = getColourOffset(frame);
   const cos = Math.cos(box.angle);
   const sin = Math.sin(box.angle);
   const getAlong = (distance: number) => direction * (box.length / 2 + distance * box.thickness);
